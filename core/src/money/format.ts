@@ -1,0 +1,42 @@
+import { fromMills, fromMinor, type Mills, type Minor } from './amounts';
+
+export const LOCALES = ['en', 'es'] as const;
+export type Locale = (typeof LOCALES)[number];
+
+export const LANGUAGE_TAGS: Record<Locale, string> = { en: 'en-GB', es: 'es-ES' };
+
+const formats = new Map<string, Intl.NumberFormat>();
+
+/** Building a format costs far more than using one, and lists format thousands of amounts. */
+function numberFormat(locale: Locale, options: Intl.NumberFormatOptions): Intl.NumberFormat {
+  const key = locale + JSON.stringify(options);
+  const format = formats.get(key) ?? new Intl.NumberFormat(LANGUAGE_TAGS[locale], options);
+  formats.set(key, format);
+  return format;
+}
+
+const currencyFormat = (locale: Locale, currency: string, maximumFractionDigits: number) =>
+  numberFormat(locale, {
+    style: 'currency',
+    currency,
+    // Spanish writes pounds as "GBP" unless asked; other signs stay distinct, as in "US$".
+    currencyDisplay: currency === 'GBP' ? 'narrowSymbol' : 'symbol',
+    minimumFractionDigits: 2,
+    maximumFractionDigits,
+  });
+
+/** `£1,234.50` or `12.345,50 €`. */
+export const formatMoney = (amount: Minor, currency: string, locale: Locale): string =>
+  currencyFormat(locale, currency, 2).format(fromMinor(amount));
+
+/** As `formatMoney`, with a third decimal where the price has one. */
+export const formatUnitPrice = (price: Mills, currency: string, locale: Locale): string =>
+  currencyFormat(locale, currency, 3).format(fromMills(price));
+
+/** A number as it would be typed: no grouping, and from `decimals` to three decimals. */
+export const formatDecimal = (value: number, locale: Locale, decimals = 0): string =>
+  numberFormat(locale, {
+    useGrouping: false,
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: 3,
+  }).format(value);

@@ -1,0 +1,3 @@
+export * from './amounts';
+export * from './format';
+export * from './parse';
