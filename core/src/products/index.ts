@@ -1,1 +1,3 @@
+export * from './edits';
 export * from './identify';
+export * from './suggest';
