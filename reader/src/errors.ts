@@ -1,0 +1,17 @@
+import type { ErrorCode } from '@capazo/core/api';
+
+export type InputErrorCode = Extract<
+  ErrorCode,
+  'unsupported_file' | 'file_too_large' | `too_many_${string}`
+>;
+
+/** The fault lies in the files given, so reading them again would not help. */
+export class InputError extends Error {
+  override readonly name = 'InputError';
+  readonly code: InputErrorCode;
+
+  constructor(code: InputErrorCode, message: string) {
+    super(message);
+    this.code = code;
+  }
+}

@@ -1,0 +1,3 @@
+export { InputError } from './errors';
+export { type Format, inspect } from './picture/inspect';
+export { createReader, type Reader } from './reader';

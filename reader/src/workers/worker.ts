@@ -1,0 +1,34 @@
+import { InputError, type InputErrorCode } from '../errors';
+import { decodePhoto, displayPhoto } from '../picture/photo';
+import { readRows } from '../text/read';
+
+const tasks = {
+  ready: () => Promise.resolve(),
+  displayPhoto,
+  readPhoto: async (file: Uint8Array) => readRows(await decodePhoto(file)),
+};
+
+type Tasks = typeof tasks;
+export type TaskName = keyof Tasks;
+export type Input<Name extends TaskName> = Parameters<Tasks[Name]>;
+export type Output<Name extends TaskName> = Awaited<ReturnType<Tasks[Name]>>;
+
+/** An error loses its class and code between threads, so a refusal travels as plain data. */
+export type Reply<Name extends TaskName> =
+  { output: Output<Name> } | { refusal: { code: InputErrorCode; message: string } };
+
+const handlers: {
+  [Name in TaskName]: (...input: Input<Name>) => Output<Name> | Promise<Output<Name>>;
+} = tasks;
+
+export default async function perform<Name extends TaskName>(task: {
+  name: Name;
+  input: Input<Name>;
+}): Promise<Reply<Name>> {
+  try {
+    return { output: await handlers[task.name](...task.input) };
+  } catch (error) {
+    if (!(error instanceof InputError)) throw error;
+    return { refusal: { code: error.code, message: error.message } };
+  }
+}
