@@ -1,0 +1,215 @@
+import type { Market } from './types';
+
+export const UK: Market = {
+  currency: 'GBP',
+  locale: 'en',
+  grocers: [
+    {
+      name: 'Tesco',
+      chainKey: 'tesco',
+      letterhead: ['TESCO', 'Wexcombe Superstore'],
+      trips: 6,
+      dearness: 1,
+      endings: [0, 5],
+      loyalty: 'Clubcard Price',
+      tillName: ({ name, pack }) => `Tesco ${name} ${pack}`,
+    },
+    {
+      name: "Sainsbury's",
+      chainKey: 'sainsburys',
+      letterhead: ["Sainsbury's", 'Wexcombe Wharf'],
+      trips: 5,
+      dearness: 1.05,
+      endings: [0, 5],
+      loyalty: 'Nectar Price Saving',
+      tillName: ({ short, pack }) => `JS ${short} ${pack.toUpperCase()}`,
+    },
+    {
+      name: 'Aldi',
+      chainKey: 'aldi',
+      letterhead: ['ALDI STORES', 'Tanners Way, Wexcombe'],
+      trips: 4,
+      dearness: 0.91,
+      endings: [5, 9],
+      tillName: ({ name, pack }) => `${name} ${pack}`.toUpperCase(),
+    },
+    {
+      name: 'Lidl',
+      chainKey: 'lidl',
+      letterhead: ['LIDL', 'Wexcombe North'],
+      trips: 3,
+      dearness: 0.91,
+      endings: [5, 9],
+      tillName: ({ name, pack }) => `${name} ${pack}`,
+    },
+    {
+      name: 'Waitrose',
+      chainKey: 'waitrose',
+      letterhead: ['WAITROSE & PARTNERS', 'Market Square, Wexcombe'],
+      trips: 2,
+      dearness: 1.2,
+      endings: [0, 5],
+      tillName: ({ short, pack }) => `WR ${short} ${pack.toUpperCase()}`,
+    },
+  ],
+  otherShops: [
+    {
+      name: 'The Copper Kettle',
+      chainKey: null,
+      letterhead: ['THE COPPER KETTLE', 'Cafe & Kitchen', 'Table 4'],
+      category: 'other',
+      sells: [
+        ['Flat White', 3.6],
+        ['Pot of Tea', 2.9],
+        ['Carrot Cake', 3.95],
+        ['Eggs Florentine', 9.5],
+      ],
+    },
+    {
+      name: 'Wexcombe Pharmacy',
+      chainKey: null,
+      letterhead: ['WEXCOMBE PHARMACY', '12 High Street'],
+      category: 'personal_care',
+      sells: [
+        ['Hayfever Relief', 4.49],
+        ['Vitamin D Tablets', 5.25],
+        ['Throat Lozenges', 3.79],
+      ],
+    },
+    {
+      name: 'Ridgeway Services',
+      chainKey: null,
+      letterhead: ['RIDGEWAY SERVICES', 'Filling Station', 'Pump 3'],
+      category: 'other',
+      sells: [['Unleaded', 1.429, 'l']],
+    },
+  ],
+  goods: {
+    fruit_veg: [
+      ['Bananas Loose', 'BANANAS LOOSE', 'kg', 1.05, 8],
+      ['Gala Apples', 'GALA APPLES', 'x6', 1.75, 5],
+      ['Strawberries', 'STRAWBS', '400g', 2.6, 4],
+      ['Blueberries', 'BLUEBERRIES', '150g', 1.9, 3],
+      ['Easy Peelers', 'EASY PEELERS', '600g', 1.45, 3],
+      ['Cherry Tomatoes', 'CHERRY TOMS', '330g', 1.15, 5],
+      ['Cucumber', 'CUCUMBER', '', 0.95, 4],
+      ['Broccoli', 'BROCCOLI', '375g', 0.85, 4],
+      ['Carrots', 'CARROTS', '1kg', 0.7, 3],
+      ['Maris Piper Potatoes', 'MARIS PIPER POTS', '2kg', 1.9, 3],
+      ['Red Onions Loose', 'RED ONIONS LOOSE', 'kg', 1.25, 2],
+      ['Baby Spinach', 'BABY SPINACH', '250g', 1.55, 2],
+      ['Avocados', 'AVOCADOS', 'x2', 1.7, 2],
+    ],
+    meat: [
+      ['Chicken Breast Fillets', 'CHKN BRST FLTS', '650g', 4.9, 5],
+      ['Beef Mince 5%', 'BEEF MINCE 5%', '500g', 4.6, 3],
+      ['Pork Sausages', 'PORK SAUSAGES', '400g', 2.8, 2],
+      ['Smoked Back Bacon', 'SMKD BACK BACON', '300g', 2.35, 2],
+    ],
+    fish: [
+      ['Salmon Fillets', 'SALMON FLTS', '260g', 4.75, 3],
+      ['King Prawns', 'KING PRAWNS', '150g', 3.25, 1],
+    ],
+    dairy: [
+      ['Semi Skimmed Milk', 'S/SKIM MLK', '2.272L', 1.7, 10],
+      ['Free Range Eggs', 'F/RANGE EGGS', 'x12', 3.15, 5],
+      ['Mature Cheddar', 'MATURE CHEDDAR', '400g', 3.3, 4],
+      ['Salted Butter', 'SALTED BUTTER', '250g', 2.1, 3],
+      ['Greek Yogurt', 'GREEK YOG', '500g', 1.5, 4],
+    ],
+    bakery: [
+      ['Wholemeal Bread', 'W/MEAL BREAD', '800g', 1.25, 7],
+      ['Sourdough Loaf', 'SOURDOUGH LOAF', '400g', 2.2, 2],
+      ['Croissants', 'CROISSANTS', 'x4', 1.9, 2],
+      ['Crumpets', 'CRUMPETS', 'x6', 0.65, 1],
+    ],
+    deli: [
+      ['Honey Roast Ham', 'HONEY RST HAM', '125g', 2.3, 3],
+      ['Houmous', 'HOUMOUS', '200g', 1.3, 2],
+    ],
+    ready_meals: [
+      ['Margherita Pizza', 'MARGHERITA PIZZA', '', 3.9, 2],
+      ['Chicken Korma', 'CHKN KORMA', '400g', 3.6, 1],
+    ],
+    frozen: [
+      ['Garden Peas', 'GARDEN PEAS', '900g', 1.6, 1],
+      ['Fish Fingers', 'FISH FINGERS', '300g', 2.2, 1],
+      ['Vanilla Ice Cream', 'VANILLA ICE CRM', '900ml', 2.75, 1],
+    ],
+    pasta_rice: [
+      ['Penne', 'PENNE', '500g', 0.8, 3],
+      ['Basmati Rice', 'BASMATI RICE', '1kg', 1.95, 2],
+    ],
+    tins_jars: [
+      ['Chopped Tomatoes', 'CHOPPED TOMS', '400g', 0.55, 4],
+      ['Baked Beans', 'BAKED BEANS', '4x420g', 1.8, 2],
+      ['Tuna Chunks', 'TUNA CHUNKS', '4x145g', 3.2, 1],
+    ],
+    oils_sauces: [
+      ['Olive Oil', 'OLIVE OIL', '1L', 7.4, 2],
+      ['Green Pesto', 'GREEN PESTO', '190g', 1.25, 1],
+    ],
+    breakfast_baking: [
+      ['Porridge Oats', 'PORRIDGE OATS', '1kg', 1.35, 2],
+      ['Peanut Butter', 'PEANUT BTR', '340g', 1.8, 1],
+    ],
+    snacks: [
+      ['Dark Chocolate', 'DARK CHOC', '100g', 1.9, 3],
+      ['Ready Salted Crisps', 'R/SALTED CRISPS', '6x25g', 1.3, 2],
+      ['Cashew Nuts', 'CASHEW NUTS', '200g', 2.6, 1],
+    ],
+    drinks: [
+      ['Orange Juice', 'ORANGE JCE', '1L', 2.1, 4],
+      ['Sparkling Water', 'SPRKLNG WATER', '4x2L', 1.85, 2],
+    ],
+    coffee_tea: [
+      ['Ground Coffee', 'GRND COFFEE', '227g', 3.7, 3],
+      ['Tea Bags', 'TEA BAGS', 'x80', 1.5, 1],
+    ],
+    alcohol: [
+      ['Sauvignon Blanc', 'SAUV BLANC', '75cl', 7.75, 2],
+      ['Pale Ale', 'PALE ALE', '4x330ml', 5.5, 1],
+    ],
+    cleaning: [
+      ['Washing Up Liquid', 'WASHING UP LIQ', '500ml', 0.95, 1],
+      ['Laundry Capsules', 'LAUNDRY CAPS', 'x25', 4.4, 1],
+    ],
+    household: [
+      ['Toilet Tissue', 'TOILET TISSUE', 'x9', 4.6, 2],
+      ['Kitchen Foil', 'KITCHEN FOIL', '', 1.7, 1],
+    ],
+    personal_care: [
+      ['Toothpaste', 'TOOTHPASTE', '100ml', 1.4, 1],
+      ['Shower Gel', 'SHOWER GEL', '500ml', 1.2, 1],
+    ],
+    pets: [['Cat Food Pouches', 'CAT FOOD POUCH', '12x100g', 3.9, 2]],
+  },
+  rarities: {
+    flavours: `Apricot Barbecue Basil Blackcurrant Cajun Caramel Cardamom Cherry Chilli Chipotle Chive
+      Cinnamon Coconut Coriander Cranberry Cumin Damson Dill Elderflower Fennel Fig Garlic Ginger
+      Gooseberry Harissa Hazelnut Lemon Lime Mango Maple Mint Miso Mustard Nutmeg Paprika Peach Pecan
+      Pineapple Plum Raspberry Rhubarb Rosemary Saffron Sage Sesame Tarragon Teriyaki Thyme Walnut`,
+    foods: {
+      meat: 'Meatballs Ribs Wings Kebabs',
+      fish: 'Mackerel Fishcakes Mussels',
+      dairy: 'Kefir Skyr Mousse Custard',
+      bakery: 'Bagels Muffins Scones Focaccia',
+      deli: 'Salami Pate Dip',
+      ready_meals: 'Risotto Quiche Falafel',
+      frozen: 'Sorbet Lollies',
+      pasta_rice: 'Noodles Couscous',
+      tins_jars: 'Soup Sardines',
+      oils_sauces: 'Dressing Chutney Marinade',
+      breakfast_baking: 'Granola Jam Muesli',
+      snacks: 'Crackers Popcorn Cookies Fudge',
+      drinks: 'Cordial Kombucha Smoothie',
+    },
+    name: (flavour, food) => `${flavour} ${food}`,
+  },
+  wording: {
+    coupon: 'MONEY OFF COUPON',
+    total: 'TOTAL',
+    card: 'CARD',
+    farewell: 'Thank you for shopping with us',
+  },
+};
