@@ -22,6 +22,8 @@ export const pullReplySchema = recordsSchema.extend(allowanceSchema.shape).exten
   remaining: z.int(),
   /** The cursor sent was from before a restore, so this page starts from the beginning. */
   restarted: z.boolean(),
+  /** Devices correct their stamps by it. */
+  serverTime: instantSchema,
 });
 export type PullReply = z.infer<typeof pullReplySchema>;
 

@@ -26,3 +26,14 @@ export const COLLECTIONS = Object.keys(RECORD_SCHEMAS) as [Collection, ...Collec
 
 export type RecordOf<C extends Collection> = z.output<(typeof RECORD_SCHEMAS)[C]>;
 export type Records = { [C in Collection]: RecordOf<C>[] };
+
+/** TypeScript cannot tell that a collection's schema gives that same collection's records. */
+const schemaOf = <C extends Collection>(collection: C) =>
+  RECORD_SCHEMAS[collection] as z.ZodType as z.ZodType<RecordOf<C>>;
+
+/** A record as it travels. Throws on one that the server would refuse. */
+export const encodeRecord = <C extends Collection>(collection: C, record: RecordOf<C>): unknown =>
+  schemaOf(collection).encode(record);
+
+export const decodeRecord = <C extends Collection>(collection: C, wire: unknown): RecordOf<C> =>
+  schemaOf(collection).parse(wire);

@@ -17,3 +17,22 @@ export function admittedStamp(
   if (stored === undefined) return clamped;
   return sent > stored ? stampAfter(stored, clamped) : null;
 }
+
+/** One request, timed by the device's clock, and the time that the server gave in its answer. */
+interface Exchange {
+  sentAt: number;
+  answeredAt: number;
+  serverTime: Instant;
+}
+
+/**
+ * What to add to a device's clock to get the server's. The server read its clock at some point
+ * during the exchange, so the offset moves only as far as that proves it wrong.
+ */
+export function correctedOffset(
+  offset: number,
+  { sentAt, answeredAt, serverTime }: Exchange,
+): number {
+  const time = Date.parse(serverTime);
+  return Math.min(Math.max(offset, time - answeredAt), time - sentAt);
+}

@@ -1,0 +1,6 @@
+/** Where tokens are kept, apart from all other state. */
+export interface Secrets {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}

@@ -1,0 +1,52 @@
+import type { Platform } from '@/services/platform/types';
+
+import type { Photos, Tables } from '../slices/tables';
+import type { AppThunk } from '../types';
+
+const DAY_MS = 86_400_000;
+
+/** A name starts with the time it was made, which tells a leftover from a file in the making. */
+export const newFileName = (platform: Platform, extension: 'jpg' | 'pdf'): string =>
+  `${platform.now()}-${platform.newId()}.${extension}`;
+
+const namesIn = (photos: Photos | null) =>
+  photos ? [...photos.originals, ...photos.pictures] : [];
+
+const usedNames = ({ photos, parked }: Tables) =>
+  new Set(
+    [...Object.values(photos), ...Object.values(parked).map((work) => work.photos)].flatMap(
+      namesIn,
+    ),
+  );
+
+/** Removes those of the named files that no receipt holds. */
+export const removeUnusedFiles =
+  (names: string[]): AppThunk<Promise<void>> =>
+  async (_dispatch, getState, { platform }) => {
+    const used = usedNames(getState());
+    const unused = names.filter((name) => !used.has(name));
+    if (unused.length > 0) await platform.photoFiles.remove(unused);
+  };
+
+/** Removes what a kill left behind. A fresh file may be a scan that another tab is queueing. */
+export const sweepFiles =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { platform }) => {
+    const isOld = (name: string) => Number.parseInt(name, 10) < platform.now() - DAY_MS;
+    await dispatch(removeUnusedFiles((await platform.photoFiles.names()).filter(isOld)));
+  };
+
+/** Removes the files that receipts have let go of since `before`, once that is on disk. */
+export const releaseFiles =
+  (before: Tables['photos']): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { persistence, platform }) => {
+    const { photos } = getState();
+    const released = Object.entries(before).flatMap(([id, held]) =>
+      photos[id] === held ? [] : namesIn(held),
+    );
+    if (released.length === 0) return;
+    await persistence
+      .saved()
+      .then(() => dispatch(removeUnusedFiles(released)))
+      .catch(platform.reportError);
+  };
