@@ -21,7 +21,7 @@ const mayNotImport = (files, ...group) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['dist', 'data', '.cache', '.expo', 'android', 'ios', 'test-results']),
+  globalIgnores(['dist', 'data', '.cache', '.expo', 'android', 'ios']),
   expo,
   {
     // tsc and the bundlers resolve imports; these rules would do it again, far more slowly.

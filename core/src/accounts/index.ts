@@ -20,8 +20,12 @@ export const passwordField = z
   .min(PASSWORD_LENGTH.min, 'password_short')
   .max(PASSWORD_LENGTH.max, 'password_long');
 
+const STERLING_REGIONS = 'GB GG GI IM JE'.split(' ');
+const EURO_REGIONS =
+  'AD AT BE BG CY DE EA EE ES FI FR GR HR IC IE IT LT LU LV MC MT NL PT SI SK'.split(' ');
+
 /** A new account's currency follows the device's region, else its language. */
-export function defaultCurrency(locale: Locale, regionCurrency?: string | null): User['currency'] {
-  if (regionCurrency === 'GBP' || regionCurrency === 'EUR') return regionCurrency;
-  return locale === 'es' ? 'EUR' : 'GBP';
+export function defaultCurrency(locale: Locale, region?: string | null): User['currency'] {
+  if (STERLING_REGIONS.includes(region ?? '')) return 'GBP';
+  return EURO_REGIONS.includes(region ?? '') || locale === 'es' ? 'EUR' : 'GBP';
 }

@@ -1,0 +1,9 @@
+import { Loading, Screen } from '@/components/ui';
+
+export function AchievementsScreen() {
+  return (
+    <Screen title="Achievements">
+      <Loading />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Loading, Screen } from '@/components/ui';
+
+export function AnalyticsScreen() {
+  return (
+    <Screen title="Analytics">
+      <Loading />
+    </Screen>
+  );
+}

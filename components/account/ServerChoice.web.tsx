@@ -1,0 +1,2 @@
+/** The web app always talks to the server that served it. */
+export const ServerChoice = () => null;

@@ -1,0 +1,3 @@
+export function HeaderRewards() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationSwitches() {
+  return null;
+}

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { radius } from '@/constants/scales';
+import { useTheme } from '@/hooks/useTheme';
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  share: number;
+  /** Leave out where the text beside the bar already gives the figure. */
+  label?: string;
+  swatch?: string;
+  height?: number;
+}
+
+export function ProgressBar({ share, label, swatch, height = 8 }: ProgressBarProps) {
+  const { colors } = useTheme();
+  const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
+  const bar = { height, borderRadius: radius.pill };
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-hidden={!label}
+      aria-valuenow={percent}
+      style={[bar, { backgroundColor: colors.border, overflow: 'hidden' }]}
+    >
+      <View style={[bar, { width: `${percent}%`, backgroundColor: swatch ?? colors.accentFill }]} />
+    </View>
+  );
+}

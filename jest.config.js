@@ -1,0 +1,30 @@
+/** Libraries that are published as ES modules or with JSX, which Jest must therefore transform. */
+const UNTRANSPILED = [
+  ...[
+    '(jest-)?react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    '@react-navigation',
+    'standard-navigation',
+  ],
+  ...['@shopify/flash-list', '@reduxjs', 'react-redux', 'immer', 'react-error-boundary'],
+  ...['d3-', 'internmap', '@noble', '@hookform'],
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    modulePathIgnorePatterns: ['<rootDir>/(dist|data|\\.cache)/'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED.join('|')})`,
+      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    ],
+  })),
+};

@@ -1,0 +1,41 @@
+export const errors = {
+  unknown: 'Something went wrong. Try again.',
+  internal: 'The server had a problem. Try again in a moment.',
+  busy: 'The server is busy. Try again in a moment.',
+  offline: 'You are offline, and this needs a connection.',
+  unreachable: 'The server cannot be reached. Check your connection and try again.',
+  invalid_request: 'The server did not accept this. Check it and try again.',
+  not_found: 'That is no longer on the server.',
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+
+  unauthorized: 'Your sign-in has expired. Sign in again.',
+  invalid_credentials: 'The email or password is incorrect.',
+  wrong_password: 'That is not your current password.',
+  email_taken: 'That address already has an account. Sign in, or reset its password.',
+  invalid_reset_token: 'This link has expired or was already used. Ask for a new one.',
+  account_deleted: 'This account has been deleted.',
+  invalid_link: 'The link to this photo has expired. Open it again.',
+
+  daily_limit: 'You have used today’s {{scansPerDay}} scans.',
+  extraction_failed: 'The receipt could not be read. It did not use up a scan.',
+  hash_mismatch: 'The photo was damaged on its way to the server. Try again.',
+  photo_missing: 'The photo is no longer on this device.',
+  unsupported_file: 'That file is not a picture or PDF that Capazo can open.',
+  file_too_large: 'That file is over the limit of {{megabytes}} MB.',
+  too_many_pixels: 'That picture is over the limit of {{megapixels}} megapixels.',
+  too_many_photos: 'A receipt can have up to {{photosPerReceipt}} photos.',
+  too_many_pages: 'A PDF can have up to {{pdfPagesPerReceipt}} pages.',
+  too_many_lines: 'A receipt can have up to {{linesPerReceipt}} lines.',
+  batch_too_large: 'This change is too large to send.',
+
+  storage_full:
+    'This device is out of space, so that was not saved. Free some space and try again.',
+  storage_unreadable: 'The data on this device could not be read. Nothing has been changed.',
+  newer_release: 'The data on this device is from a newer Capazo. Update the app to open it.',
+
+  no_server: 'Enter your Capazo server’s address first.',
+  invalid_address: 'Enter an address such as capazo.example.com or 192.168.1.20:4180.',
+  insecure_address: 'Plain http is only for a server on your own network. Use https.',
+  not_capazo: 'Something answered at that address, but it is not a Capazo server.',
+  signed_in: 'Sign out before changing server.',
+};

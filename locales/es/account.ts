@@ -1,0 +1,52 @@
+import type { account as english } from '../en/account';
+
+export const account: typeof english = {
+  email: 'Correo electrónico',
+  password: 'Contraseña',
+  newPassword: 'Nueva contraseña',
+  confirmPassword: 'Confirmar contraseña',
+  currentPassword: 'Contraseña actual',
+  passwordHint: '{{min}} caracteres o más.',
+  language: 'Idioma',
+  welcome: {
+    tagline: 'Fotografía tus tickets. Descubre en qué se va el dinero y qué súper es más barato.',
+    signIn: 'Iniciar sesión',
+    forgot: '¿Has olvidado la contraseña?',
+    offline: 'Estás sin conexión. Hace falta para iniciar sesión.',
+    expired: 'Tu sesión ha caducado. Vuelve a entrar: no se ha perdido nada de este dispositivo.',
+    account_deleted: 'Tu cuenta y sus datos se han eliminado.',
+  },
+  create: {
+    title: 'Crear cuenta',
+    offline: 'Estás sin conexión. Hace falta para crear una cuenta.',
+    consent: 'Acepto que Capazo guarde y lea mis tickets para llevar mis gastos.',
+    notice: 'Leer el aviso de privacidad',
+  },
+  forgot: {
+    title: 'Restablecer contraseña',
+    heading: '¿No puedes entrar?',
+    hint: 'Escribe tu dirección y recibirás un enlace para elegir una nueva contraseña.',
+    send: 'Enviar enlace',
+    offline: 'Estás sin conexión. Hace falta para enviar el enlace.',
+    sent: 'Mira tu correo',
+    sentHint: 'Si existe una cuenta con {{email}}, el enlace ya va de camino.',
+    back: 'Volver a iniciar sesión',
+  },
+  renew: {
+    title: 'Elige una nueva contraseña',
+    hint: 'Se cerrará tu sesión en todos los dispositivos.',
+    save: 'Guardar contraseña',
+    offline: 'Estás sin conexión. Hace falta para cambiar la contraseña.',
+    done: 'Contraseña cambiada',
+    deadLink: 'Ese enlace ya no funciona',
+    again: 'Pedir otro enlace',
+  },
+  server: {
+    title: 'Tu servidor',
+    choose: 'Conectar con tu servidor',
+    current: 'Servidor: {{address}}',
+    address: 'Dirección del servidor',
+    hint: 'Capazo guarda tus tickets en un servidor propio. Escribe la dirección que mostró al arrancar.',
+    connect: 'Conectar',
+  },
+};
