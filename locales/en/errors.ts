@@ -37,5 +37,4 @@ export const errors = {
   invalid_address: 'Enter an address such as capazo.example.com or 192.168.1.20:4180.',
   insecure_address: 'Plain http is only for a server on your own network. Use https.',
   not_capazo: 'Something answered at that address, but it is not a Capazo server.',
-  signed_in: 'Sign out before changing server.',
 };

@@ -41,5 +41,4 @@ export const errors: typeof english = {
   invalid_address: 'Escribe una dirección como capazo.example.com o 192.168.1.20:4180.',
   insecure_address: 'El http sin cifrar es solo para un servidor de tu propia red. Usa https.',
   not_capazo: 'Algo responde en esa dirección, pero no es un servidor de Capazo.',
-  signed_in: 'Cierra la sesión antes de cambiar de servidor.',
 };
