@@ -1,0 +1,4 @@
+export * from './badges';
+export * from './rank';
+export * from './standing';
+export * from './streak';
