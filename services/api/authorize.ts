@@ -39,13 +39,7 @@ export function createAuthorizer(endpoint: AccountEndpoint) {
   async function renew(refused: Tokens): Promise<Tokens> {
     const current = await stored();
     if (current.refreshToken !== refused.refreshToken) return current;
-    try {
-      return await keep(await createPublicApi(endpoint).refresh(current.refreshToken));
-    } catch (error) {
-      const fromOtherTab = await stored();
-      if (fromOtherTab.refreshToken === current.refreshToken) throw error;
-      return fromOtherTab;
-    }
+    return keep(await createPublicApi(endpoint).refresh(current.refreshToken));
   }
 
   const renewTogether = (refused: Tokens) =>

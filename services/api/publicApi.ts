@@ -4,13 +4,15 @@ import { z } from 'zod';
 import { json, send, status, type Call, type Endpoint } from './http';
 import type { PublicApi } from './types';
 
+const healthSchema = z.object({ status: z.literal('ok') });
+
 export function createPublicApi(endpoint: Endpoint): PublicApi {
   const post = <T>(path: string, body: unknown, read: Call<T>['read']) =>
     send(endpoint, { method: 'POST', path, json: body, read });
 
   return {
     async health(timeoutMs) {
-      await send(endpoint, { method: 'GET', path: '/health', timeoutMs, read: json(z.object({})) });
+      await send(endpoint, { method: 'GET', path: '/health', timeoutMs, read: json(healthSchema) });
     },
     register: (registration) => post('/auth/register', registration, json(signedInSchema)),
     login: (login) => post('/auth/login', login, json(signedInSchema)),

@@ -4,6 +4,7 @@ import {
   COLLECTIONS,
   correctedOffset,
   encodeRecord,
+  isEdited,
   isInFlight,
   type Collection,
   type RecordOf,
@@ -18,11 +19,20 @@ import type { AppThunk } from '../types';
 import { scanFinished, type FinishedScan } from './events';
 import { resendEverything } from './resend';
 
-/** The server's version wins unless a later one waits here. On a tie the server has chosen. */
-function receive(change: Transaction, kind: Collection, incoming: RecordOf<Collection>): void {
+type AnyRecord = RecordOf<Collection>;
+
+/** On a tie the server has already chosen. */
+function outranks(local: AnyRecord, incoming: AnyRecord): boolean {
+  const isScanned = (record: AnyRecord) => 'lines' in record && !isEdited(record);
+  if (isScanned(local) !== isScanned(incoming)) return isScanned(incoming);
+  return local.updatedAt > incoming.updatedAt;
+}
+
+/** Takes the server's version, unless one that will replace it waits in the outbox. */
+function receive(change: Transaction, kind: Collection, incoming: AnyRecord): void {
   const name = { kind, id: incoming.id };
   const local = change.get(kind, incoming.id);
-  if (local && change.item(name) && local.updatedAt > incoming.updatedAt) {
+  if (local && change.item(name) && outranks(local, incoming)) {
     change.amend(name, { fallback: encodeRecord(kind, incoming) });
     return;
   }
@@ -30,26 +40,41 @@ function receive(change: Transaction, kind: Collection, incoming: RecordOf<Colle
   if (!isEqual(local, incoming)) change.set(kind, incoming.id, incoming);
 }
 
-/** Receives a receipt, and brings its scan, photos and draft into line with it. */
-function receiveReceipt(change: Transaction, incoming: Receipt): FinishedScan[] {
+/** Moves a queued scan on by what the server has of it. Gives it back if that is its result. */
+function settleScan(change: Transaction, incoming: Receipt, before?: Receipt): FinishedScan[] {
   const { id } = incoming;
-  const [before, scan] = [change.get('receipts', id), change.item(scanOf(id))];
-  receive(change, 'receipts', incoming);
+  const scan = change.item(scanOf(id));
+  if (incoming.imageKey === null) {
+    const serverLostPhoto = before?.imageKey && change.get('photos', id);
+    if (serverLostPhoto && !scan) change.enqueue(scanOf(id));
+    return [];
+  }
+  if (!scan || isInFlight(incoming)) return [];
   const receipt = change.get('receipts', id) ?? incoming;
-  if (receipt.deleted) {
+  if (incoming.state === 'failed') {
+    // A crash of the server fails a read too. Only the answer to an upload is final.
+    if (receipt.state === 'failed' && !scan.refusal) {
+      change.set('receipts', id, { ...receipt, state: 'queued', rejectReason: null });
+    }
+    return [];
+  }
+  change.dequeue(scan);
+  return before && isInFlight(before) && !isEdited(receipt)
+    ? [{ receipt, waited: scan.waited }]
+    : [];
+}
+
+function receiveReceipt(change: Transaction, incoming: Receipt): FinishedScan[] {
+  const before = change.get('receipts', incoming.id);
+  receive(change, 'receipts', incoming);
+  const { id, deleted, state, updatedAt } = change.get('receipts', incoming.id) ?? incoming;
+  if (deleted) {
     change.releaseReceipt(id);
     return [];
   }
-  if (receipt.state === 'confirmed' && receipt.updatedAt !== before?.updatedAt) {
-    change.set('drafts', id, null);
-  }
-
-  const serverLostPhoto = incoming.imageKey === null && before?.imageKey;
-  if (serverLostPhoto && !scan && change.get('photos', id)) change.enqueue(scanOf(id));
-  if (!scan || incoming.imageKey === null || isInFlight(incoming)) return [];
-  change.dequeue(scanOf(id));
-  const isNews = before && isInFlight(before) && receipt.state !== 'confirmed';
-  return isNews ? [{ receipt, waited: scan.waited }] : [];
+  // Saving a draft from before another device's edit would undo that edit unseen.
+  if (state === 'confirmed' && updatedAt !== before?.updatedAt) change.set('drafts', id, null);
+  return settleScan(change, incoming, before);
 }
 
 const applyPage =

@@ -2,6 +2,7 @@ import type { PushResult } from '@capazo/core/api';
 import {
   decodeRecord,
   encodeRecord,
+  stampAfter,
   type Collection,
   type RecordOf,
   type Records,
@@ -50,14 +51,17 @@ function recordsOf(batch: Sent[]): Partial<Records> {
 
 function settle(change: Transaction, { kind, record }: Sent, outcome: Outcome): void {
   const name = { kind, id: record.id };
-  const item = change.item(name);
-  if (!item) return;
+  const [item, current] = [change.item(name), change.get(kind, record.id)];
+  if (!item || !current) return;
   const { status, updatedAt = record.updatedAt } = outcome;
   const accepted = updatedAt === record.updatedAt ? record : { ...record, updatedAt };
 
-  if (change.get(kind, record.id)?.updatedAt !== record.updatedAt) {
-    // It was edited again on the way, and the answer says nothing about that edit.
-    if (status === 'applied') change.amend(name, { fallback: encodeRecord(kind, accepted) });
+  if (current.updatedAt !== record.updatedAt) {
+    // It was edited again on the way. That edit stays queued, and must outdate what was accepted.
+    if (status !== 'applied') return;
+    change.amend(name, { fallback: encodeRecord(kind, accepted) });
+    if (current.updatedAt > updatedAt) return;
+    change.set(kind, record.id, { ...current, updatedAt: stampAfter(updatedAt, updatedAt) });
   } else if (status === 'invalid') {
     change.amend(name, { refusal: knownCode(outcome.error?.code) });
   } else {

@@ -67,9 +67,7 @@ const findServer =
     };
     for (const server of candidateAddresses(typed)) {
       const health = createPublicApi({ server, transport }).health(ADDRESS_CHECK_MS);
-      const failure = await health.then(() => null, errorCodeOf);
-      // A server that is still starting says `busy`.
-      if (failure === null || failure === 'busy') return server;
+      if ((await health.then(() => null, errorCodeOf)) === null) return server;
     }
     if (somethingAnswered) throw new AppError('not_capazo');
     throw new AppError(getState().status.hasNetwork ? 'unreachable' : 'offline');

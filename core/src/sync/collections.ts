@@ -27,13 +27,11 @@ export const COLLECTIONS = Object.keys(RECORD_SCHEMAS) as [Collection, ...Collec
 export type RecordOf<C extends Collection> = z.output<(typeof RECORD_SCHEMAS)[C]>;
 export type Records = { [C in Collection]: RecordOf<C>[] };
 
-/** TypeScript cannot tell that a collection's schema gives that same collection's records. */
-const schemaOf = <C extends Collection>(collection: C) =>
-  RECORD_SCHEMAS[collection] as z.ZodType as z.ZodType<RecordOf<C>>;
+const SCHEMAS: { [C in Collection]: z.ZodType<RecordOf<C>> } = RECORD_SCHEMAS;
 
 /** A record as it travels. Throws on one that the server would refuse. */
 export const encodeRecord = <C extends Collection>(collection: C, record: RecordOf<C>): unknown =>
-  schemaOf(collection).encode(record);
+  SCHEMAS[collection].encode(record);
 
 export const decodeRecord = <C extends Collection>(collection: C, wire: unknown): RecordOf<C> =>
-  schemaOf(collection).parse(wire);
+  SCHEMAS[collection].parse(wire);
