@@ -1,6 +1,10 @@
 import type { CategoryKey } from '../categories';
-import { KEY_LENGTH, UNEDITED, type Catalogue, type Product, type Size } from '../entities';
+import { KEY_LENGTH, LIMITS, UNEDITED, type Catalogue, type Product, type Size } from '../entities';
 import { foldWords } from '../text';
+import { displayNameOf } from './display';
+import { meaningOf } from './meaning';
+import { readName } from './reading';
+import { piecesOf, splitSize } from './size';
 
 export interface ProductIdentity {
   normalizedName: string;
@@ -8,9 +12,31 @@ export interface ProductIdentity {
   size: Size | null;
 }
 
+function readIdentity(tillName: string): ProductIdentity {
+  const printed = tillName.trim().slice(0, LIMITS.nameLength) || '?';
+  const { size, rest } = splitSize(printed);
+  const reading = readName(rest);
+  const { key, words, count } = meaningOf(reading);
+  // A name that is all label and size, such as `TESCO 500G`, can only stand for itself.
+  const normalizedName = key || foldWords(printed) || printed;
+  const displayName = (key && displayNameOf(words, reading.lexicon.language)) || printed;
+  return {
+    normalizedName: normalizedName.slice(0, KEY_LENGTH),
+    displayName: displayName.slice(0, LIMITS.nameLength).trim(),
+    size: size ?? (count === null ? null : piecesOf(count)),
+  };
+}
+
+/** A household buys the same things again and again, so most names have been met before. */
+const remembered = new Map<string, ProductIdentity>();
+const MOST_REMEMBERED = 10_000;
+
 /** What a till name says about the product and its pack. */
 export function identifyProduct(tillName: string): ProductIdentity {
-  return { normalizedName: foldWords(tillName), displayName: tillName.trim(), size: null };
+  const identity = remembered.get(tillName) ?? readIdentity(tillName);
+  if (remembered.size >= MOST_REMEMBERED) remembered.clear();
+  remembered.set(tillName, identity);
+  return identity;
 }
 
 /** The id derives from the normalized name, so two offline devices agree on it. */

@@ -1,0 +1,52 @@
+/**
+ * What a word does in a name. Only nouns keep their order: milk chocolate is not chocolate milk,
+ * but a form such as soup is what the product is wherever it stands.
+ */
+export type Role = 'noun' | 'form' | 'qualifier' | 'brand' | 'filler' | 'unknown';
+
+export interface Word {
+  /** The same for every spelling, number and gender of the word. */
+  key: string;
+  shown: string;
+  role: Role;
+  /** The till printed less than is shown. */
+  expanded?: boolean;
+}
+
+/** Words with white space between them, spelt as they are to be shown. */
+type List = string;
+
+/** Entries of the form `left: right`, with a semicolon after each. */
+export type Table = string;
+
+/** The words of one language. */
+export interface Vocabulary {
+  nouns: List;
+  forms: List;
+  qualifiers: List;
+  /** Words that say nothing about which product it is. */
+  fillers: List;
+  /** `word: other spelling, other spelling`. Each is shown as it is spelt. */
+  variants: Table;
+  /** `in full: short, short` */
+  abbreviations: Table;
+  /** Gives a word's plurals and genders. */
+  inflect: (word: string, role: Role) => string[];
+}
+
+/** Everyday products, whose names may carry certain words without naming anything else. */
+export interface StapleGroup {
+  /** Words that any staple of the group may carry. */
+  optional: List;
+  /** `name, other name: optional words`, where the colon and what follows may be left out. */
+  staples: Table;
+}
+
+/** Which different wordings of one language mean the same product. */
+export interface Equivalences {
+  /** `wording: other wording, other wording` */
+  synonyms: Table;
+  /** `words: words that go without saying beside any of those` */
+  implied: Table;
+  stapleGroups: readonly StapleGroup[];
+}

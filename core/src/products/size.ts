@@ -1,0 +1,129 @@
+import { sizeField, type Size } from '../entities';
+
+const PINT = 0.568;
+
+const MEASURES: readonly (readonly [spellings: string, one: Size])[] = [
+  ['kg kgs kgr k kilo kilos quilo quilos', { amount: 1, unit: 'kg' }],
+  ['g gr grs gm gms grm gram grams gramos', { amount: 0.001, unit: 'kg' }],
+  ['lb lbs', { amount: 0.4536, unit: 'kg' }],
+  ['oz', { amount: 0.02835, unit: 'kg' }],
+  ['l lt lts ltr ltrs lit litre litres liter liters litro litros', { amount: 1, unit: 'l' }],
+  ['cl', { amount: 0.01, unit: 'l' }],
+  ['ml cc', { amount: 0.001, unit: 'l' }],
+  ['pt pts pnt pint pints', { amount: PINT, unit: 'l' }],
+];
+
+const MEASURE_OF = new Map(
+  MEASURES.flatMap(([spellings, one]) => spellings.split(' ').map((unit) => [unit, one] as const)),
+);
+
+const NUMBER = String.raw`(\d/\d|\d+(?:[.,']\d+)?|(?<![\p{L}\d])[.,]\d+)`;
+const UNIT = `(${[...MEASURE_OF.keys()].join('|')})`;
+const TIMES = String.raw`\s*[x×*]\s*`;
+const START = String.raw`(?<!\p{L})`;
+const END = String.raw`(?![\p{L}\d%])\.?`;
+const PIECES =
+  'pk|pck|pack|pc|pcs|pce|pieces|ct|u|ud|uds|un|und|uni|unid|unidades|unitats|pzas|' +
+  'washes|wash|w|lav|lavados|dosis|sobres|sachets|sheets';
+
+const pattern = (source: string) => new RegExp(`(?:${source})${END}`, 'iu');
+
+const COUNT_BY_MEASURE = pattern(
+  String.raw`(\d+)(?:\s*(?:${PIECES})\.?)?${TIMES}${NUMBER}\s*${UNIT}`,
+);
+const MEASURE_BY_COUNT = pattern(String.raw`${NUMBER}\s*${UNIT}\.?${TIMES}(\d+)`);
+const CANS = pattern(String.raw`(\d+)${TIMES}(275|330|440|568)m?`);
+const MEASURE = pattern(String.raw`${NUMBER}\s*${UNIT}`);
+/** Spanish tills count the pack first and then measure one of its pieces: `PACK 4 125G`. */
+const PACK_OF = pattern(
+  String.raw`${START}(?:(?:pack|pk|paq)[\s.-]*(?:de |of )?|p[.-]?)(\d{1,3})(?![.,]\d)`,
+);
+const COUNTS = [
+  pattern(String.raw`(?<![\d.,])(\d+)(?:[\s-]*(?:${PIECES})|'?s)`),
+  pattern(String.raw`(?<=\p{L}{3}.*)(\d+)\s*(?:rolls?|rollos?|rotlles?|bags|bolsitas)`),
+  pattern(String.raw`(?<![\p{L}\d])[x×]\s?(\d+)`),
+  pattern(String.raw`(\d+)\s?[x×]\d*`),
+];
+const DOZENS = pattern(
+  String.raw`(?:(1/2|half a|half|media|mitja)|(\d+))?\s*${START}(?:dozen|doz|docenas?|dotzen(?:a|es)|dna|doc)`,
+);
+/** Lengths, and counts such as `6-7 UD`, leave the name but give no size. */
+const VAGUE = pattern(
+  String.raw`\d+\s*[-/]\s*\d+\s*(?:${PIECES})|(?:\d+${TIMES})?\d+(?:[.,]\d+)?\s*(?:mm|cm|m|mts?|metres?|metros?)(?!\+)`,
+);
+
+/** In `12 L` eggs the letter is a grade, and a bin bag's litres are not what is in the pack. */
+const EGGS = /\b(eggs?|huevos?|ous?)\b/i;
+const BIN_BAGS = /\b(bin|refuse|liners?|basura|escombr|brossa)/i;
+
+const numberOf = (printed: string): number => {
+  const [top = '', bottom = '1'] = printed.replace(/[,']/, '.').split('/');
+  return Number(top) / Number(bottom);
+};
+
+function measureOf(printed = '', unit = '', count = 1): Size | null {
+  const one = MEASURE_OF.get(unit.toLowerCase());
+  if (!one) return null;
+  const thousands = one.amount === 0.001 && /^[1-9][.,]\d{3}$/.test(printed);
+  return { ...one, amount: numberOf(printed) * (thousands ? 1000 : 1) * one.amount * count };
+}
+
+export const piecesOf = (amount: number): Size => ({ amount, unit: 'each' });
+
+/** Cuts sizes out of a name, one after another. */
+class Cutter {
+  constructor(public rest: string) {}
+
+  cut(size: RegExp): (string | undefined)[] | undefined {
+    const found = size.exec(this.rest);
+    if (found) this.rest = this.rest.replace(size, ' ');
+    return found?.slice(1);
+  }
+}
+
+function cutMultipack(name: Cutter): Size | null {
+  const before = name.cut(COUNT_BY_MEASURE);
+  if (before) return measureOf(before[1], before[2], Number(before[0]));
+  const after = name.cut(MEASURE_BY_COUNT);
+  if (after) return measureOf(after[0], after[1], Number(after[2]));
+  const cans = name.cut(CANS);
+  return cans ? measureOf(cans[1], 'ml', Number(cans[0])) : null;
+}
+
+function cutCount(name: Cutter): number | null {
+  const dozens = name.cut(DOZENS);
+  if (dozens) return dozens[0] ? 6 : 12 * Number(dozens[1] ?? 1);
+  const [count] = COUNTS.flatMap((form) => name.cut(form) ?? []);
+  return count === undefined ? null : Number(count);
+}
+
+function cutSize(name: Cutter): Size | null {
+  const multipack = cutMultipack(name);
+  const [amount, unit] = name.cut(MEASURE) ?? [];
+  const measure = measureOf(amount, unit);
+  // The same size in other units: `2.272L 4 Pints`.
+  name.cut(MEASURE);
+  name.cut(VAGUE);
+  const count = cutCount(name);
+  const packOf = Number(name.cut(PACK_OF)?.[0] ?? 0) || null;
+  if (multipack) return multipack;
+
+  const pieces = packOf ?? count;
+  if (!measure) return pieces === null ? null : piecesOf(pieces);
+  // A volume beside a count is that of one bottle, but a weight is that of the whole pack.
+  const times = measure.unit === 'l' ? pieces : packOf;
+  return { ...measure, amount: measure.amount * (times ?? 1) };
+}
+
+/** Splits a till name into how much its pack holds and the rest. */
+export function splitSize(tillName: string): { size: Size | null; rest: string } {
+  if (!/\d|do[zct]|dna/i.test(tillName)) return { size: null, rest: tillName };
+  const name = new Cutter(tillName);
+  let kept = '';
+  if (EGGS.test(tillName)) name.rest = tillName.replace(/(\d+)\s*([lm])\b/i, '$1u $2');
+  if (BIN_BAGS.test(tillName)) kept = name.cut(MEASURE)?.[0]?.concat('L') ?? '';
+
+  const found = cutSize(name);
+  const size = found && sizeField.safeParse({ ...found, amount: Number(found.amount.toFixed(4)) });
+  return { size: size?.data ?? null, rest: `${name.rest} ${kept}` };
+}
