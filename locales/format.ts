@@ -1,7 +1,10 @@
+import type { Span } from '@capazo/core/analytics';
 import { categoryName, type CategoryKey } from '@capazo/core/categories';
 import {
   formatDecimal,
   formatMoney,
+  formatPercent,
+  formatRoundMoney,
   formatUnitPrice,
   type Locale,
   type Mills,
@@ -9,12 +12,15 @@ import {
 } from '@capazo/core/money';
 import { dayOf, hasTime, type Day, type Instant, type WallClock } from '@capazo/core/time';
 import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 
 const DATE_LOCALES = { en: enGB, es };
 
 const DAY_PATTERNS = {
+  date: { en: 'd', es: 'd' },
   short: { en: 'd MMM', es: 'd MMM' },
   weekday: { en: 'EEE d MMM', es: 'EEE d MMM' },
   medium: { en: 'd MMM yyyy', es: 'd MMM yyyy' },
@@ -22,6 +28,8 @@ const DAY_PATTERNS = {
   month: { en: 'MMMM yyyy', es: "MMMM 'de' yyyy" },
   monthName: { en: 'MMMM', es: 'MMMM' },
   monthShort: { en: 'MMM', es: 'MMM' },
+  monthYearShort: { en: 'MMM yyyy', es: 'MMM yyyy' },
+  year: { en: 'yyyy', es: 'yyyy' },
   weekdayShort: { en: 'EEE', es: 'EEE' },
 };
 export type DayStyle = keyof typeof DAY_PATTERNS;
@@ -41,12 +49,20 @@ function formatsFor(locale: Locale) {
   return {
     locale,
     day,
+    /** `4 – 10 Jan 2027`: what both ends share is said once. */
+    span: ({ from, to }: Span) => {
+      if (from === to) return day(to);
+      if (isSameMonth(noonOf(from), noonOf(to))) return `${day(from, 'date')} – ${day(to)}`;
+      return `${day(from, isSameYear(noonOf(from), noonOf(to)) ? 'short' : 'medium')} – ${day(to)}`;
+    },
     wallClock: (printed: WallClock, style?: DayStyle) =>
       hasTime(printed) ? `${day(printed, style)}, ${printed.slice(-5)}` : day(printed, style),
     /** A moment's time of day on this device. */
     time: (moment: Instant) => format(moment, 'HH:mm'),
     money: (amount: Minor, currency: string) => formatMoney(amount, currency, locale),
     unitPrice: (price: Mills, currency: string) => formatUnitPrice(price, currency, locale),
+    roundMoney: (amount: Minor, currency: string) => formatRoundMoney(amount, currency, locale),
+    percent: (share: number, decimals?: number) => formatPercent(share, locale, decimals),
     decimal: (value: number, decimals?: number) => formatDecimal(value, locale, decimals),
     category: (key: CategoryKey) => categoryName(key, locale),
   };

@@ -21,7 +21,7 @@ const currencyFormat = (locale: Locale, currency: string, maximumFractionDigits:
     currency,
     // Spanish writes pounds as "GBP" unless asked; other signs stay distinct, as in "US$".
     currencyDisplay: currency === 'GBP' ? 'narrowSymbol' : 'symbol',
-    minimumFractionDigits: 2,
+    minimumFractionDigits: Math.min(2, maximumFractionDigits),
     maximumFractionDigits,
   });
 
@@ -32,6 +32,14 @@ export const formatMoney = (amount: Minor, currency: string, locale: Locale): st
 /** As `formatMoney`, with a third decimal where the price has one. */
 export const formatUnitPrice = (price: Mills, currency: string, locale: Locale): string =>
   currencyFormat(locale, currency, 3).format(fromMills(price));
+
+/** A round figure on a chart's axis: `£40`, and `£2.50` only where it has decimals. */
+export const formatRoundMoney = (amount: Minor, currency: string, locale: Locale): string =>
+  currencyFormat(locale, currency, amount % 100 === 0 ? 0 : 2).format(fromMinor(amount));
+
+/** A share of 0.125 is `12.5%` or `12,5 %`, given one decimal. */
+export const formatPercent = (share: number, locale: Locale, decimals = 0): string =>
+  numberFormat(locale, { style: 'percent', maximumFractionDigits: decimals }).format(share);
 
 /** A number as it would be typed: no grouping, and from `decimals` to three decimals. */
 export const formatDecimal = (value: number, locale: Locale, decimals = 0): string =>

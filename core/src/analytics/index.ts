@@ -1,0 +1,5 @@
+export * from './periods';
+export * from './split';
+export * from './summary';
+export * from './tally';
+export * from './window';

@@ -1,0 +1,56 @@
+import { groceriesOf, purchasesIn, type Span, type Viewpoint } from '../analytics';
+import { sumOf, type Minor } from '../money';
+import type { Purchase } from '../receipts';
+import { addDays, type Day } from '../time';
+import { pricesOf, rankStores, type Ranking } from './ranking';
+import { sightingsByProduct, type Products } from './sightings';
+import { totalsByProduct, type ProductTotal } from './totals';
+
+/** A product is regular once it is on this many receipts. */
+export const REGULAR_TIMES = 3;
+export const RECENT_DAYS = 90;
+
+/** It runs to tomorrow, which a till in another time zone may have reached already. */
+export const recentSpan = (today: Day): Span => ({
+  from: addDays(today, -RECENT_DAYS),
+  to: addDays(today, 1),
+});
+
+export type Regular = ProductTotal & Ranking;
+
+export interface Comparison {
+  currency: string;
+  /** The largest saving first, then the most often bought. */
+  regulars: Regular[];
+  /** The sum of the monthly savings. */
+  saving: Minor;
+  /** The stores whose price for some regular product stands beside another store's. */
+  storeIds: ReadonlySet<string>;
+}
+
+const savingOf = (regular: Regular): Minor => regular.verdict?.saving ?? 0;
+
+const UNPRICED: Ranking = { ranked: [], unranked: [], verdict: null };
+
+export function compareRegulars(
+  purchases: readonly Purchase[],
+  products: Products,
+  { currency, today }: Viewpoint,
+): Comparison {
+  const groceries = groceriesOf(purchases, currency);
+  const recent = sightingsByProduct(purchasesIn(groceries, recentSpan(today)), products);
+  const regulars = totalsByProduct(groceries, products)
+    .filter((total) => total.times >= REGULAR_TIMES)
+    .map((total): Regular => {
+      const sightings = recent.get(total.product);
+      return { ...total, ...(sightings ? rankStores(sightings, today) : UNPRICED) };
+    })
+    .sort((a, b) => savingOf(b) - savingOf(a) || b.times - a.times);
+  const rivals = regulars.map(pricesOf).filter((prices) => prices.length > 1);
+  return {
+    currency,
+    regulars,
+    saving: sumOf(regulars, savingOf),
+    storeIds: new Set(rivals.flat().map((price) => price.storeId)),
+  };
+}

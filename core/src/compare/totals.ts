@@ -1,0 +1,33 @@
+import type { Product } from '../entities';
+import type { Minor } from '../money';
+import type { Purchase } from '../receipts';
+import { isRefund, productFinder, type Products } from './sightings';
+
+export interface ProductTotal {
+  product: Product;
+  /** On how many receipts: three tins in one basket are one time. */
+  times: number;
+  /** After its lines' own discounts and refunds. */
+  spent: Minor;
+}
+
+export function totalsByProduct(
+  purchases: readonly Purchase[],
+  products: Products,
+): ProductTotal[] {
+  const productOf = productFinder(products);
+  const tallies = new Map<Product, { times: number; spent: Minor; counted: Purchase | null }>();
+  for (const receipt of purchases) {
+    for (const line of receipt.lines) {
+      const product = productOf(line);
+      if (!product) continue;
+      let tally = tallies.get(product);
+      if (!tally) tallies.set(product, (tally = { times: 0, spent: 0, counted: null }));
+      tally.spent += line.lineTotal;
+      if (tally.counted === receipt || isRefund(line)) continue;
+      tally.counted = receipt;
+      tally.times += 1;
+    }
+  }
+  return [...tallies].map(([product, { times, spent }]) => ({ product, times, spent }));
+}

@@ -1,0 +1,14 @@
+import { compareRegulars } from '@capazo/core/compare';
+import type { Day } from '@capazo/core/time';
+
+import type { RootState } from '../reducer';
+import { selectCurrency } from '../selectors/account';
+import { selectCatalogue, selectPurchases } from '../selectors/records';
+import { createStableSelector } from '../selectors/stable';
+
+/** It reads every line of the history, so call it when its answer is needed, not on each save. */
+export const selectComparison = createStableSelector(
+  [selectPurchases, selectCatalogue, selectCurrency, (_: RootState, today: Day) => today],
+  (purchases, catalogue, currency, today) =>
+    compareRegulars(purchases, catalogue, { currency, today }),
+);
