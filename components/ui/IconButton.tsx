@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
   icon: IconName;
   color?: ColorName;
   /** Without its circle, for use inside a card or a field. */

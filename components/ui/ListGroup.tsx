@@ -34,7 +34,7 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** In place of the chevron. */
   trailing?: ReactNode;
-  /** For a screen reader, where the title is not enough. */
+  /** For a screen reader, where the text in view is not enough. */
   label?: string;
   onPress?: () => void;
 }
@@ -67,7 +67,7 @@ export function ListRow({
   );
   if (!onPress) return content;
   return (
-    <Touchable label={label ?? title} accessibilityHint={subtitle} onPress={onPress}>
+    <Touchable label={label ?? null} onPress={onPress}>
       {content}
     </Touchable>
   );

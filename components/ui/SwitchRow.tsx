@@ -36,8 +36,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
     <Touchable
       role="switch"
       aria-checked={value}
-      label={row.title}
-      accessibilityHint={row.subtitle}
+      label={null}
       disabled={disabled}
       onPress={() => onChange(!value)}
     >

@@ -8,8 +8,11 @@ export interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPressIn' | 'onPressOut'
 > {
-  /** What a screen reader says. Every control needs one. */
-  label: string;
+  /**
+   * What a screen reader says. It must contain the text in view, which is what voice control
+   * listens for. Null where that text says it all, as in a row or card.
+   */
+  label: string | null;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -21,7 +24,7 @@ export function Touchable({ label, role = 'button', style, ...props }: Touchable
   return (
     <AnimatedPressable
       role={role}
-      aria-label={label}
+      aria-label={label ?? undefined}
       {...props}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
