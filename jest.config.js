@@ -1,3 +1,5 @@
+const pushGateway = require('./plugins/pushGateway');
+
 /** Libraries that are published as ES modules or with JSX, which Jest must therefore transform. */
 const UNTRANSPILED = [
   ...[
@@ -20,7 +22,7 @@ module.exports = {
     testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', [pushGateway.alias]: pushGateway.path },
     modulePathIgnorePatterns: ['<rootDir>/(dist|data|\\.cache)/'],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED.join('|')})`,

@@ -1,0 +1,4 @@
+export * from './inbox';
+export * from './kinds';
+export * from './plan';
+export type { Tip } from './tips';
