@@ -36,9 +36,8 @@ export function ShareRow({
 }: ShareRowProps) {
   const format = useFormat();
   const percent = format.percent(share, share < SMALL_SHARE ? 1 : 0);
-  const label = `${name}: ${format.money(money.amount, money.currency)}, ${percent}`;
   return (
-    <Touchable label={label} onPress={onPress}>
+    <Touchable label={null} onPress={onPress}>
       <Inline gap="gap" style={styles.row}>
         {leading}
         <Stack grow gap="xxs">

@@ -9,6 +9,10 @@ export const rules = {
   not_a_number: 'Enter a number, such as 1.50.',
   too_many_decimals: 'That has too many decimals.',
   ambiguous: 'That could be decimals or thousands. Use two decimals, or no separator.',
+  not_positive: 'Enter a number above zero.',
+  not_whole: 'Enter a whole number.',
+  year_unlikely: 'Check the year.',
+  ends_before_start: 'The last day cannot come before the first.',
   too_large: 'That number is too large.',
   name_long: 'Use at most {{nameLength}} characters.',
 };

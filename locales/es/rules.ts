@@ -11,6 +11,10 @@ export const rules: typeof english = {
   not_a_number: 'Escribe un número, como 1,50.',
   too_many_decimals: 'Tiene demasiados decimales.',
   ambiguous: 'Podrían ser decimales o miles. Usa dos decimales o quita el separador.',
+  not_positive: 'Escribe un número mayor que cero.',
+  not_whole: 'Escribe un número entero.',
+  year_unlikely: 'Revisa el año.',
+  ends_before_start: 'El último día no puede ser anterior al primero.',
   too_large: 'Ese número es demasiado grande.',
   name_long: 'Usa {{nameLength}} caracteres como máximo.',
 };

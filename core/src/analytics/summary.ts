@@ -76,3 +76,7 @@ export function summarisePeriod(
     change: earlier > 0 ? { against, difference, ratio: difference / earlier } : null,
   };
 }
+
+/** What offers, loyalty prices and coupons took off, on single lines and on whole baskets. */
+export const discountsOf = (purchases: readonly Purchase[]): Minor =>
+  sumOf(purchases, ({ lines }) => sumOf(lines, (line) => line.discount));

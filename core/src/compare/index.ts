@@ -1,7 +1,11 @@
 export type { Basis } from './basis';
+export * from './inflation';
+export * from './merges';
+export * from './packSize';
 export * from './pricePoints';
 export type { StorePrice } from './prices';
+export * from './profile';
 export * from './ranking';
 export * from './regulars';
-export type { Sighting } from './sightings';
+export { isRefund, type Sighting } from './sightings';
 export * from './totals';

@@ -17,19 +17,17 @@ export type PricePoint = z.infer<typeof pricePointSchema>;
 
 /** One for each product line of each confirmed receipt. Being derived, they go with their receipt. */
 export const pricePointsOf = (receipts: readonly Receipt[]): PricePoint[] =>
-  receipts
-    .filter(isPurchase)
-    .flatMap(({ id: receiptId, storeId, purchasedAt, lines }) =>
-      lines.flatMap(({ id, productId, unitPrice }) =>
-        productId === null
-          ? []
-          : {
-              id: `${receiptId}:${id}`,
-              productId,
-              storeId,
-              unitPrice,
-              observedAt: purchasedAt,
-              receiptId,
-            },
-      ),
-    );
+  receipts.filter(isPurchase).flatMap(({ id: receiptId, storeId, purchasedAt, lines }) =>
+    lines.flatMap(({ id, productId, unitPrice }) =>
+      productId === null
+        ? []
+        : {
+            id: `${receiptId}:${id}`,
+            productId,
+            storeId,
+            unitPrice,
+            observedAt: purchasedAt,
+            receiptId,
+          },
+    ),
+  );

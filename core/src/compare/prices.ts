@@ -28,6 +28,9 @@ export const quotesByStore = (sightings: readonly Sighting[]): Quote[][] => [
   ...group(sightings.filter(isQuote), (quote) => quote.receipt.storeId).values(),
 ];
 
+export const latestQuotes = (sightings: readonly Sighting[]): Quote[] =>
+  quotesByStore(sightings).flatMap(([quote]) => quote ?? []);
+
 /** Not rounded, since it is yet to be multiplied or compared. */
 export const exactPrice = (sighting: Sighting, basis: Basis): number =>
   sighting.line.unitPrice / amountIn(basis, sighting);

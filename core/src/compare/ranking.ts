@@ -1,7 +1,7 @@
 import { millsToMinor, minorToMills, roundHalfAway, sumOf, type Mills, type Minor } from '../money';
 import { dayOf, daysBetween, type Day } from '../time';
 import { amountIn, chooseYardstick, ownBasis } from './basis';
-import { exactPrice, quotesByStore, storePrice, type StorePrice } from './prices';
+import { exactPrice, latestQuotes, storePrice, type StorePrice } from './prices';
 import { isRefund, type Sighting } from './sightings';
 
 const DAYS_IN_MONTH = 30;
@@ -44,7 +44,7 @@ function verdictFor(cheapest: StorePrice, bought: readonly Sighting[], today: Da
 
 /** Sets side by side each store's latest price among one product's sightings. */
 export function rankStores(sightings: readonly Sighting[], today: Day): Ranking {
-  const latest = quotesByStore(sightings).flatMap(([quote]) => quote ?? []);
+  const latest = latestQuotes(sightings);
   const yardstick = chooseYardstick(latest);
   const ranked = latest
     .filter(yardstick.fits)
@@ -61,3 +61,19 @@ export function rankStores(sightings: readonly Sighting[], today: Day): Ranking 
 }
 
 export const pricesOf = ({ ranked, unranked }: Ranking): StorePrice[] => [...ranked, ...unranked];
+
+/** Stores that tie are all cheapest, unless every store ties. */
+export const isCheapest = (price: StorePrice, { ranked, verdict }: Ranking): boolean =>
+  ranked.includes(price) &&
+  price.price === verdict?.cheapest.price &&
+  ranked.some((rival) => rival.price > price.price);
+
+/** What a ranking has to tell, from the most to the least. */
+export const STANDINGS = ['saving', 'best', 'needsSize', 'oneStore', 'noPrice'] as const;
+export type Standing = (typeof STANDINGS)[number];
+
+export function standingOf({ ranked, unranked, verdict }: Ranking): Standing {
+  if (verdict) return verdict.saving > 0 ? 'saving' : 'best';
+  if (unranked.length > 0) return 'needsSize';
+  return ranked.length > 0 ? 'oneStore' : 'noPrice';
+}

@@ -1,9 +1,12 @@
+import { groups } from 'd3-array';
+
 import { groceriesOf, purchasesIn, type Span, type Viewpoint } from '../analytics';
+import type { Product } from '../entities';
 import { sumOf, type Minor } from '../money';
 import type { Purchase } from '../receipts';
 import { addDays, type Day } from '../time';
-import { pricesOf, rankStores, type Ranking } from './ranking';
-import { sightingsByProduct, type Products } from './sightings';
+import { isCheapest, pricesOf, rankStores, type Ranking } from './ranking';
+import { sightingsByProduct, type Products, type Sighting } from './sightings';
 import { totalsByProduct, type ProductTotal } from './totals';
 
 /** A product is regular once it is on this many receipts. */
@@ -26,6 +29,9 @@ export interface Comparison {
   saving: Minor;
   /** The stores whose price for some regular product stands beside another store's. */
   storeIds: ReadonlySet<string>;
+  /** What it was made from: every product bought, regular or not, and its recent lines. */
+  totals: ProductTotal[];
+  recent: ReadonlyMap<Product, Sighting[]>;
 }
 
 const savingOf = (regular: Regular): Minor => regular.verdict?.saving ?? 0;
@@ -39,7 +45,8 @@ export function compareRegulars(
 ): Comparison {
   const groceries = groceriesOf(purchases, currency);
   const recent = sightingsByProduct(purchasesIn(groceries, recentSpan(today)), products);
-  const regulars = totalsByProduct(groceries, products)
+  const totals = totalsByProduct(groceries, products);
+  const regulars = totals
     .filter((total) => total.times >= REGULAR_TIMES)
     .map((total): Regular => {
       const sightings = recent.get(total.product);
@@ -52,5 +59,15 @@ export function compareRegulars(
     regulars,
     saving: sumOf(regulars, savingOf),
     storeIds: new Set(rivals.flat().map((price) => price.storeId)),
+    totals,
+    recent,
   };
+}
+
+/** For how many regular products each store is the cheapest, the most first. */
+export function cheapestStores({ regulars }: Comparison): { storeId: string; wins: number }[] {
+  const best = regulars.flatMap((each) => each.ranked.filter((price) => isCheapest(price, each)));
+  return groups(best, (price) => price.storeId)
+    .map(([storeId, prices]) => ({ storeId, wins: prices.length }))
+    .sort((a, b) => b.wins - a.wins);
 }

@@ -35,18 +35,18 @@ function sizeOf(line: Line, receipt: Purchase, product: Product, products: Produ
   return suppliedSize(products.product(line.productId), receipt) ?? null;
 }
 
-/** The lines of each wanted product, newest first. */
+/** The lines of each product, or of `only` one, newest first. */
 export function sightingsByProduct(
   purchases: readonly Purchase[],
   products: Products,
-  isWanted: (product: Product) => boolean = () => true,
+  only?: Product,
 ): Map<Product, Sighting[]> {
   const productOf = productFinder(products);
   const sightings = new Map<Product, Sighting[]>();
   for (const receipt of purchases) {
     for (const line of receipt.lines) {
       const product = productOf(line);
-      if (!product || !isWanted(product)) continue;
+      if (!product || (only && product !== only)) continue;
       const sighting = { receipt, line, size: sizeOf(line, receipt, product, products) };
       const later = sightings.get(product);
       if (later) later.push(sighting);

@@ -31,3 +31,9 @@ export function totalsByProduct(
   }
   return [...tallies].map(([product, { times, spent }]) => ({ product, times, spent }));
 }
+
+/** The products that most was spent on, the most first. */
+export const topProducts = (purchases: readonly Purchase[], products: Products): ProductTotal[] =>
+  totalsByProduct(purchases, products)
+    .filter((total) => total.spent > 0)
+    .sort((a, b) => b.spent - a.spent);
