@@ -46,7 +46,7 @@ export default defineConfig(
       ...rulesOf(typescript.configs.recommendedTypeChecked),
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf)$'] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['/crashlytics$'] }],
     },
   },
   mayNotImport(appFiles, '@capazo/reader', '@capazo/server', 'node:*'),

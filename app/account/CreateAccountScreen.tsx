@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { BasketBanner } from '@/components/account/BasketBanner';
 import { Consent } from '@/components/account/Consent';
 import { EmailField, NewPasswordFields } from '@/components/account/fields';
 import { newAccountForm } from '@/components/account/forms';
@@ -32,6 +33,7 @@ export function CreateAccountScreen({ navigation }: StackScreen<'CreateAccount'>
   return (
     <Screen title={t('account.create.title')}>
       <NeedsConnection message={t('account.create.offline')} />
+      <BasketBanner title={t('account.create.pitch')} detail={t('account.create.pitchDetail')} />
       <LanguagePicker />
       <EmailField {...form.bind('email', 'password')} />
       <NewPasswordFields

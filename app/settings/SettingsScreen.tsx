@@ -1,8 +1,9 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
+import { BasketBanner } from '@/components/account/BasketBanner';
+import { ServerChoice } from '@/components/account/ServerChoice';
 import { NotificationSwitches } from '@/components/notifications/NotificationSwitches';
-import { AccountCard } from '@/components/settings/AccountCard';
 import { ExportRow } from '@/components/settings/ExportRow';
 import { PreferencesCard } from '@/components/settings/PreferencesCard';
 import { SignOutRow } from '@/components/settings/SignOutRow';
@@ -18,7 +19,7 @@ export function SettingsScreen({ navigation }: StackScreen<'Settings'>) {
 
   return (
     <Screen title={t('settings.title')}>
-      <AccountCard user={user} />
+      <BasketBanner title={t('settings.yours')} detail={user.email} />
       <Section quiet title={t('settings.preferences')}>
         <PreferencesCard preferences={user} />
       </Section>
@@ -52,6 +53,7 @@ export function SettingsScreen({ navigation }: StackScreen<'Settings'>) {
           />
         </ListGroup>
       </Section>
+      <ServerChoice />
       <Text variant="caption" align="center">
         {t('settings.version', { version: Constants.expoConfig?.version })}
       </Text>

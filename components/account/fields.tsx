@@ -14,6 +14,7 @@ export function EmailField<Values extends FieldValues>(props: Props<Values>) {
     <BoundField
       {...verbatim}
       label={t('account.email')}
+      placeholder={t('account.emailExample')}
       icon="email-outline"
       inputMode="email"
       autoComplete="email"

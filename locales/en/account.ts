@@ -1,5 +1,6 @@
 export const account = {
   email: 'Email',
+  emailExample: 'you@example.com',
   password: 'Password',
   newPassword: 'New password',
   confirmPassword: 'Confirm password',
@@ -16,6 +17,8 @@ export const account = {
   },
   create: {
     title: 'Create account',
+    pitch: 'Every receipt, remembered',
+    pitchDetail: 'Private, with no adverts, and it works offline.',
     offline: 'You are offline. Creating an account needs a connection.',
     consent: 'I agree to Capazo storing and reading my receipts to track my spending.',
     notice: 'Read the privacy notice',

@@ -25,7 +25,7 @@ export const privacy = {
     },
     deletion: {
       title: 'Deleting it',
-      text: 'Your data is kept until you delete your account, which withdraws your consent and erases it from the server at once. A marker with no readable personal data stays for 30 days, so that your other devices clear themselves. Backups older than 30 days are removed whenever a new one is made.',
+      text: 'A deleted receipt’s photo is erased after 30 days. The rest is kept until you delete your account, which withdraws your consent and erases it from the server at once. A marker with no readable personal data stays, so that your other devices clear themselves. Backups older than 30 days are removed whenever a new one is made.',
     },
   },
 };

@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Settings',
-  since: 'With Capazo since {{month}}',
+  yours: 'Your Capazo',
   preferences: 'Preferences',
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
@@ -10,7 +10,7 @@ export const settings = {
   data: 'Your data',
   export: {
     title: 'Export data',
-    hint: 'A zip with JSON, CSV and your photos',
+    hint: 'A zip of JSON, CSV and photos',
     working: 'Preparing your zip…',
     done: 'Your export is ready',
     offline: 'You are offline. Exporting needs a connection.',

@@ -2,6 +2,7 @@ import type { account as english } from '../en/account';
 
 export const account: typeof english = {
   email: 'Correo electrónico',
+  emailExample: 'nombre@example.com',
   password: 'Contraseña',
   newPassword: 'Nueva contraseña',
   confirmPassword: 'Confirmar contraseña',
@@ -18,6 +19,8 @@ export const account: typeof english = {
   },
   create: {
     title: 'Crear cuenta',
+    pitch: 'Tus tickets, a mano',
+    pitchDetail: 'Privado, sin anuncios y funciona sin conexión.',
     offline: 'Estás sin conexión. Hace falta para crear una cuenta.',
     consent: 'Acepto que Capazo guarde y lea mis tickets para llevar mis gastos.',
     notice: 'Leer el aviso de privacidad',

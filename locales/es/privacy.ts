@@ -27,7 +27,7 @@ export const privacy: typeof english = {
     },
     deletion: {
       title: 'Cómo borrarlo',
-      text: 'Tus datos se conservan hasta que eliminas la cuenta, lo que retira tu consentimiento y los borra del servidor al momento. Durante 30 días queda una marca sin datos personales legibles, para que tus otros dispositivos se vacíen. Las copias de seguridad de más de 30 días se eliminan cada vez que se hace una nueva.',
+      text: 'La foto de un ticket eliminado se borra a los 30 días. Los demás datos se conservan hasta que eliminas la cuenta, lo que retira tu consentimiento y los borra del servidor al momento. Queda una marca sin datos personales legibles, para que tus otros dispositivos se vacíen. Las copias de seguridad de más de 30 días se eliminan cada vez que se hace una nueva.',
     },
   },
 };

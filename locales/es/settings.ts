@@ -2,7 +2,7 @@ import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
   title: 'Ajustes',
-  since: 'Con Capazo desde {{month}}',
+  yours: 'Tu Capazo',
   preferences: 'Preferencias',
   theme: 'Tema',
   themes: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
@@ -12,7 +12,7 @@ export const settings: typeof english = {
   data: 'Tus datos',
   export: {
     title: 'Exportar datos',
-    hint: 'Un zip con JSON, CSV y tus fotos',
+    hint: 'Un zip con JSON, CSV y fotos',
     working: 'Preparando tu zip…',
     done: 'Tu exportación está lista',
     offline: 'Estás sin conexión. Hace falta para exportar.',

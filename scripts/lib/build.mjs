@@ -61,14 +61,13 @@ export const ensureServerBuilt = () =>
     });
   });
 
-export const exportApp = (platform, ...options) =>
-  run('expo', ['export', '-p', platform, '--output-dir', path.join(DIST, platform), ...options]);
+export const exportApp = (folder, ...options) =>
+  run('expo', ['export', `--output-dir=${folder}`, ...options]);
 
 export const ensureWebBuilt = () =>
   buildIfStale('web', WEB_SOURCES, async (folder) => {
     announce('Building the web app');
-    await exportApp('web');
-    if (!fs.existsSync(path.join(ROOT, 'scripts/build-service-worker.mjs'))) return;
+    await exportApp(path.join(DIST, 'web'), '--platform=web');
     const { buildServiceWorker } = await import('../build-service-worker.mjs');
     await buildServiceWorker(folder);
   });

@@ -1,23 +1,20 @@
+import type * as Crashlytics from '@react-native-firebase/crashlytics';
 import { TurboModuleRegistry } from 'react-native';
 
 import type { CrashReporter } from './contract';
 
 /**
  * A build without Firebase configuration has no native module, and importing Crashlytics there is
- * fatal even inside try/catch. Loading it also installs its handler for uncaught errors.
+ * fatal even inside try/catch. Starting it also installs its handler for uncaught errors.
  */
-async function loadCrashlytics() {
-  if (!TurboModuleRegistry.get('NativeRNFBTurboApp')) return null;
-  return import('@react-native-firebase/crashlytics');
+async function withCrashlytics(call: (firebase: typeof Crashlytics) => unknown): Promise<void> {
+  if (!TurboModuleRegistry.get('NativeRNFBTurboApp')) return;
+  await call(require('@react-native-firebase/crashlytics') as typeof Crashlytics);
 }
 
 export const reporter = {
-  async identify(userId) {
-    const firebase = await loadCrashlytics();
-    await firebase?.setUserId(firebase.getCrashlytics(), userId);
-  },
-  async record(error) {
-    const firebase = await loadCrashlytics();
-    firebase?.recordError(firebase.getCrashlytics(), error);
-  },
+  identify: (userId) =>
+    withCrashlytics(({ getCrashlytics, setUserId }) => setUserId(getCrashlytics(), userId)),
+  record: (error) =>
+    withCrashlytics(({ getCrashlytics, recordError }) => recordError(getCrashlytics(), error)),
 } satisfies CrashReporter;

@@ -2,14 +2,27 @@ import { test as base, expect } from '@playwright/test';
 
 import { createAccount, pushRecords, signIn } from '../../../dev/browser/accounts';
 import { startBuiltServer } from '../../../dev/browser/server';
+import { startInbox } from '../../../dev/mail/inbox';
 
 /** The browser logs every refused or dropped request, and many tests cause those on purpose. */
 const NETWORK_NOISE = /Failed to load resource/;
 
 export const test = base.extend({
+  inbox: [
+    async ({}, provide) => {
+      const inbox = await startInbox();
+      await provide(inbox);
+      await inbox.close();
+    },
+    { scope: 'worker' },
+  ],
+
   server: [
-    async ({ browserName: _ }, provide) => {
-      const server = await startBuiltServer();
+    async ({ inbox }, provide) => {
+      const server = await startBuiltServer({
+        CAPAZO_SMTP_URL: inbox.smtpUrl,
+        CAPAZO_MAIL_FROM: 'capazo@example.com',
+      });
       await provide(server);
       await server.close();
     },
