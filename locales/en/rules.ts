@@ -14,5 +14,8 @@ export const rules = {
   year_unlikely: 'Check the year.',
   ends_before_start: 'The last day cannot come before the first.',
   too_large: 'That number is too large.',
+  zero: 'This cannot be zero.',
+  date_missing: 'Choose the date of this receipt.',
+  date_invalid: 'Check the date. Its year needs four digits.',
   name_long: 'Use at most {{nameLength}} characters.',
 };

@@ -16,5 +16,8 @@ export const rules: typeof english = {
   year_unlikely: 'Revisa el año.',
   ends_before_start: 'El último día no puede ser anterior al primero.',
   too_large: 'Ese número es demasiado grande.',
+  zero: 'No puede ser cero.',
+  date_missing: 'Elige la fecha de este ticket.',
+  date_invalid: 'Revisa la fecha. El año lleva cuatro cifras.',
   name_long: 'Usa {{nameLength}} caracteres como máximo.',
 };
