@@ -38,12 +38,18 @@ export default defineConfig(
   {
     files: ['**/*.{js,mjs,jsx}', 'test/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    // Playwright reads a fixture's needs from its first parameter, even when there are none.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   {
     files: typedFiles,
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       ...rulesOf(typescript.configs.recommendedTypeChecked),
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/no-require-imports': ['error', { allow: ['/crashlytics$'] }],

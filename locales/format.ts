@@ -44,7 +44,7 @@ export const localDay = (moment: Date | Instant | number): Day => format(moment,
 export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 function formatsFor(locale: Locale) {
-  const day = (value: Day | WallClock, style: DayStyle = 'medium') =>
+  const day = (value: WallClock, style: DayStyle = 'medium') =>
     format(noonOf(value), DAY_PATTERNS[style][locale], { locale: DATE_LOCALES[locale] });
   return {
     locale,
