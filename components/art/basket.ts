@@ -17,7 +17,7 @@ function weave(): string {
   return `<path d="${stitches.join(' ')}" stroke="${brand.strawDark}" stroke-width="3" stroke-linecap="round" opacity=".7"/>`;
 }
 
-const RECEIPT = `
+export const RECEIPT = `
   <g transform="rotate(7 104 100)">
     <path d="M124 16 h12 q14 0 14 15 v7 l-5.2 -4 -5.2 4 -5.2 -4 -5.2 4 -5.2 -4 Z" fill="${brand.paperShade}"/>
     <path d="M70 112 V34 q0 -18 16 -18 h50 q-10 1 -10 18 v78 Z" fill="${brand.paper}"/>
@@ -25,18 +25,21 @@ const RECEIPT = `
     <path d="M80 79 h12 m12 0 h12" stroke="${brand.coral}" stroke-width="6" stroke-linecap="round"/>
   </g>`;
 
-const GROCERIES = `
+export const LEAVES = `
   <path d="M62 108 Q24 88 27 52 Q60 62 66 106 Z" fill="${brand.leafDark}"/>
-  <path d="M64 108 Q40 72 55 38 Q80 66 72 108 Z" fill="${brand.leaf}"/>
+  <path d="M64 108 Q40 72 55 38 Q80 66 72 108 Z" fill="${brand.leaf}"/>`;
+
+export const ORANGE = `
   <circle cx="144" cy="90" r="21" fill="${brand.orange}"/>
   <path d="M147 72 q1 -13 16 -13 q-1 14 -16 13 Z" fill="${brand.leaf}"/>`;
 
-/** Capazo's mark, in a box of 200: a woven market basket with a receipt curling out. */
-export const BASKET = `
-  ${GROCERIES}${RECEIPT}
+export const EMPTY_BASKET = `
   <path d="${BODY}" fill="${brand.straw}"/>
   ${weave()}
   <path d="M26 98 Q100 110 174 98" stroke="${brand.strawLight}" stroke-width="12" stroke-linecap="round" fill="none"/>
   <path d="M72 104 C70 160 130 160 128 104" stroke="${brand.leather}" stroke-width="8" stroke-linecap="round" fill="none"/>
   <circle cx="72" cy="105" r="1.8" fill="${brand.strawLight}"/>
   <circle cx="128" cy="105" r="1.8" fill="${brand.strawLight}"/>`;
+
+/** Capazo's mark, in a box of 200: a woven market basket with a receipt curling out. */
+export const BASKET = LEAVES + ORANGE + RECEIPT + EMPTY_BASKET;
