@@ -4,6 +4,7 @@ import express, { type Express } from 'express';
 import { accountRoutes } from './accounts/routes';
 import { authRoutes } from './auth/routes';
 import type { Context } from './context';
+import { exportRoutes } from './export/routes';
 import { refuseUnknownRoute, replyWithError } from './http/error-replies';
 import { noStore, securityHeaders } from './http/headers';
 import { logRequests } from './http/request-log';
@@ -38,6 +39,7 @@ export function createApp(context: Context, parts: AppParts): Express {
     scanRoutes(context, parts.scanner),
     imageRoutes(context),
     syncRoutes(context),
+    exportRoutes(context),
   );
   if (parts.webRoot) app.use(webApp(parts.webRoot));
   return app.use(refuseUnknownRoute, replyWithError(context.logger));

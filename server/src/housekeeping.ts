@@ -8,7 +8,7 @@ import { eraseTraces } from './accounts/deletion';
 import type { Context } from './context';
 import { RECEIVED_SUFFIX, userFolder } from './images/layout';
 import { RETENTION_DAYS } from './limits';
-import { refundInterruptedScans } from './scans/ledger';
+import { refundInterruptedScans, releaseDeletedPhotos } from './scans/ledger';
 import { makeFolder, pathsIn, remove } from './storage/files';
 
 /** Develops the uploads that were counted, and drops those that never got as far. */
@@ -36,6 +36,7 @@ async function removeExpired(context: Context): Promise<void> {
   context.sessions.endExpired.run(now);
   context.resets.removeExpired.run(now);
   context.accounts.clearTombstones.run(cutoff);
+  for (const photo of releaseDeletedPhotos(context, cutoff)) await context.images.remove(photo);
   await eraseTraces(context);
 }
 

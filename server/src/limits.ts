@@ -26,5 +26,5 @@ export type ServerLimits = typeof SERVER_LIMITS;
 
 export const inMegabytes = (bytes: number): string => `${bytes / 2 ** 20} MB`;
 
-/** How long a deleted account's tombstone and each backup are kept. */
+/** How long a deleted account's tombstone, a deleted receipt's photo and each backup are kept. */
 export const RETENTION_DAYS = 30;

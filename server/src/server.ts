@@ -73,7 +73,7 @@ async function start(settings: Settings, parts: Parts, defer: Defer) {
   const mailer = parts.mailer ?? (smtpUrl ? smtpMailer(smtpUrl, mailFrom) : undefined);
   const resetRequests = new ResetRequests(context, mailer, publicUrl(bound));
   const scanner = new Scanner(context);
-  defer(() => Promise.all([scanner.settled(), resetRequests.settled()]));
+  defer(() => Promise.all([scanner.close(), resetRequests.settled()]));
   defer(() => stopListening(http));
   http.on(
     'request',

@@ -3,6 +3,7 @@ import { program } from 'commander';
 
 import { version } from '../../package.json';
 import { codeOf, SetupError } from '../errors';
+import { backup, resetLink, restore } from './maintenance';
 import { read } from './read';
 import { serve } from './serve';
 
@@ -30,6 +31,24 @@ program
   .argument('<file...>', 'a JPEG, PNG, WebP, HEIC or PDF of one receipt')
   .description('read receipts and print one line of JSON for each')
   .action(read);
+
+program
+  .command('backup')
+  .argument('<dir>', 'the folder that holds the backups')
+  .description('copy the database and images, even while the server runs')
+  .action(backup);
+
+program
+  .command('restore')
+  .argument('<dir>', 'one backup, or a folder of backups to take the latest from')
+  .description('go back to a backup; stop the server first')
+  .action(restore);
+
+program
+  .command('reset-link')
+  .argument('<email>', "the account's address")
+  .description('print a link that sets a new password, for a server without mail')
+  .action(resetLink);
 
 // Whatever any command writes is private to the user who runs it.
 process.umask(0o077);

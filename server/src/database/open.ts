@@ -49,3 +49,12 @@ export function openDatabase(file: string): Database {
     throw error;
   }
 }
+
+/** Does one piece of work on a database, and closes it. */
+export function closing<T>(db: Database, work: (db: Database) => T): T {
+  try {
+    return work(db);
+  } finally {
+    db.close();
+  }
+}

@@ -26,11 +26,11 @@ const WORDING = {
 };
 
 const COLOURS = {
-  ground: '#FFF8F5',
+  ground: '#F2F2EF',
   card: '#FFFFFF',
-  ink: '#1F1A19',
-  soft: '#6B605D',
-  brand: '#C2410C',
+  ink: '#1A1A2E',
+  soft: '#686865',
+  brand: '#B04E35',
 };
 
 /** Mail programs read only tables and inline styles. Nothing in it is fetched from anywhere. */

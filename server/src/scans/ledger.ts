@@ -4,7 +4,8 @@ import type { Receipt } from '@capazo/core/entities';
 import { extractionSchema, type Extraction } from '@capazo/core/extraction';
 import { fromMinor } from '@capazo/core/money';
 import { applyExtraction, blankReceipt, isDuplicateOf } from '@capazo/core/receipts';
-import { stampAfter } from '@capazo/core/sync';
+import { isUnread, stampAfter } from '@capazo/core/sync';
+import type { Instant } from '@capazo/core/time';
 
 import type { Context } from '../context';
 import { atomically } from '../database/open';
@@ -12,13 +13,10 @@ import { catalogueOf, fromBody, readRecord, userOf, writeRecord } from '../sync/
 import { chargeScan, refundScan } from './allowance';
 import type { ScanKey, Upload } from './queries';
 
-/** False once a receipt has been read, typed in or deleted. Scanning then leaves it alone. */
-const awaitsReading = ({ deleted, state }: Receipt) =>
-  !deleted && (state === 'queued' || state === 'processing' || state === 'failed');
-
+/** Undefined once the user has typed the receipt in or deleted it. Scanning then leaves it alone. */
 function waitingReceipt(context: Context, { userId, id }: ScanKey): Receipt | undefined {
   const receipt = readRecord(context, userId, 'receipts', id);
-  return receipt && awaitsReading(receipt) ? receipt : undefined;
+  return receipt && isUnread(receipt) ? receipt : undefined;
 }
 
 /** Stamped only just after the version that it changes, so that it outdates nobody's edit. */
@@ -52,6 +50,13 @@ function fileReceipt(context: Context, waiting: Receipt, extraction: Extraction)
   return receipt;
 }
 
+/** Whether an upload with this id would have nothing to add. */
+export function isSettled(context: Context, scan: ScanKey): boolean {
+  if (!context.scans.find.get(scan)) return false;
+  const receipt = readRecord(context, scan.userId, 'receipts', scan.id);
+  return receipt !== undefined && !isUnread(receipt);
+}
+
 /**
  * Gives a receipt its stored photo, and says whether to read it. That costs a scan. A receipt that
  * the user has already typed in or deleted only gains the photo, which is free.
@@ -62,7 +67,7 @@ export const admitScan = (context: Context, upload: Upload, timeZone: string): b
     const known = readRecord(context, userId, 'receipts', id);
     const blank = blankReceipt(id, userOf(context, userId).currency, context.now());
     const receipt = { ...(known ?? blank), ...upload };
-    if (!awaitsReading(receipt)) {
+    if (!isUnread(receipt)) {
       context.scans.save.run({ ...upload, status: 'unread', chargedOn: null });
       writeRecord(context, userId, 'receipts', receipt, 'server');
       return false;
@@ -90,6 +95,18 @@ export const failScan = (context: Context, scan: ScanKey, reason: ErrorCode): vo
     context.scans.markUnread.run(scan);
     const waiting = waitingReceipt(context, scan);
     if (waiting) publish(context, { ...waiting, state: 'failed', rejectReason: reason });
+  });
+
+/** Takes the photos from receipts deleted before `cutoff`, and gives them for removal. */
+export const releaseDeletedPhotos = (context: Context, cutoff: Instant): Upload[] =>
+  atomically(context.db, () => {
+    const uploads = context.scans.ofDeletedReceipts.all(cutoff);
+    for (const { userId, id } of uploads) {
+      context.scans.remove.run({ userId, id });
+      const receipt = readRecord(context, userId, 'receipts', id);
+      if (receipt) publish(context, { ...receipt, imageKey: null, imageHash: null });
+    }
+    return uploads;
   });
 
 /** Refunds the reads that a crash cut short. Their devices had no answer, so they post again. */

@@ -37,8 +37,9 @@ export const scanQueries = (db: Database) => ({
   beingRead: db.prepare<[], Scan>(`${SCANS} WHERE status = 'reading'`),
 
   ofDeletedReceipts: db.prepare<[deletedBefore: Instant], Scan>(`
-    ${SCANS} CROSS JOIN records USING (user_id, id)
-    WHERE collection = 'receipts' AND updated_at <= ? AND body ->> 'deleted'`),
+    ${SCANS} WHERE (user_id, id) IN (
+      SELECT user_id, id FROM records INDEXED BY deleted_receipts
+      WHERE collection = 'receipts' AND body ->> 'deleted' AND updated_at <= ?)`),
 
   extraction: db
     .prepare<ScanKey, string | null>(`SELECT extraction FROM scans WHERE ${THIS_SCAN}`)

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { extractionSchema } from '@capazo/core/extraction';
+import { extractionSchema, type Extraction } from '@capazo/core/extraction';
 import { InputError, inspect } from '@capazo/reader';
 import PQueue from 'p-queue';
 
@@ -9,7 +9,7 @@ import { refuseIfDeleted } from '../auth/sessions';
 import type { Context } from '../context';
 import { sha256 } from '../digest';
 import { ApiError } from '../errors';
-import { admitScan, completeScan, failScan } from './ledger';
+import { admitScan, completeScan, failScan, isSettled } from './ledger';
 import type { ScanKey, Upload } from './queries';
 
 /** Files are in memory only within these two queues. The rest wait on the disk. */
@@ -26,6 +26,11 @@ export interface Submission extends ScanKey {
   paths: string[];
 }
 
+const busy = () =>
+  new ApiError('busy', 'The server is busy reading other receipts. Try again shortly.', {
+    retryAfterSeconds: BUSY_RETRY_SECONDS,
+  });
+
 const load = ({ paths }: Submission) => Promise.all(paths.map((file) => readFile(file)));
 
 /** Takes uploads from the disk to a filed receipt. */
@@ -33,29 +38,26 @@ export class Scanner {
   private readonly storing = new PQueue({ concurrency: STORED_AT_ONCE });
   private readonly reading = new PQueue({ concurrency: READ_AT_ONCE });
   private readonly inProgress = new Map<string, Promise<void>>();
+  private closed = false;
 
   constructor(private readonly context: Context) {}
 
   /** Resolves once the scan's result is stored. A repeat shares the outcome of the first. */
   async submit(submission: Submission): Promise<void> {
-    const { scans, limits } = this.context;
-    if (scans.find.get(submission)?.status === 'read') return;
     const key = `${submission.userId}/${submission.id}`;
     const first = this.inProgress.get(key);
     if (first) return first;
+    if (isSettled(this.context, submission)) return;
 
-    if (this.inProgress.size >= limits.uploadsInProgress) {
-      throw new ApiError('busy', 'The server is busy reading other receipts. Try again shortly.', {
-        retryAfterSeconds: BUSY_RETRY_SECONDS,
-      });
-    }
+    if (this.inProgress.size >= this.context.limits.uploadsInProgress) throw busy();
     const work = this.process(submission).finally(() => this.inProgress.delete(key));
     this.inProgress.set(key, work);
     return work;
   }
 
-  /** Waits for the uploads in progress, whether or not their devices still do. */
-  async settled(): Promise<void> {
+  /** Finishes the reads that have begun, and refunds those that still wait their turn. */
+  async close(): Promise<void> {
+    this.closed = true;
     await Promise.allSettled(this.inProgress.values());
   }
 
@@ -84,22 +86,22 @@ export class Scanner {
     await this.context.images.save(upload, originals);
   }
 
+  private async extract(submission: Submission): Promise<Extraction> {
+    if (this.closed) throw busy();
+    const read = await this.context.reader.read(await load(submission));
+    return extractionSchema.parse(extractionSchema.encode(read));
+  }
+
   private async read(submission: Submission): Promise<void> {
-    const { reader, limits, logger } = this.context;
+    const { limits, logger } = this.context;
     const scan = { userId: submission.userId, id: submission.id };
     for (let attempt = 1; attempt <= READ_ATTEMPTS; attempt++) {
       try {
-        const read = await this.reading.add(async () => reader.read(await load(submission)), {
-          timeout: limits.readTimeoutMs,
-          priority: attempt,
-        });
-        return completeScan(
-          this.context,
-          scan,
-          extractionSchema.parse(extractionSchema.encode(read)),
-        );
+        const turn = { timeout: limits.readTimeoutMs, priority: attempt };
+        const extraction = await this.reading.add(() => this.extract(submission), turn);
+        return completeScan(this.context, scan, extraction);
       } catch (error) {
-        if (error instanceof InputError) {
+        if (error instanceof InputError || error instanceof ApiError) {
           failScan(this.context, scan, error.code);
           throw error;
         }

@@ -3,6 +3,7 @@ import { LIMITS, UNEDITED, userSchema, type Receipt } from '@capazo/core/entitie
 import {
   admittedStamp,
   COLLECTIONS,
+  isUnread,
   stampAfter,
   type Collection,
   type RecordOf,
@@ -30,6 +31,10 @@ const listSchema = z.array(z.unknown(), 'Each collection must be a list of recor
 const identifiedSchema = z.object({ id: z.string() });
 const userChangeSchema = userSchema.omit({ email: true, createdAt: true, consentAt: true });
 
+/** Leaves the image out, since a photo can arrive between a change and its replay. */
+const fingerprintOf = (collection: Collection, sent: object) =>
+  sha256(collection, JSON.stringify({ ...sent, imageKey: null, imageHash: null }));
+
 /** Last write wins. A change that was taken before gets the same answer and does nothing. */
 function offer<C extends Collection>(
   context: Context,
@@ -40,47 +45,42 @@ function offer<C extends Collection>(
 ): Outcome {
   const { records } = context;
   const stored = records.find.get({ userId, collection, id: sent.id });
-  // A photo can arrive between a change and its replay.
-  const fingerprint = () =>
-    sha256(collection, JSON.stringify({ ...sent, imageKey: null, imageHash: null }));
-
-  let updatedAt = admittedStamp(sent.updatedAt, undefined, context.now()) ?? sent.updatedAt;
-  if (stored) {
-    const rival = stampToBeat(stored);
-    const given = records.stampGiven.get(userId, fingerprint());
-    if (given || rival === null || sent.updatedAt <= rival) {
-      const replay = toBody(collection, { ...sent, updatedAt: given ?? sent.updatedAt });
-      const status = replay === stored.body ? 'applied' : 'superseded';
-      return { status, updatedAt: stored.updatedAt };
-    }
-    updatedAt = stampAfter(stored.updatedAt, updatedAt);
+  const fingerprint = fingerprintOf(collection, sent);
+  const given = records.stampGiven.get(userId, fingerprint);
+  const rival = stored && stampToBeat(stored);
+  const admitted =
+    given || rival === null ? null : admittedStamp(sent.updatedAt, rival, context.now());
+  if (!admitted) {
+    const isHeld =
+      stored?.body === toBody(collection, { ...sent, updatedAt: given ?? sent.updatedAt });
+    return { status: isHeld ? 'applied' : 'superseded', updatedAt: stored?.updatedAt };
   }
 
+  const updatedAt = stored ? stampAfter(stored.updatedAt, admitted) : admitted;
   writeRecord(context, userId, collection, { ...sent, updatedAt }, 'device');
-  if (updatedAt !== sent.updatedAt) records.noteRestamped.run(userId, fingerprint(), updatedAt);
+  if (updatedAt !== sent.updatedAt) records.noteRestamped.run(userId, fingerprint, updatedAt);
   return { status: 'applied', updatedAt };
 }
 
-const isPlaceholder = (receipt: Receipt) =>
-  !receipt.deleted && (receipt.state === 'queued' || receipt.state === 'processing');
-
 /**
  * A person's edit competes only with other edits: it beats what scanning wrote, even when it was
- * made first. A copy that still waits to be read replaces nothing that has been.
+ * made first. A copy that is still unread replaces nothing that has been read, typed or deleted.
  */
-const contestOf =
-  (sent: Receipt): Contest =>
-  (stored) => {
-    if (isPlaceholder(sent) && !isPlaceholder(fromBody('receipts', stored.body))) return null;
-    const isEdit = (sent.deleted || sent.state === 'confirmed') && sent.updatedAt >= sent.createdAt;
-    return isEdit ? (stored.editedAt ?? UNEDITED) : stored.updatedAt;
-  };
+function receiptStampToBeat(sent: Receipt, stored: StoredRecord): Instant | null {
+  const storedIsUnread = () => isUnread(fromBody('receipts', stored.body));
+  if (isUnread(sent)) return storedIsUnread() ? stored.updatedAt : null;
+  // No edit is older than the receipt that it changed. Such a stamp marks a stale copy.
+  const isEdit = (sent.deleted || sent.state === 'confirmed') && sent.updatedAt >= sent.createdAt;
+  return isEdit || storedIsUnread() ? (stored.editedAt ?? UNEDITED) : stored.updatedAt;
+}
 
 function offerReceipt(context: Context, userId: string, sent: Receipt): Outcome {
   const { imageKey = null, imageHash = null } =
     context.scans.find.get({ userId, id: sent.id }) ?? {};
   const receipt = { ...sent, userId, imageKey, imageHash };
-  const outcome = offer(context, userId, 'receipts', receipt, contestOf(receipt));
+  const outcome = offer(context, userId, 'receipts', receipt, (stored) =>
+    receiptStampToBeat(receipt, stored),
+  );
   if (outcome.status === 'applied') settleDuplicate(context, receipt);
   return outcome;
 }

@@ -55,6 +55,14 @@ export const recordQueries = (db: Database) => ({
     )
     .pluck(),
 
+  /** The next records of one collection in order of id, after the given one. */
+  page: db
+    .prepare<RecordKey & { count: number }, string>(
+      `SELECT body FROM records WHERE user_id = :userId AND collection = :collection AND id > :id
+       ORDER BY id LIMIT :count`,
+    )
+    .pluck(),
+
   /** The receipts that a scan could be a duplicate of. `total` is a decimal, as on the wire. */
   lookalikes: db
     .prepare<{ userId: string; total: number | null; imageHash: string | null }, string>(

@@ -53,6 +53,8 @@ CREATE TABLE records (
 ) STRICT;
 CREATE UNIQUE INDEX records_by_seq ON records (user_id, seq);
 CREATE INDEX receipts_by_total ON records (user_id, body ->> 'total') WHERE collection = 'receipts';
+CREATE INDEX deleted_receipts ON records (updated_at)
+  WHERE collection = 'receipts' AND body ->> 'deleted';
 
 -- Changes that were stored under another stamp than they were sent with, so that a replay is known.
 CREATE TABLE restamped_changes (
