@@ -16,6 +16,7 @@ export async function buildServiceWorker(webDir) {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: 'index.html',
     navigateFallbackDenylist: [API_PATH],
+    importScripts: ['notification-taps.js'],
     skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,

@@ -19,6 +19,7 @@ export { setServerAddress } from './thunks/connection';
 export { exportData } from './thunks/exportData';
 export * from './thunks/outbox';
 export { loadPictures } from './thunks/pictures';
+export * from './thunks/queueScan';
 export * from './thunks/receipts';
 export { saveRecords } from './thunks/records';
 export type { AppDispatch, AppStore, AppThunk } from './types';

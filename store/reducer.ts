@@ -1,5 +1,6 @@
 import { combineReducers, createAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import { rewardsSlice } from './rewards/slice';
 import { deviceSlice } from './slices/device';
 import { sessionSlice } from './slices/session';
 import { statusSlice } from './slices/status';
@@ -11,6 +12,7 @@ const slices = combineReducers({
   device: deviceSlice.reducer,
   session: sessionSlice.reducer,
   sync: syncSlice.reducer,
+  rewards: rewardsSlice.reducer,
   status: statusSlice.reducer,
 });
 

@@ -1,1 +1,38 @@
-export const sync = {};
+export const sync = {
+  offline: 'You are offline',
+  unreachable: 'The server cannot be reached',
+  carryOn: 'You can still scan, edit and browse.',
+  scans_one: '{{count}} scan',
+  scans_other: '{{count}} scans',
+  changes_one: '{{count}} change',
+  changes_other: '{{count}} changes',
+  both: '{{scans}} and {{changes}}',
+  waiting: '{{work}} waiting to be sent',
+  firstSync: 'Fetching your history',
+  storageFull: {
+    title: 'This device is out of space',
+    hint: 'Free some space so that your changes are kept.',
+  },
+  failed: {
+    banner_one: '{{count}} item could not be sent',
+    banner_other: '{{count}} items could not be sent',
+    open: 'See why',
+    title: 'Not sent',
+    hint: 'The server turned these down. They stay on this device until you decide.',
+    drop: 'Discard',
+    dropTitle: 'Discard it?',
+    dropScan:
+      'The server has no copy of this photo. If the receipt has not been typed in, it is deleted.',
+    dropChange: 'Your change is undone. If the server never had an earlier version, it is deleted.',
+    kinds: {
+      scan: 'Scanned photo',
+      receipts: 'Receipt',
+      users: 'Settings',
+      stores: 'Store',
+      products: 'Product',
+      corrections: 'Product name',
+      userBadges: 'Badge',
+      notifications: 'Notification',
+    },
+  },
+};

@@ -69,13 +69,17 @@ export function createAccountApi(endpoint: AccountEndpoint): AccountApi {
         read: json(imageLinksSchema),
       }),
 
+    // One picture that will not come says nothing about the connection.
     image: (link) =>
-      send(endpoint, {
-        method: 'GET',
-        path: link,
-        timeoutMs: TRANSFER_TIMEOUT_MS,
-        read: (response) => ofType('image/', response).arrayBuffer(),
-      }),
+      send(
+        { ...endpoint, onReach: undefined },
+        {
+          method: 'GET',
+          path: link,
+          timeoutMs: TRANSFER_TIMEOUT_MS,
+          read: (response) => ofType('image/', response).arrayBuffer(),
+        },
+      ),
 
     exportPart: (part, read) =>
       authorized.send({

@@ -21,9 +21,15 @@ export const archives = {
     if (!body) throw new AppError('unreachable');
     const file = new File(folder(), name);
     writing(() => file.create({ intermediates: true, overwrite: true }));
-    for (let chunk = await body.read(); !chunk.done; chunk = await body.read()) {
-      const bytes = chunk.value;
-      writing(() => file.write(bytes, { append: true }));
+    // Not `write` with `append`, which on iOS crashes rather than throws when the disk is full.
+    const handle = file.open();
+    try {
+      for (let chunk = await body.read(); !chunk.done; chunk = await body.read()) {
+        const bytes = chunk.value;
+        writing(() => handle.writeBytes(bytes));
+      }
+    } finally {
+      handle.close();
     }
     // The file outlives the sheet, because on Android the chosen app reads it afterwards.
     return () => shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });

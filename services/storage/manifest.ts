@@ -45,15 +45,19 @@ export function parseManifest(layout: Layout, text: string): Manifest | null {
   return manifestSchema.safeParse(stored).data ?? null;
 }
 
-/** Stands in for a damaged manifest: the latest revision of every page that is on disk. */
-export function rebuildManifest(layout: Layout, keys: readonly string[]): Manifest {
+/** Stands in for a missing or damaged manifest: the latest revision of every page that is on disk. */
+export function rebuildManifest(
+  layout: Layout,
+  keys: readonly string[],
+  lastRevision: number,
+): Manifest {
   const latest = new Map<string, number>();
   for (const key of keys) {
     const [, name, revision] = PAGE_KEY.exec(key) ?? [];
     if (name) latest.set(name, Math.max(latest.get(name) ?? 0, Number(revision)));
   }
   return {
-    ...emptyManifest(layout, Math.max(0, ...latest.values())),
+    ...emptyManifest(layout, Math.max(lastRevision, ...latest.values())),
     pages: Array.from(latest, ([name, revision]) => ({ name, revision, size: 0 })),
   };
 }

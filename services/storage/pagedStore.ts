@@ -112,13 +112,12 @@ export class PagedStore {
 
   /** Removes everything without writing anything, which works on a full disk too. */
   async erase(): Promise<void> {
-    await this.disk.remove([MANIFEST_KEY]);
+    await this.disk.remove([...(await this.disk.keys()).filter(isPageKey), MANIFEST_KEY]);
     this.manifest = emptyManifest(this.layout, this.manifest.revision);
     this.manifestText = null;
     this.pages = new Map();
     this.saved = {};
     this.damaged.clear();
-    await this.sweep();
   }
 
   private changedPages(tables: Snapshot) {
@@ -164,12 +163,11 @@ export class PagedStore {
   }
 
   private async manifestOf(text: string | null): Promise<Manifest> {
-    if (text === this.manifestText) return this.manifest;
-    if (text === null) return emptyManifest(this.layout, this.manifest.revision);
-    const manifest = parseManifest(this.layout, text);
-    if (manifest) return manifest;
-    this.onDamage(new Error('The stored manifest is damaged'));
-    return rebuildManifest(this.layout, await this.disk.keys());
+    const stored = text && parseManifest(this.layout, text);
+    if (stored) return stored;
+    const rebuilt = rebuildManifest(this.layout, await this.disk.keys(), this.manifest.revision);
+    if (rebuilt.pages.length > 0) this.onDamage(new Error('The stored manifest is damaged'));
+    return rebuilt;
   }
 
   private async read(choose: (pages: PageEntry[]) => PageEntry[]): Promise<void> {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Codec, Layout, Snapshot } from '@/services/storage/pages';
 
 import type { StoredState } from '../reducer';
+import { rewardsSchema } from '../rewards/slice';
 import { deviceSchema } from '../slices/device';
 import { sessionSchema } from '../slices/session';
 import { syncSchema } from '../slices/sync';
@@ -21,7 +22,7 @@ const inWireForm = <C extends Collection>(collection: C): Codec<RecordOf<C>> => 
 });
 
 const codecs: Record<TableName | 'slices', Codec> = {
-  slices: asItIs(z.union([deviceSchema, sessionSchema, syncSchema])),
+  slices: asItIs(z.union([deviceSchema, sessionSchema, syncSchema, rewardsSchema])),
   users: inWireForm('users'),
   stores: inWireForm('stores'),
   products: inWireForm('products'),
@@ -42,11 +43,11 @@ export const LAYOUT: Layout = {
   migrations: [],
 };
 
-/** The state as tables of rows. The three small slices are the rows of one more table. */
+/** The state as tables of rows. The small slices are the rows of one more table. */
 export function snapshotOf(state: StoredState): Snapshot {
-  const { device, session, sync, ...rest } = state;
+  const { device, session, sync, rewards, ...rest } = state;
   const tables = Object.entries(rest).filter(([name]) => name in codecs);
-  return { ...Object.fromEntries(tables), slices: { device, session, sync } };
+  return { ...Object.fromEntries(tables), slices: { device, session, sync, rewards } };
 }
 
 /** Every row has come through its table's codec, which is what gives it its type. */

@@ -2,6 +2,7 @@ import { errorCodeOf } from '@/services/errors';
 
 import { addAppListener } from '../hooks';
 import type { RootState } from '../reducer';
+import { selectWaiting } from '../selectors/outbox';
 import { selectReceipts } from '../selectors/records';
 import { networkChanged } from '../slices/status';
 import { publicApi } from '../thunks/connection';
@@ -11,20 +12,25 @@ import { renewAllowance, serverNow } from './clock';
 import { syncWanted } from './events';
 
 const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
 const IDLE_POLL_MS = 60_000;
 /** While the server is reading a receipt whose answer this device is not waiting on. */
 const READING_POLL_MS = 3000;
 
 function pauseAfter(failures: number, state: RootState): number {
   if (state.status.connection === 'offline') return IDLE_POLL_MS;
-  if (failures > 0) {
+  if (failures > 0 || state.status.connection === 'unreachable') {
     // Spread out, so that a household's devices do not all return to a server at once.
     const jitter = 1 - Math.random() / 4;
-    return Math.min(IDLE_POLL_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * jitter;
+    return Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** Math.max(0, failures - 1)) * jitter;
   }
   const isReading = selectReceipts(state).some((receipt) => receipt.state === 'processing');
   return isReading ? READING_POLL_MS : IDLE_POLL_MS;
 }
+
+/** Any call can find that out, not only a sync. */
+const becameUnreachable = (_action: unknown, { status }: RootState, before: RootState) =>
+  status.connection === 'unreachable' && before.status.connection !== 'unreachable';
 
 /** Signed out there is nothing to sync, but the banner should go when the server is back. */
 const attempt =
@@ -48,11 +54,13 @@ export const keepInSync =
   (dispatch, getState, { platform }) => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     let failures = 0;
-    let isActive = true;
+    let isInForeground = true;
+    let isStopped = false;
 
     function plan(): void {
       clearTimeout(timer);
-      if (!isActive) return;
+      // Out of sight, only unsent work is worth waking for.
+      if (isStopped || (!isInForeground && selectWaiting(getState()).total === 0)) return;
       const untilReset = Date.parse(getState().sync.resetAt) - Date.parse(dispatch(serverNow()));
       const pause = Math.min(
         pauseAfter(failures, getState()),
@@ -80,15 +88,17 @@ export const keepInSync =
         run();
       }),
       platform.network.watchForeground((isInFront) => {
-        isActive = isInFront;
+        isInForeground = isInFront;
         if (isInFront) run();
+        else plan();
       }),
     ];
     dispatch(addAppListener({ actionCreator: syncWanted, effect: run }));
+    dispatch(addAppListener({ predicate: becameUnreachable, effect: plan }));
     run();
 
     return () => {
-      isActive = false;
+      isStopped = true;
       clearTimeout(timer);
       for (const stop of stops) stop();
     };

@@ -35,7 +35,8 @@ const startSession =
     const account = { userId: user.id, server: api.server };
     await writeTokens(platform.secrets, account, tokens);
 
-    const { ownerId } = getState().session;
+    // Either page may have been damaged, and unsent work must not go with it.
+    const ownerId = getState().session.ownerId ?? Object.keys(getState().users)[0];
     if (ownerId !== user.id) {
       if (ownerId) dispatch(parkWork(getState(), ownerId));
       dispatch(accountCleared());
@@ -75,7 +76,7 @@ export const signOut =
   async (dispatch, getState, { platform, persistence }) => {
     await persistence.loaded;
     const { account } = getState().session;
-    const tokens = account && (await readTokens(platform.secrets, account));
+    const tokens = account && (await readTokens(platform.secrets, account).catch(() => null));
     // If the server never hears of it, the token is gone all the same and expires unused.
     if (tokens)
       dispatch(publicApi())

@@ -1,9 +1,14 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Platform } from '@/services/platform/types';
 
+import { selectReceipts } from '../selectors/records';
 import type { Photos, Tables } from '../slices/tables';
+import { scanOf, Transaction } from '../transaction';
 import type { AppThunk } from '../types';
 
-const DAY_MS = 86_400_000;
+/** Room for a long receipt several times over. */
+const RECEIPTS_TO_EVICT = 30;
 
 /** A name starts with the time it was made, which tells a leftover from a file in the making. */
 export const newFileName = (platform: Platform, extension: 'jpg' | 'pdf'): string =>
@@ -32,7 +37,7 @@ export const removeUnusedFiles =
 export const sweepFiles =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { platform }) => {
-    const isOld = (name: string) => Number.parseInt(name, 10) < platform.now() - DAY_MS;
+    const isOld = (name: string) => Number.parseInt(name, 10) < platform.now() - millisecondsInDay;
     await dispatch(removeUnusedFiles((await platform.photoFiles.names()).filter(isOld)));
   };
 
@@ -50,3 +55,16 @@ export const releaseFiles =
       .then(() => dispatch(removeUnusedFiles(released)))
       .catch(platform.reportError);
   };
+
+/** Gives up the oldest photos that the server has too. Resolves to whether there were any. */
+export const makeRoom = (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
+  const change = new Transaction(getState());
+  const spare = selectReceipts(getState())
+    .filter(({ id, imageKey }) => imageKey && change.get('photos', id) && !change.item(scanOf(id)))
+    .slice(-RECEIPTS_TO_EVICT);
+  const names = spare.flatMap(({ id }) => namesIn(change.get('photos', id) ?? null));
+  for (const { id } of spare) change.set('photos', id, null);
+  dispatch(change.action());
+  await dispatch(removeUnusedFiles(names));
+  return spare.length > 0;
+};

@@ -39,6 +39,8 @@ export const commit =
       // With a full disk the server is the only safe place for it.
       dispatch(syncWanted());
     }
+    // Saving may have shown that another tab has signed out, which cleared this change too.
+    if (getState().session.ownerId !== account.userId) throw new AppError('unauthorized');
   };
 
 /** The record as the server would store it. What it would refuse never enters the store. */
