@@ -19,7 +19,7 @@ function isProxyList(addresses: string): boolean {
 /** `true` means one proxy. Trusting every hop would let a client choose its own address. */
 const trustProxyField = z.union(
   [
-    z.string().regex(/^\d+$/).transform(Number),
+    z.string().regex(/^\d+$/, { abort: true }).transform(Number),
     z.stringbool().transform(Number),
     z.string().refine(isProxyList, { abort: true }),
   ],

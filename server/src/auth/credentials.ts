@@ -34,7 +34,7 @@ export async function register(context: Context, registration: Registration): Pr
     email,
     locale,
     theme: 'system',
-    currency: defaultCurrency(locale, currency),
+    currency: currency ?? defaultCurrency(locale),
     notifyEnabled: true,
     consentAt,
     createdAt: now,

@@ -7,6 +7,9 @@ const isWildcard = (host: string) => host === '0.0.0.0' || host === '::';
 
 export const isLoopback = (host: string): boolean => /^(localhost|::1|127(\.\d+){3})$/.test(host);
 
+/** Home routers give out 192.168 and 10 addresses. Others tend to belong to containers or a VPN. */
+const isLikelyVirtual = (address: string) => !/^(192\.168|10)\./.test(address);
+
 const urlOf = (host: string, port: number) => `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
 
 /** Where this machine reaches the server. */
@@ -19,6 +22,7 @@ export function networkUrls({ host, port }: Settings): string[] {
   return Object.values(networkInterfaces())
     .flatMap((addresses) => addresses ?? [])
     .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .sort((a, b) => Number(isLikelyVirtual(a.address)) - Number(isLikelyVirtual(b.address)))
     .map(({ address }) => urlOf(address, port));
 }
 

@@ -82,9 +82,14 @@ export const completeScan = (context: Context, scan: ScanKey, extraction: Extrac
   atomically(context.db, () => {
     const waiting = waitingReceipt(context, scan);
     const receipt = waiting && fileReceipt(context, waiting, extraction);
+    // The user's own categories win in the upload's answer too.
+    const lines = extraction.lines.map((line, index) => ({
+      ...line,
+      categoryKey: receipt?.lines[index]?.categoryId ?? line.categoryKey,
+    }));
     context.scans.markRead.run({
       ...scan,
-      extraction: JSON.stringify(extractionSchema.encode(extraction)),
+      extraction: JSON.stringify(extractionSchema.encode({ ...extraction, lines })),
       refundable: Number(Boolean(receipt?.duplicateOfId)),
     });
   });

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { chmodSync, existsSync } from 'node:fs';
-import { chmod, readFile, writeFile } from 'node:fs/promises';
+import { access, chmod, constants, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
@@ -24,8 +24,15 @@ export type DataFolder = ReturnType<typeof dataFolderAt>;
 
 /** Creates the folder, private to its owner, unless it is already in use. */
 export async function prepareDataFolder(root: string): Promise<DataFolder> {
-  await makeFolder(root);
-  if ((await pathsIn(root)).length === 0) await chmod(root, PRIVATE_FOLDER);
+  try {
+    await makeFolder(root);
+    if ((await pathsIn(root)).length === 0) await chmod(root, PRIVATE_FOLDER);
+    await access(root, constants.W_OK);
+  } catch (error) {
+    throw new SetupError(
+      `Cannot keep data in ${root} (${codeOf(error)}). Set CAPAZO_DATA to a folder of your own.`,
+    );
+  }
   return dataFolderAt(root);
 }
 
