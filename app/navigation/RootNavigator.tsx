@@ -86,7 +86,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
           </Stack.Group>
         </Stack.Navigator>
-        {userId && <RewardsHost key={userId} />}
+        <RewardsHost />
       </SafeAreaProvider>
     </NavigationContainer>
   );

@@ -1,1 +1,47 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  openUnread: 'Notifications, {{count}} unread',
+  unread: 'Unread',
+  markAllRead: 'Mark all as read',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  empty: {
+    title: 'Nothing new yet',
+    hint: 'Savings tips, streak reminders and scans that had to wait will appear here.',
+    off: 'Notifications are off. Turn them on for savings tips and streak reminders.',
+    settings: 'Go to Settings',
+  },
+  saving: {
+    topic: 'Savings tips',
+    hint: 'At most one a day',
+    title: '{{product}} is cheaper at {{store}}',
+    body: 'Buy it there and you could save {{saving}} a month.',
+  },
+  streak: {
+    topic: 'Streak reminder',
+    hint: 'At {{time}} on a day with no receipt',
+    title: 'Keep your streak going',
+    body: 'A receipt saved today makes it {{next}} days in a row.',
+    freshTitle: 'Been shopping today?',
+    freshBody: 'Every day you save a receipt counts towards a streak.',
+  },
+  scanReady: {
+    topic: 'Scan ready',
+    hint: 'When a queued scan has been read',
+    title: 'Your receipt is ready',
+    storeTitle: 'Your {{store}} receipt is ready',
+    body: 'Check its lines and save it.',
+  },
+  allow: 'Allow notifications',
+  permission: {
+    denied: 'Notification permission was denied',
+    deniedOnPhone: 'Allow notifications for Capazo in your phone’s settings to turn them on.',
+    deniedInBrowser:
+      'Your browser has blocked them. Allow them in its settings for this site to turn them on.',
+    meanwhile: 'Until then you will find them under the bell on Home.',
+    openSettings: 'Open system settings',
+    undetermined: 'This device needs your permission to show them outside the app.',
+    ask: 'Give permission',
+    unavailable: 'They cannot be shown outside the app here. Find them under the bell on Home.',
+  },
+};

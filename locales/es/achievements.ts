@@ -1,3 +1,62 @@
 import type { achievements as english } from '../en/achievements';
 
-export const achievements: typeof english = {};
+export const achievements: typeof english = {
+  title: 'Logros',
+  open: 'Logros. Racha: {{count}}',
+  points: '{{points}} puntos',
+  rank: {
+    position: 'Rango {{level}} de {{levels}}',
+    names: {
+      1: 'Aprendiz',
+      2: 'Habitual del mercado',
+      3: 'Cazaofertas',
+      4: 'Lince de los precios',
+      5: 'Leyenda del mercado',
+    },
+    progress: 'Progreso hacia el siguiente rango',
+    toGo: 'A {{points}} puntos de {{rank}}',
+    top: 'El rango más alto. ¡Capazo lleno!',
+    all: 'Rangos',
+    from: 'Desde {{points}} puntos',
+    start: 'El punto de partida',
+    yours: 'Tú',
+  },
+  streak: {
+    current: 'Racha actual',
+    longest: 'Récord',
+    days_one: '{{count}} día',
+    days_other: '{{count}} días',
+    safe: 'Hoy ya cuenta. Vuelve mañana para mantenerla.',
+    atStake: 'Guarda un ticket hoy y llegarás a {{next}}.',
+    none: 'Guarda un ticket hoy para empezar una racha.',
+    earlier: 'Mes anterior',
+    later: 'Mes siguiente',
+    activeDays: 'Días activos en {{month}}: {{days}}',
+    noActiveDays: 'Ningún día activo en {{month}}',
+  },
+  badges: {
+    title: 'Insignias',
+    progress: '{{done}} de {{goal}}',
+    locked: 'Bloqueada',
+    earned: 'Conseguida',
+    earnedOn: 'Conseguida el {{day}}',
+    worth: 'Vale {{points}} puntos',
+    how: {
+      first_scan: 'Guarda tu primer ticket.',
+      streak_7: 'Guarda un ticket 7 días seguidos.',
+      streak_30: 'Guarda un ticket 30 días seguidos.',
+      receipts_50: 'Guarda 50 tickets.',
+      stores_5:
+        'Compra tus productos habituales en varias tiendas hasta que hayan salido 5 en Comparar.',
+      categories_10: 'Compra productos de 10 categorías distintas.',
+    },
+  },
+  sources: {
+    title: 'Tus puntos',
+    receipts: 'Tickets guardados',
+    days: 'Días activos',
+    badges: 'Insignias ganadas',
+    sum: '{{times}} × {{points}} puntos',
+  },
+  celebration: { badge: 'Nueva insignia', rank: 'Nuevo rango' },
+};

@@ -1,8 +1,17 @@
-import { activeDaysOf, streakOf } from '@capazo/core/achievements';
+import {
+  activeDaysOf,
+  countCategories,
+  countStoresCompared,
+  rankOf,
+  streakOf,
+  tallyOf,
+  type Measure,
+} from '@capazo/core/achievements';
 import type { Day } from '@capazo/core/time';
 
+import { selectComparison } from '../compare/selectors';
 import type { RootState } from '../reducer';
-import { selectPurchases } from '../selectors/records';
+import { selectCatalogue, selectPurchases, selectUserBadgesById } from '../selectors/records';
 import { createStableSelector } from '../selectors/stable';
 
 export const selectActiveDays = createStableSelector([selectPurchases], activeDaysOf);
@@ -11,3 +20,25 @@ export const selectStreak = createStableSelector(
   [selectActiveDays, (_state: RootState, today: Day) => today],
   streakOf,
 );
+
+export const selectIsActiveOn = (state: RootState, day: Day): boolean =>
+  selectActiveDays(state).includes(day);
+
+export const selectUserBadges = createStableSelector([selectUserBadgesById], (badges) =>
+  Object.values(badges),
+);
+
+export const selectTally = createStableSelector([selectPurchases, selectUserBadges], tallyOf);
+
+export const selectRank = createStableSelector([selectTally], rankOf);
+
+/** The last two read every line of the history, so ask only for a badge that is still locked. */
+export const MEASURE_SELECTORS: Record<Measure, (state: RootState, today: Day) => number> = {
+  receipts: (state) => selectPurchases(state).length,
+  longestStreak: (state, today) => selectStreak(state, today).longest,
+  categoriesUsed: createStableSelector([selectPurchases], countCategories),
+  storesCompared: createStableSelector(
+    [selectPurchases, selectCatalogue, selectComparison],
+    countStoresCompared,
+  ),
+};

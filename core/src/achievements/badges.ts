@@ -1,7 +1,5 @@
-import type { CategoryKey } from '../categories';
-import { UNEDITED, type Receipt, type UserBadge } from '../entities';
+import { UNEDITED, type UserBadge } from '../entities';
 import type { Locale } from '../money';
-import { isBasketDiscount } from '../receipts';
 import type { Instant } from '../time';
 
 export type Measure = 'receipts' | 'longestStreak' | 'storesCompared' | 'categoriesUsed';
@@ -35,14 +33,6 @@ export const awardOf = ({ id }: Badge, userBadges: readonly UserBadge[]): UserBa
 /** A badge is earned once it is stored, so deleting the receipts behind it takes nothing away. */
 export const earnedBadges = (userBadges: readonly UserBadge[]): Badge[] =>
   BADGES.filter((candidate) => awardOf(candidate, userBadges));
-
-export function countCategories(purchases: readonly Pick<Receipt, 'lines'>[]): number {
-  const used = new Set<CategoryKey>();
-  for (const { lines } of purchases) {
-    for (const line of lines) if (!isBasketDiscount(line)) used.add(line.categoryId);
-  }
-  return used.size;
-}
 
 /**
  * The badges that are deserved and not stored yet. Only those still locked are measured. They are

@@ -1,4 +1,5 @@
 export * from './badges';
+export * from './measures';
 export * from './rank';
 export * from './standing';
 export * from './streak';

@@ -1,0 +1,40 @@
+import { POINTS } from '@capazo/core/achievements';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow, Text } from '@/components/ui';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
+import { useFormat } from '@/hooks/useFormat';
+import { selectTally } from '@/store/achievements/selectors';
+
+const SOURCES = [
+  { source: 'receipts', icon: 'receipt-text-outline', tone: 'info' },
+  { source: 'days', icon: 'fire', tone: 'accent' },
+  { source: 'badges', icon: 'medal-outline', tone: 'warning' },
+] as const;
+
+/** How the points add up, which is also how to earn more. */
+export function PointSources() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const tally = useFocusedSelector(selectTally);
+  return (
+    <ListGroup>
+      {SOURCES.map(({ source, ...look }) => (
+        <ListRow
+          key={source}
+          {...look}
+          title={t(`achievements.sources.${source}`)}
+          subtitle={t('achievements.sources.sum', {
+            times: format.decimal(tally[source]),
+            points: POINTS[source],
+          })}
+          trailing={
+            <Text figures variant="strong">
+              {format.decimal(tally[source] * POINTS[source])}
+            </Text>
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}
