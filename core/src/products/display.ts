@@ -27,6 +27,6 @@ export function displayNameOf(words: readonly Word[], language: 'en' | 'es'): st
     .map((word) => (word.role === 'unknown' ? soften(word) : agree(word, subject)))
     .join(' ')
     .replace(/( (and|with|in|of|de|con|en|y|a|al|c|pack|pk|&))+$/, '')
-    .replace(/ c /, ' con ');
+    .replaceAll('/ ', '/');
   return name.charAt(0).toUpperCase() + name.slice(1);
 }

@@ -1,18 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 
 import { englishLexicon, spanishLexicon } from './lexicon';
-import { listOf } from './lexicon/dictionary';
+import { TELLING } from './lexicon/telling';
 import type { Role } from './lexicon/types';
-
-/** Words that make another product of whatever they describe. */
-const TELLING = new Set(
-  listOf(`organic decaf diet zero light low reduced max frozen dried smoked pickled baked chopped
-    cooked fried breaded battered condensed instant iced vegan vegetarian baby cat dog red green black
-    sweet spring sparkling unsalted sour scotch hot ground goat wholemeal kidney garden
-    ecologico descafeinado congelado deshidratado ahumado frito triturado cocido asado empanado
-    rebozado adobado relleno condensado concentrado rallado molido vegano vegetal bebe infantil gato
-    perro rojo morado negro dulce gas integral limpieza basura almibar molde tostado`),
-);
 
 /** How likely a product is to stay the same when its name gains a word of each role. */
 const WITH_EXTRA: Record<Role, number> = {

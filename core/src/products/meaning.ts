@@ -16,7 +16,7 @@ export interface Meaning {
 const LONGEST_SYNONYM = 2;
 const MOST_PIECES = 240;
 /** Any staple can be one of these, and is then another product. */
-const RANGES = new Set(['organic', 'premium', 'ecologico']);
+const RANGES = new Set(['organic', 'ecologico']);
 /** A number after one of these words is part of the name. */
 const NUMBERED = /^(size|stage|talla|etapa|spf|fps|factor|no|num|numero)$/;
 
@@ -67,7 +67,7 @@ function keyOf(words: readonly Word[]): string {
   const bound = bindDenials(words);
   const nouns = bound.filter(({ role }) => role === 'noun').map(stemOf);
   const others = bound.filter(({ role }) => role !== 'noun').map(stemOf);
-  return [...others.sort(), ...new Set(nouns)].join(' ');
+  return [...new Set([...others.sort(), ...nouns])].join(' ');
 }
 
 export function meaningOf({ words, lexicon }: Reading): Meaning {
@@ -94,7 +94,7 @@ export function meaningOf({ words, lexicon }: Reading): Meaning {
     key: keyOf([...found.staple.name, ...telling.filter(({ key }) => RANGES.has(key))]),
     words: shown
       .filter((word) => !isNumber(word) || word !== telling.at(-1))
-      .map((word) => found.completed[plain.indexOf(word)] ?? word),
+      .flatMap((word) => found.guesses.get(word) ?? word),
     count,
   };
 }

@@ -9,7 +9,7 @@ export interface Reading {
   words: readonly Word[];
 }
 
-const TOKEN = /\d+(?:[.,]\d+)? ?%|\d+[.,]\d+|[\p{L}\p{M}\d]+(?:['’]s\b)?|&/giu;
+const TOKEN = /\d+(?:[.,]\d+)? ?%|\d+[.,]\d+|\p{L}\/|[\p{L}\p{M}\d]+(?:['’]s\b)?|&/giu;
 const LONGEST_PHRASE = 4;
 /** Fewer letters than this could be the start of too many words that the lexicon lacks. */
 const SHORTEST_CUT = 5;
@@ -31,12 +31,15 @@ function tokensOf(name: string): Word[] {
 /** The longest phrase that the dictionary has at the start of `tokens`. */
 function phraseAt(tokens: readonly Word[], dictionary: Dictionary) {
   const keys = tokens.map(({ key }) => key);
-  const longest = dictionary.startsPhrase(keys[0] ?? '') ? keys.length : 1;
-  for (let length = longest; length > 0; length -= 1) {
+  const [first = ''] = keys;
+  const longest = dictionary.startsPhrase(first) ? keys.length : 1;
+  for (let length = longest; length > 1; length -= 1) {
     const words = dictionary.get(keys.slice(0, length).join(' '));
     if (words) return { words, length };
   }
-  return undefined;
+  // A letter and a slash stand for a particle: `S/` for sin, `W/` for with.
+  const words = dictionary.get(tokens[0]?.shown.toLowerCase() ?? '') ?? dictionary.get(first);
+  return words && { words, length: 1 };
 }
 
 function lookUp(tokens: readonly Word[], lexicon: Lexicon): Reading {
@@ -62,6 +65,9 @@ function soleWord(spellings: readonly string[], dictionary: Dictionary): Word[] 
 
 function completeCut(cut: string, dictionary: Dictionary): Word[] | undefined {
   const fulls = dictionary.fullWordsLike(cut).filter((full) => full.startsWith(cut));
+  // Where PIM is known to stand for pimiento, so does PIMI.
+  const usual = dictionary.get(cut.slice(0, SHORTEST_PART - 1))?.find((word) => word.expanded);
+  if (usual && fold(usual.shown).startsWith(cut)) return [usual];
   const nearlyWhole = cut.length >= SHORTEST_PART && fulls[0]?.length === cut.length + 1;
   return cut.length >= SHORTEST_CUT || nearlyWhole ? soleWord(fulls, dictionary) : undefined;
 }

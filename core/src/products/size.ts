@@ -51,6 +51,7 @@ const DOZENS = pattern(
 const VAGUE = pattern(
   String.raw`\d+\s*[-/]\s*\d+\s*(?:${PIECES})|(?:\d+${TIMES})?\d+(?:[.,]\d+)?\s*(?:mm|cm|m|mts?|metres?|metros?)(?!\+)`,
 );
+const PRICE = pattern(String.raw`(?:pmp?\s?)?[£€]\s?\d+(?:[.,]\d+)?|(?:pmp?\s?|\b)\d\d?p`);
 
 /** In `12 L` eggs the letter is a grade, and a bin bag's litres are not what is in the pack. */
 const EGGS = /\b(eggs?|huevos?|ous?)\b/i;
@@ -98,6 +99,7 @@ function cutCount(name: Cutter): number | null {
 }
 
 function cutSize(name: Cutter): Size | null {
+  name.cut(PRICE);
   const multipack = cutMultipack(name);
   const [amount, unit] = name.cut(MEASURE) ?? [];
   const measure = measureOf(amount, unit);

@@ -1,53 +1,92 @@
 import { keysOf, type Lexicon, type Staple } from './lexicon';
+import { TELLING } from './lexicon/telling';
 import type { Word } from './lexicon/types';
 import { isShortFor } from './shortening';
 
-/** A staple that a name stands for, and the name's words with its stumps completed. */
 export interface StapleMatch {
   staple: Staple;
-  completed: Word[];
+  /** What each unknown word turned out to be: a word of the staple's, or nothing. */
+  guesses: Map<Word, Word[]>;
 }
+
+/** Tills print suppliers' and origins' codes of up to this many letters. */
+const CODE_LENGTH = 3;
 
 const nounsOf = (words: readonly Word[]) => keysOf(words.filter(({ role }) => role === 'noun'));
 const has = (words: readonly Word[], { key }: Word) => words.some((word) => word.key === key);
+const isThing = ({ role }: Word) => role === 'noun' || role === 'form';
 
-/** Spanish tills cut the first word down to its initial, as in `Z. NARANJA`. */
-function isStumpOf(stump: Word, full: Word, first: boolean): boolean {
-  if (full.key.startsWith(stump.key)) return stump.key.length > 1 || first;
-  const vowelless = /^.[^aeiou]{2,}$/.test(stump.key);
-  return vowelless && full.key[0] === stump.key[0] && isShortFor(stump.key, full.key);
+function isStumpOf({ key }: Word, full: string): boolean {
+  if (full.startsWith(key)) return true;
+  return key.length > 2 && key[0] === full[0] && isShortFor(key, full);
 }
 
-function match(words: readonly Word[], staple: Staple): StapleMatch | undefined {
+/** Whether a word could be the start of one that makes another product of a staple. */
+function mayTell(word: Word, { dictionary }: Lexicon, tells: (word: Word) => boolean): boolean {
+  return dictionary
+    .fullWordsLike(word.key)
+    .some((full) => full.startsWith(word.key) && dictionary.get(full)?.some(tells));
+}
+
+/** Whether an unknown word is only a packer's name, a code or what the till left of a last word. */
+function isStray(word: Word, first: boolean, staple: Staple, lexicon: Lexicon): boolean {
+  if (!staple.anyMaker || /\d/.test(word.key)) return false;
+  const { length } = word.key;
+  const specific = staple.required.length > 1;
+  if (!specific) return length === CODE_LENGTH && !first && !mayTell(word, lexicon, () => true);
+  if (length < CODE_LENGTH)
+    return length === 1 || !mayTell(word, lexicon, (one) => TELLING.has(one.key));
+
+  // English ends with what the product is, and Spanish begins with it.
+  const couldBeHead = first === (lexicon.language === 'es');
+  return !couldBeHead && !mayTell(word, lexicon, (one) => isThing(one) || TELLING.has(one.key));
+}
+
+function guess(word: Word, words: readonly Word[], staple: Staple, lexicon: Lexicon) {
+  const first = word === words[0];
+  const fits = (full: Word) => !has(words, full) && isStumpOf(word, full.key);
+  // Spanish tills cut the first word down to its initial, as in `Z. NARANJA`.
+  const initialAllowed = (first && lexicon.language === 'es') || staple.required.length > 2;
+  const required = word.key.length > 1 || initialAllowed ? staple.required.find(fits) : undefined;
+  // Beside a single word, a short stump is more likely to be news than to say nothing.
+  const optionalAllowed = staple.required.length > 1 || word.key.length >= CODE_LENGTH;
+  const full = required ?? (optionalAllowed ? staple.optional.find(fits) : undefined);
+  if (full) return required || word.key.length > 1 ? [{ ...full, expanded: true }] : [];
+  return isStray(word, first, staple, lexicon) ? [] : undefined;
+}
+
+function match(words: readonly Word[], staple: Staple, lexicon: Lexicon): StapleMatch | undefined {
   const { required, optional } = staple;
-  // Beside a single known word, a stump is more likely to be news than to say nothing.
-  const wellKnown = words.filter(({ role }) => role !== 'unknown').length > 1;
-  const completed: Word[] = [];
-  for (const word of words) {
-    if (has(required, word) || has(optional, word)) {
-      completed.push(word);
-      continue;
-    }
-    if (word.role !== 'unknown') return undefined;
-    const full = [...required, ...(wellKnown ? optional : [])].find(
-      (one) => !has(words, one) && isStumpOf(word, one, word === words[0] && one === required[0]),
-    );
-    if (!full) return undefined;
-    completed.push({ ...full, expanded: true });
+  const unknown = words.filter((word) => !has(required, word) && !has(optional, word));
+  if (unknown.some(({ role }) => role !== 'unknown')) return undefined;
+
+  const guesses = new Map<Word, Word[]>();
+  for (const word of unknown) {
+    const meant = guess(word, words, staple, lexicon);
+    if (!meant) return undefined;
+    guesses.set(word, meant);
   }
-  const named = completed.filter((word) => has(required, word));
+  const named = words
+    .flatMap((word) => guesses.get(word) ?? word)
+    .filter((one) => has(required, one));
   const whole = required.every((word) => has(named, word)) && nounsOf(named) === nounsOf(required);
-  return whole ? { staple, completed } : undefined;
+  // A staple that had to be guessed at is too unsure to overlook another word for.
+  const strays = straysOf({ staple, guesses });
+  const sure = strays === 0 || (strays === 1 && required.every((word) => has(words, word)));
+  return whole && sure ? { staple, guesses } : undefined;
 }
+
+const straysOf = ({ guesses }: StapleMatch): number =>
+  [...guesses.values()].filter((meant) => meant.length === 0).length;
 
 /** The everyday product that these words name, if they say nothing more and fit no other. */
 export function findStaple(words: readonly Word[], lexicon: Lexicon): StapleMatch | undefined {
   const candidates = new Set(words.flatMap(({ key }) => lexicon.staples.get(key) ?? []));
-  const [best, ...others] = [...candidates]
-    .flatMap((staple) => match(words, staple) ?? [])
-    .sort((a, b) => b.staple.required.length - a.staple.required.length);
-  const guessed = words.some(({ role }) => role === 'unknown');
-  return guessed && others.some(({ staple }) => staple.name !== best?.staple.name)
-    ? undefined
-    : best;
+  const matches = [...candidates].flatMap((staple) => match(words, staple, lexicon) ?? []);
+  const explained = matches.filter((one) => straysOf(one) === 0);
+  const [best, ...others] = (explained.length > 0 ? explained : matches).sort(
+    (a, b) => b.staple.required.length - a.staple.required.length,
+  );
+  const rivalled = others.some(({ staple }) => staple.name !== best?.staple.name);
+  return best?.guesses.size && rivalled ? undefined : best;
 }

@@ -2,7 +2,7 @@
 export const OWN_BRANDS = {
   en: `tesco, sainsburys, sainsbury, by sainsburys, asda, morrisons, aldi, lidl, waitrose, co op,
     coop, iceland, spar, ocado, m and s, wr and p, js, wr, sstc, stamford street, stamford st,
-    hubbards, basics, essential waitrose, just essentials, smart price, smartprice, savers,
+    hubbards, basics, finest, ttd, taste the difference, extra special, the best, specially selected, deluxe, irresistible, essential waitrose, just essentials, smart price, smartprice, savers,
     everyday value, everyday essentials, honest value, market street, market st, hearty food co,
     hearty food, growers harvest, growers selection, stockwell and co, stockwell, creamfields,
     eastmans, ms mollys, h w nevills, hw nevills, nevills, boswell farms, woodside farms,
@@ -16,7 +16,7 @@ export const OWN_BRANDS = {
     batts, newgate, crownfield, snaktastic, tower gate, sondey, fin carre, alesto, bellarom,
     naturis, vitasia, dulano, warren and sons, lighthouse bay, ocean sea, nixe, primadonna,
     vita d or, belbake, maribel, floralys, formil, cien, w5, lupilu, harvest basket, meadow fresh`,
-  es: `hacendado, hacend, hdo, deliplus, bosque verde, mercadona, carrefour, carrefou, carrefo,
+  es: `hacendado, hacend, hdo, deliplus, bosque verde, deluxe, mercadona, carrefour, carrefou, carrefo,
     carref, carrf, crf, carrefour classic, simpl, dia, eroski, eroski basic, eros, erosk, auchan,
     alcampo, producto alcampo, consum, consu, conum, condis, caprabo, bonpreu, esclat, alipende,
     ahorramas, hiperdino, el corte ingles, eci, hipercor, aliada, ifa, ifa eliges, eliges,
@@ -37,23 +37,31 @@ export const OWN_PREFIXES = {
 };
 
 /** Makers' names. They stay in the name: one maker's beans are not another's. */
-export const BRANDS = `Actimel Activia Aero Alpen Alpro Ambrosia Amstel Anchor Andrex Aptamil
-  Aquafresh Aquarius Ariel Arla Asturiana Babybel Bacardi Baileys Barilla Batchelors Baxters Belvita
-  Benecol Bertolli Bezoya Bimbo Biscoff Bisto Bonka Bounty Bovril Branston Brillante Budweiser
-  Buitoni Buxton Cacaolat Cadbury Calvé Calvo Campofrío Carbonell Carex Carling Carlsberg Cheerios
-  Cheetos Cif Clover Coca-Cola ColaCao Colgate Colhogar Colman's Comfort Corona Cravendale Cruzcampo
-  Cuétara Cushelle Dairylea Damm Danacol Danet Danone Danonino Dettol Dodot Dolmio Domestos Doritos
-  Dove Dreamies Duracell Elmlea ElPozo Elvive Evax Evian Fage Fairy Fanta Febreze Felix Ferrero
-  Finish Flora Fontaneda Foster's Freixenet Frubes Galaxy Galbani Gallo Garnier Gillette Ginsters
-  Goodfella's Gordon's Guinness Gullón Haribo Harpic Heineken Heinz Hellmann's Hobnobs Hovis Huggies
-  Innocent Isabel Jacob's Jordans Kaiku Kellogg's Kenco Kerrygold Kinder Kingsmill Kipling KitKat
-  Kleenex Knorr Koipe Kopparberg Lanjarón Lavazza Lay's Lenor Ligeresa Lindor Lindt Listerine Lotus
-  Lucozade Lurpak Lynx Maggi Magners Magnum Mahou Maltesers Marcilla Marmite Mars Maryland McCain
-  McCoy's McVitie's Milka Mimosín Mistol Monster Müller Nando's Napolina Nescafé Nespresso Nesquik
-  Nestea Nestlé Nivea Nocilla Nurofen Nutella Oatly Oikos Oreo Orlando Oxo Pampers Panrico Pantene
-  Pascual Patak's Pedigree Peperami Pepsi Peroni Persil Pescanova Philadelphia Plenty Président
-  Princes Pringles Puleva Pukka Purina Quaker Quavers Quorn Radox Rexona Ribena Richmond Robinsons
-  Ruffles Ryvita Sanex Schweppes Schwartz Scottex Sensodyne Sharwood's Sheba Shreddies Skittles
-  Smirnoff Snickers Soreen Sprite Strongbow Tampax Tarradellas Tassimo Tetley Thatchers Tilda
-  Toblerone Tropicana Tulipán Tunnock's Twinings Twirl Twix Typhoo Tyrrells Valor Vanish Vileda
-  Vimto Volvic Walkers Warburtons Weetabix Whiskas Wotsits Yakult Yatekomo Ybarra Young's`;
+export const BRANDS = `Actimel Activia Aero Alpen Alpro Alvalle Always Ambrosia Amstel Anchor
+  Andrex Appletiser Aptamil Aquafresh Aquarius Ariel Arla Aspall Asturiana Aussie Aveeno Babybel
+  Bacardi Baileys Barilla Batchelors Baxters Beck's Belvita Benecol Bertolli Bezoya Bimbo Biscoff
+  Bisto Bold Bonka Bounty Boursin Bovril Branston BrewDog Brillante Budweiser Bueno Buitoni Buxton
+  Cacaolat Cadbury Calvé Calvo Campofrío Carbonell Carex Carling Carlsberg Carr's Casera
+  Celebrations Cesar Cheerios Cheetos Chiquilín Cif Clover Coca-Cola Cointreau ColaCao Colgate
+  Colhogar Colman's Comfort Coors Corona Cravendale Crunchie Cruzcampo Cuétara Cushelle Dairylea
+  Damm Danacol Danet Danone Danonino Daz Desperados Dettol Dinosaurio Dodot Dolmio Domestos
+  Doritos Dove Dreamies Duracell Elmlea ElPozo Elvive Evax Evian Fage Fairy Fanta Febreze Felix
+  Ferrero Filipinos Finish Flora Fontaneda Foster's Fox's Freixenet Frubes Galaxy Galbani Gallo
+  Garnier Gillette Ginsters Goodfella's Gordon's Granini Guinness Gullón Häagen-Dazs Haribo Harpic
+  Hartley's Heineken Heinz Hellmann's Hero Heroes Hobnobs Hornimans Hovis Huggies Innocent Isabel
+  Jacob's Jammie Jordans Juver Kaiku Kas Kellogg's Kenco Kerrygold Kettle Kinder Kingsmill Kipling
+  Kiri KitKat Kleenex Knorr Koipe Kopparberg Lanjarón Lavazza Lay's Leerdammer Lenor Ligeresa
+  Lindor Lindt Listerine Litoral Lotus Lucozade Lurpak Lynx Madri Maggi Magners Magnum Mahou
+  Maltesers Marcilla Marmite Mars Maryland McCain McCoy's McVitie's Milka Milkybar Mimosín Mistol
+  Monster Moretti Müller Nakd Nando's Napolina Navidul Nescafé Nespresso Nesquik Nestea Nestlé
+  Nivea Nocilla Norit Nurofen Nutella Oasis Oatly Oikos Oral-B Oreo Orlando Oxo Pampers Panrico
+  Pantene Pascual Patak's Pedigree Peperami Pepsi Peroni Persil Pescanova Philadelphia Pilgrim's
+  Plenty Pom-Bear Président Princes Príncipe Pringles Pronto Pukka Puleva Purina Quaker Quavers
+  Quorn Radox Reese's Revilla Rexona Ribena Richmond Ritz Robinsons Rolo Rowse Rubicon Ruffles
+  Rustlers Ryvita Sacla Saimaza Sanex Sarson's Schwartz Schweppes Scottex Seabrook Sensodyne
+  Sharwood's Sheba Shreddies Skip Skittles Smarties Smirnoff Snickers Solán Soreen SOS Sprite
+  Starbucks Stella Strongbow Sunbites Sure Surf Tabasco Tampax Tango Tarradellas Tassimo Tetley
+  Thatchers Thorntons Tilda Toblerone Tresemmé Trina Tropicana TUC Tulipán Tunnock's Twinings
+  Twirl Twix Typhoo Tyrrells Valor Vanish Vaseline Vileda Vimto Vitalinea Volvic Walkers Wall's
+  Warburtons Weetabix Werther's Whiskas Wipp Wispa Wotsits Yakult Yatekomo Ybarra Yeo Yoplait
+  Yorkie Young's`;

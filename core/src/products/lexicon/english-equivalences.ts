@@ -1,8 +1,9 @@
 import type { Equivalences } from './types';
 
 const PRODUCE = {
-  optional: `fresh large extra medium small class 1 bag net punnet tray bunch bunched whole single ripe
-    ready eat to ripen at home perfectly wonky Fairtrade family twin washed unwashed seasonal Spanish
+  anyMaker: true,
+  optional: `fresh large extra medium small class 1 bag net tray bunch bunched whole single ripe
+    ready eat to ripen at home perfectly wonky Fairtrade twin washed unwashed seasonal Spanish
     giant jumbo fun size funsize selected`,
   staples: `apple; gala apple, gala: royal; braeburn apple, braeburn; jazz apple; cox apple;
     pink lady apple, pink lady; granny Smith apple, granny Smith; golden delicious apple, golden delicious;
@@ -27,11 +28,12 @@ const PRODUCE = {
     yellow pepper: bell; red chilli; green chilli; mushroom: closed cup white; chestnut mushroom;
     button mushroom: baby; green bean, fine bean: fine trimmed; mangetout; sugar snap: pea;
     asparagus: spear bundle; corn cob, sweetcorn cob: on; baby corn; beansprout; coriander: cut;
-    basil: cut; parsley: cut flat leaf curly`,
+    basil: cut; parsley: cut flat leaf curly; dill: cut; chive: cut; rosemary: cut; thyme: cut; chilli; pak choi; spring green; plum tomato; beef tomato; passion fruit; fig; pumpkin; celeriac; fennel; runner bean; flat mushroom: white; sliced mushroom; charlotte potato; chantenay carrot; carrot baton; stir fry: vegetable mix; sweet pointed pepper, romano pepper; fruit salad`,
 };
 
 const MEAT_AND_FISH = {
-  optional: 'fresh large medium small extra family boneless skinless Aberdeen Angus outdoor bred',
+  anyMaker: true,
+  optional: 'fresh large medium small extra boneless skinless Aberdeen Angus outdoor bred',
   staples: `chicken breast, chicken fillet: fillet portion; chicken mini fillet: breast;
     diced chicken: breast fillet; chicken thigh; chicken thigh fillet; chicken drumstick, drumstick;
     chicken wing; chicken leg; whole chicken: roasting; chicken kiev: garlic;
@@ -51,7 +53,8 @@ const MEAT_AND_FISH = {
 };
 
 const GROCERIES = {
-  optional: 'family',
+  anyMaker: true,
+  optional: 'small medium large big jumbo twin box jar',
   staples: `semi skimmed milk, semi milk, semi skimmed; skimmed milk; whole milk, full fat milk;
     oat milk, oat drink; soya milk, soya drink; almond milk, almond drink; double cream; single cream;
     sour cream; whipping cream; creme fraiche; butter: salted block; unsalted butter: block;
@@ -62,7 +65,7 @@ const GROCERIES = {
     parmesan: wedge; natural yogurt, plain yogurt; Greek yogurt: style natural plain;
     white bread: medium thick sliced soft toastie; wholemeal bread: medium thick sliced soft;
     seeded bread: medium thick sliced soft batch; sourdough bread, sourdough: white sliced;
-    tiger bread, tiger bloomer: white; baguette, French stick: white French; white roll: soft bread;
+    tiger bread, tiger bloomer: white; baguette, French stick: white French demi half; white roll: soft bread;
     brioche roll; brioche bun: burger; burger bun: white; hot dog roll, finger roll: white;
     tortilla wrap, wrap, tortilla: plain white wheat flour soft large; pitta: bread white;
     wholemeal wrap, wholemeal tortilla: tortilla; wholemeal pitta: bread; naan: bread plain;
@@ -80,9 +83,7 @@ const GROCERIES = {
     self raising flour: white; sugar: granulated white; caster sugar: white; icing sugar;
     oat, porridge: oat rolled; cornflake; bran flake; wheat biscuit, wholewheat biscuit;
     honey: clear runny squeezy pure; strawberry jam; raspberry jam; peanut butter; marmalade: orange;
-    digestive: biscuit; rich tea: biscuit; custard cream: biscuit; bourbon cream, bourbon biscuit: biscuit;
-    shortbread: finger all butter; milk chocolate: bar; dark chocolate, plain chocolate: bar;
-    white chocolate: bar; ready salted crisp, ready salted; cashew: nut; pistachio: nut;
+    cashew: nut; pistachio: nut;
     salted peanut: roasted; walnut: half piece; tortilla chip; orange juice: pure smooth from concentrate;
     apple juice: pure from concentrate; still water, spring water, mineral water, water: spring mineral;
     sparkling water: spring mineral; tonic water, tonic: Indian; lemonade; tea bag: everyday;
@@ -90,11 +91,17 @@ const GROCERIES = {
     oven chip: straight cut frozen; garden pea, frozen pea: frozen; petit pois: frozen; hash brown;
     Yorkshire pudding; vanilla icecream: soft scoop; margherita pizza; pepperoni pizza;
     hummus: plain; coleslaw: creamy; foil: kitchen aluminium tin; clingfilm; baking paper;
-    kitchen roll; toilet roll: soft white; bin bag: tie top handle drawstring black;
+    kitchen roll: super ultra absorbent; toilet roll: soft white super luxury quilted; bin bag: tie top handle drawstring black swing pedal heavy duty strong;
     bag life: carrier reusable; carrier bag, carrier: single use plastic charge; washing up liquid;
     dishwasher tablet; bleach: thick; fabric conditioner; tissue: facial box; cotton bud: wool;
     cotton pad: wool round; handwash, hand soap: liquid; shower gel; baby wipe;
-    paracetamol: tablet caplet capsule; ibuprofen: tablet caplet capsule`,
+    paracetamol: tablet caplet capsule; ibuprofen: tablet caplet capsule; milk; cheddar: white block; medium cheddar: white block; grated cheddar, grated cheese; red Leicester; brie: French; cheese slice; grated mozzarella; margarine, sunflower spread; olive spread; spreadable butter, spreadable: salted slightly; condensed milk: sweetened; evaporated milk; brown bread: medium thick sliced; farmhouse bread: white soft; ciabatta: bread roll; muffin: white toasting; couscous: plain; red lentil: split dried; black bean: water; cannellini bean: water; sweetcorn: water; peach slice: juice; gherkin: pickled whole; green olive: pitted; black olive: pitted; mustard; dijon mustard; wholegrain mustard; salad cream; BBQ sauce; sweet chilli sauce: dipping; rapeseed oil: pure; balsamic vinegar: modena; sea salt; bread flour, strong flour: strong white; cornflour; baking powder; brown sugar: soft light; golden syrup; maple syrup: pure; raisin: seedless; sultana; almond: whole; mixed nut; ice cube; AA battery: alkaline; AAA battery: alkaline; sponge scourer; antibacterial wipe: surface; antibacterial spray: cleaner; laundry liquid: detergent; food bag; freezer bag; sandwich bag; toothpaste; mouthwash`,
+};
+
+const TREATS = {
+  anyMaker: false,
+  optional: 'small large big twin sharing',
+  staples: `digestive: biscuit; rich tea: biscuit; custard cream: biscuit; bourbon cream, bourbon biscuit: biscuit; shortbread: finger all butter; milk chocolate: bar; dark chocolate, plain chocolate: bar; white chocolate: bar; ready salted crisp, ready salted; salt vinegar crisp; cheese onion crisp; jaffa cake; ginger nut: biscuit; malted milk: biscuit; chocolate digestive: milk biscuit; chocolate chip cookie; cream cracker; rice cake: plain; salted popcorn; sweet popcorn; cola; diet cola; chewing gum; custard: ready serve to; rice pudding: creamed; strawberry yogurt; mince pie; scone: plain; fruit scone, sultana scone; pancake: scotch; teacake; flapjack; brownie: chocolate; apple pie: bramley; lasagne: beef; cottage pie; macaroni cheese; quiche lorraine; tomato soup: cream; chicken soup: cream; mushroom soup: cream; pasta sauce, bolognese sauce: tomato pasta`,
 };
 
 export const ENGLISH_EQUIVALENCES: Equivalences = {
@@ -113,11 +120,25 @@ export const ENGLISH_EQUIVALENCES: Equivalences = {
 
   implied: `milk cream egg chicken beef pork lamb turkey salmon cod mince mozzarella: fresh;
     cheddar mozzarella feta brie camembert halloumi parmesan stilton edam gouda emmental Leicester
-    mascarpone ricotta: cheese; mince: fat; sugar coffee tea chocolate wine: Fairtrade;
-    cola Coca-Cola Pepsi Fanta Sprite lemonade lager beer ale cider water wine: can bottle;
-    Greek: style; crisp yogurt icecream noodle milkshake jelly: flavour; bacon: rasher;
-    Weetabix Shreddies Cheerios cornflake granola muesli: cereal; Pepsi: cola;
-    merlot malbec shiraz rioja chardonnay sauvignon pinot prosecco: wine; lager ale: beer`,
+    mascarpone ricotta: cheese; mince: fat; sugar coffee tea chocolate wine: Fairtrade; cola
+    Coca-Cola Pepsi Fanta Sprite lemonade lager beer ale cider water wine: can; bacon: rasher; Weetabix
+    Shreddies Cheerios cornflake granola muesli: cereal; Pepsi: cola; merlot malbec shiraz rioja
+    chardonnay sauvignon pinot prosecco: wine; lager ale: beer; KitKat Aero Smarties Milkybar
+    Yorkie Rolo Shreddies Cheerios Nescafé Nesquik: Nestlé; Twirl Wispa Crunchie Heroes dairy:
+    Cadbury; Hobnobs jaffa: McVitie's; Activia Actimel: Danone yogurt; KitKat Twix Snickers Mars
+    Twirl Wispa Crunchie Maltesers Galaxy Toblerone Aero Bounty: chocolate milk bar; Andrex
+    Cushelle: toilet roll tissue complete clean white; Plenty: kitchen roll; Kleenex: tissue;
+    Walkers Pringles McCoy's Tyrrells Seabrook Quavers Wotsits: crisp snack; Doritos: tortilla
+    chip crisp; Hovis Warburtons Kingsmill: bread sliced; Lurpak Anchor Kerrygold: butter;
+    Philadelphia Babybel Dairylea Boursin: cheese soft; Duracell: battery power alkaline; Colgate
+    Sensodyne Aquafresh: toothpaste; Listerine: mouthwash; Pampers: nappy; Domestos: bleach thick;
+    Lenor Comfort: fabric conditioner; Tetley Typhoo Twinings: tea bag; Nescafé Kenco: coffee
+    instant; Oreo Hobnobs Biscoff: biscuit; Biscoff: Lotus; Nutella: chocolate hazelnut spread;
+    Evian Volvic Buxton: water still mineral natural; Tropicana: juice; Monster Lucozade: energy
+    drink; Budweiser Carling Carlsberg Corona Foster's Heineken Peroni Stella Moretti Madri: lager
+    beer can; Strongbow Magners Thatchers Kopparberg: cider can; Whiskas Felix Sheba: cat food;
+    ketchup: tomato; mayonnaise: real squeezy; Oxo: stock cube; Bisto: gravy granule; Cravendale:
+    milk filtered; spaghetti penne fusilli tagliatelle linguine rigatoni farfalle: pasta`,
 
   stapleGroups: [PRODUCE, MEAT_AND_FISH, GROCERIES],
 };

@@ -10,78 +10,99 @@ function plural(word: string): string[] {
 export const ENGLISH: Vocabulary = {
   inflect: plural,
 
-  nouns: `ale almond anchovy apple apricot artichoke asparagus aubergine avocado bacon banana barley
-    basil bean beansprout beef beer beetroot berry biscuit blackberry blackcurrant blueberry bran
-    brandy bread broccoli brownie butter buttermilk cabbage cake caper caramel cardamom carrot
-    cashew cauliflower celeriac celery cereal cheese cherry chestnut chicken chickpea chilli chip
-    chive chocolate chorizo cider cinnamon clementine cocoa coconut cod coffee cola cookie coriander
-    corn courgette crab cranberry cream cress cucumber cumin currant curry custard date dill duck egg
-    elderflower fennel fig fish fruit fudge gammon garlic gherkin gin ginger grape grapefruit gravy
-    haddock hake ham hazelnut herb herring honey ice jalapeno kale kipper kiwi lamb leek lemon lentil
-    lettuce lime liver mackerel mandarin mangetout mango maple marshmallow mayonnaise meat melon
-    meringue milk mint mushroom mussel mustard nectarine noodle nut nutmeg oat oil olive onion orange
-    oregano paprika parsley parsnip pasta pea peach peanut pear pecan pepper peppercorn peppermint
-    pepperoni pesto pickle pineapple pistachio plaice plum pollock pomegranate pork potato prawn prune
-    pudding pumpkin radish raisin raspberry rhubarb rice rocket rosemary rum sage salad salami salmon
-    salt sardine satsuma sauce scallop seabass seed sesame shallot soda soya spice spinach sprout
-    squid strawberry sugar sultana sunflower swede sweetcorn syrup tangerine tea thyme toffee tofu
-    tomato tonic trout tuna turkey turmeric turnip vanilla vegetable venison vinegar vodka walnut
-    water watercress watermelon wheat whisky wine yeast`,
+  nouns: `ale almond aloe anchovy anise aniseed apple apricot argan artichoke asparagus aubergine
+    avocado bacon banana barley basil bean beansprout beef beer beet beetroot berry biscuit
+    blackberry blackcurrant blossom blueberry bran brandy bread broccoli brownie bulgur butter
+    buttermilk butterscotch cabbage cake camomile caper caramel cardamom carrot cashew cauliflower
+    celeriac celery cereal cheese cherry chestnut chia chicken chickpea chicory chilli chip
+    chipotle chive chocolate chorizo cider cinnamon clam clementine clove cockle cocoa coconut cod
+    coffee cola cookie coriander corn courgette crab cranberry cream cress cucumber cumin currant
+    curry custard damson date dill duck edamame egg elderflower eucalyptus fennel fig fish flax
+    fruit fudge gammon garlic gherkin gin ginger goose gooseberry grape grapefruit gravy guava
+    haddock hake ham harissa hazelnut herb herring hoisin honey honeycomb horseradish ice
+    jackfruit jalapeno kale katsu kipper kiwi lamb lavender leek lemon lemongrass lentil lettuce
+    lime linseed liquorice liver lobster lychee macadamia mackerel mandarin mangetout mango maple
+    marshmallow marzipan matcha mayonnaise meat melon meringue milk mint miso mocha mushroom
+    mussel mustard nectarine noodle nougat nut nutmeg oat oil olive onion orange oregano oyster
+    papaya paprika parsley parsnip passion pasta pastrami pea peach peanut pear pecan pepper
+    peppercorn peppermint pepperoni pesto pickle pilchard pineapple pistachio plaice plum pollock
+    pomegranate poppy pork potato praline prawn prune pudding pumpkin radish raisin raspberry
+    rhubarb rice rocket rosemary rum rye saffron sage salad salami salmon salt sardine satay
+    satsuma sauce scallop seabass seed sesame shallot soda soya spearmint spelt spice spinach
+    sprout squid sriracha strawberry sugar sultana sunflower swede sweetcorn syrup tangerine
+    tarragon tea teriyaki thyme toffee tofu tomato tonic treacle trout truffle tuna turkey
+    turmeric turnip vanilla veal vegetable venison vinegar vodka walnut wasabi water watercress
+    watermelon wheat whisky wine yeast`,
 
-  forms: `antiperspirant bag bagel baguette ball bap bar baton battery bhaji bite bleach bloomer
-    breadcrumb breadstick breast brie brioche brisket broth bud bulb bun burger burrito camembert
-    candle cannelloni capsule card casserole cava champagne cheddar cheesecake chipolata chop chunk
-    chutney ciabatta cleaner clingfilm cloth coleslaw conditioner cone cordial cornflake couscous
-    cracker crisp crispbread croissant crouton crumble crumpet cube cupcake deodorant dessert
-    detergent digestive dip disinfectant dough doughnut dressing drink drumstick dumpling eclair edam
-    emmental escalope fajita falafel farfalle feta fillet finger fishcake flake flapjack flatbread
-    floret floss flour flower focaccia foil food frankfurter fry fusilli gateau gel gnocchi gouda
-    goujon granola granule guacamole gum halloumi handwash hummus ibuprofen icecream jam jelly joint
-    juice kebab kefir ketchup kiev lager lardon lasagne leaf leg lemonade liner linguine liquid loaf
-    loin lolly lotion macaroni margarine marinade marmalade mascarpone mash meatball milkshake mince
-    mincemeat moisturiser mousse mouthwash mozzarella muesli muffin naan napkin nappy nugget oatcake
-    omelette pad paella pancake pancetta paneer panini paper paracetamol parmesan passata paste pastry
-    pasty pate peeler penne pie pitta pizza plaster pod popcorn poppadom porridge pot pouch powder
-    pretzel prosciutto prosecco puree quiche quinoa rasher ravioli razor relish rib ricotta rigatoni
-    ring risotto roll sack salsa samosa sandwich sausage scampi scone scourer seasoning shampoo
-    shortbread shoulder skyr slice smoothie snack soap softener sorbet soup spaghetti sponge spray
-    spread squash steak stew stick stilton stock stuffing sushi sweetener tablet tagliatelle tampon
-    tart teacake thigh tiramisu tissue toothbrush toothpaste tortelloni tortilla towel trifle
-    tzatziki wafer waffle wash wedge wing wipe wrap yogurt kombucha`,
+  forms: `antiperspirant bag bagel baguette bake ball balm bap bar base baton batter battery bhaji
+    biryani bite bleach bloomer bowl breadcrumb breadstick breast brie brioche brisket broth brush
+    bud bulb bun burger burrito button camembert candle cannelloni cappuccino capsule card casing
+    casserole cava champagne cheddar cheesecake chew chipolata chop chunk chutney ciabatta cleaner
+    cleanser clingfilm cloth coating coleslaw compote conditioner cone cordial cornflake couscous
+    cracker crisp crispbread croissant crouton crumble crumpet cube cupcake cutlet deodorant
+    dessert detergent digestive dip dipper disinfectant dough doughnut dressing drink drop
+    drumstick dumpling dye eclair edam emmental enchilada escalope espresso essence extract fajita
+    falafel farfalle feta filler fillet filling finger fishcake flake flan flapjack flatbread
+    floret floss flour flower focaccia foil food frankfurter fritter fry fusilli gateau gel glaze
+    glove gnocchi gouda goujon granola granule guacamole gum gyoza halloumi handwash hotpot hummus
+    ibuprofen icecream jalfrezi jam jelly joint juice kebab kefir ketchup kiev kit kombucha lager
+    lardon lasagne latte leaf leg lemonade liner linguine liquid loaf loin lolly lotion lozenge
+    macaroni madras margarine marinade marmalade mascarpone mash meatball melt milkshake mince
+    mincemeat mixer moisturiser mousse mouthwash mozzarella muesli muffin naan nacho napkin nappy
+    nugget oatcake omelette pad paella pancake pancetta paneer panini paper paracetamol parcel
+    parmesan passata paste pastry pasty pate patty peeler penne pie pitta pizza plaster platter
+    pod polish popcorn poppadom porridge pot pouch powder pretzel profiterole prosciutto prosecco
+    puree quiche quinoa rasher ravioli razor relish remover rib ricotta rigatoni ring risotto roll
+    roulade rub sack salsa samosa sandwich sausage scampi scone scourer scrub seasoning serum
+    shake shampoo sheet shortbread shoulder skewer skyr slice smoothie snack soap softener sorbet
+    souffle soup spaghetti sponge spray spread sprinkle squash steak stew stick stilton stock
+    strudel stuffing sundae sushi sweetener swirl tablet taco tagliatelle tampon tart teacake
+    thigh tiramisu tissue toothbrush toothpaste topping tortelloni tortilla towel trifle turnover
+    twist tzatziki wafer waffle wash wedge wing wipe wrap yogurt`,
 
-  qualifiers: `added aged air alcohol all aluminium American antibacterial arborio assorted baby back
-    baked baking balsamic barista basmati bath battered BBQ bin bio birthday bit black blanc blend
-    block blue body boil boiled bolognese bone boneless bottle bourbon box braeburn braising bramley
-    breaded breakfast brine brown Brussels bunch bunched butternut button caesar cajun can cannellini
-    cantaloupe carbonara care carrier carton caster cat chantenay chardonnay chargrilled charlotte
-    chewing chilled Chinese chopped chunky citrus clear closed clotted cloudy coarse cocktail cold
-    colour concentrate condensed conference continental cooked cooking cool corned Cornish cottage
-    cotton cox creamy creme crinkle crispy crown crunch crunchy crushed crust crusty Cumberland cup
-    cured cut dairy dark decaf deep diced diet dijon dishwasher dog double dried dry easy extra fabric
-    face facial Fairtrade family farmhouse fat filled fine fizzy flaked flat flavour four fraiche
-    frais free freezer French fresh freshener fried fromage frozen full gala garden giant gluten goat
-    gold golden grain granary granny granulated grated Greek green grigio grill grilled ground hair
-    half hand hard hash honeydew hot iceberg iced icing Indian instant Italian jacket jaffa jar
-    jasmine jazz jumbo kid kidney king kitchen korma lactose lady large laundry lean Leicester life
-    light Lincolnshire little gem long low malbec malt malted margherita Maris masala mashed mature
-    max meal medium merlot Mexican microwave mild mineral mini mix mixed multigrain natural new no non
-    organic oven pan party peeled petit pickled pilau pink pinot Piper pitted plain plant pointed pois
-    portion pounder premium protein puff pulled pure purple quarter quick rapeseed raising range raw
-    ready real red reduced refill refuse ribeye rich rioja ripe ripen roast roasted roasting rolled
-    romaine rose round royal rump runner salted sauvignon savoury savoy scotch sea seeded seedless self
-    semi sensitive shiraz short shortcrust shower shredded single sirloin skimmed skinless sliced
-    slow small Smith smoked smoky smooth soft sour sourdough southern sparkling spiced spicy spreadable
-    spring squeezy steam sticky still stir stonebaked straight streaky strong stuffed style summer
-    sundried super sweet sweetened sweetheart table tender tenderstem Thai thick thin three tiger tikka
-    tin toasted toastie toilet trimmed tropical tub UHT unsalted unsmoked unsweetened unwaxed up vegan
-    vegetarian vine vintage virgin vitamin washed washing whipping white whole wholegrain wholemeal
-    wholewheat wild wonky wool yellow Yorkshire zero pale port cart plan past band mat pen pin press print stamp star
-    straw string strip sun tape tray twin coco corner grand moist pine pump sand season shell smart
-    stone`,
+  qualifiers: `added adult advanced aged air alcohol all aluminium American anti antibacterial
+    arborio assorted baby back baked baking balsamic balti band barista barn basmati basted bath
+    battered BBQ beaded Belgian big bin bio birthday bit bitter black blanc blend block blonde
+    blue body boil boiled bolognese bone boneless bourbon box braeburn braising bramley breaded
+    breakfast brewed brine brown Brussels bubble buffalo bunch bunched buttered butternut buttery
+    caesar cajun can candied cannellini cantaloupe caramelised carbonara care Caribbean carrier
+    cart caster cat chantenay chardonnay chargrilled charlotte charred cheesy chewing chewy
+    chilled Chinese chopped Christmas chunky citrus clean clear closed clotted cloudy coarse
+    coated cocktail coco cold colour complete concentrate condensed conference continental cooked
+    cooking cool corned corner Cornish cottage cotton cox cracked creamed creamy creme crinkle
+    crispy crown crumbed crunch crunchy crushed crust crusty Cumberland cup cured curly cut daily
+    dairy dark decaf deep deli demerara demi diced diet dijon dishwasher dog double dressed dried
+    dry dusted Easter easy evaporated extra extreme fabric face facial Fairtrade fancy farmhouse
+    fat filled filtered fine fizzy flaked flame flat floral fluffy forest four fraiche frais free
+    freezer French fresh freshener fried fromage frosted frozen fruity full gala garden garlicky
+    gem gentle giant glace glazed gluten goat gold golden gourmet grain granary grand granny
+    granulated grated Greek green grigio grill grilled ground hair half hand hard hash healthy
+    heavy herby high honeydew hot hunter iceberg iced icing Indian instant Italian jacket jaffa
+    jar jasmine jazz jerk jumbo kid kidney king kitchen korma lactose lady large laundry lean
+    Leicester lemony life light lightly Lincolnshire little long low luxury malbec malt malted
+    margherita marinated Maris masala mashed mat mature max meal meaty Mediterranean medium
+    melting merlot Mexican microwave midget mild milky mineral mini minted minty mix mixed moist
+    Moroccan multigrain natural new night no non nutty organic oven pale pan Parma party past
+    pedal peeled pen peppered peri petit pickled pilau pin pine pink pinot Piper piri pitted plain
+    plan plant poached pointed pois port portion pounder power press pressed print protein puff
+    pulled pump pure purple quarter quick quilted rainbow raising range rapeseed raw ready real
+    red reduced refill refried refuse ribeye rich rioja ripe ripen roast roasted roasting rolled
+    romaine rose rotisserie round royal rump runner rustic salted salty sand saucy sauvignon
+    savoury savoy scented scotch scrambled sea season seasoned seeded seedless self semi sensitive
+    serrano share sharing shaved shell shiraz short shortcrust shower shredded silverskin single
+    sirloin sizzling skimmed skinless skinny sliced slow small smart smashed Smith smoked smoky
+    smooth soft sour sourdough soured southern sparkling spiced spicy spreadable spring squeezy
+    stamp star steam steamed stewed stewing sticky still stir stone stonebaked straight straw
+    streaky string strip strong stuffed sugared summer sun sunblush sundried super sweet sweetened
+    sweetheart swing table tandoori tangy tape tempura tender tenderstem Thai thick thin three
+    tiger tikka tin toasted toastie toilet topped tray trimmed triple tropical twin UHT ultra
+    unsalted unsmoked unsweetened unwaxed up vegan vegetarian vine vintage virgin vitamin washed
+    washing whipping white whole wholegrain wholemeal wholewheat wild Wiltshire wonky wool wrapped
+    yellow Yorkshire zero zesty`,
 
-  fillers: `the and with in of for n de pack pk packet multipack loose each ea original classic
-    regular standard traditional British English Scottish Welsh Irish UK flavoured approx per kg
-    prepack prepacked pp pmp std`,
+  fillers: `and approx bottle British carton classic de ea each English family flavour flavoured
+    for in Irish kg loose lse multipack n of original pack packet per pk pmp pp prepack prepacked
+    punnet regular Scottish standard std style the traditional tub UK Welsh with`,
 
   variants: `hummus: houmous; yogurt: yoghurt; whisky: whiskey; soya: soy; pitta: pita; chilli: chili;
     mince: minced; tortelloni: tortellini; tin: tinned, canned`,
@@ -96,9 +117,8 @@ export const ENGLISH: Vocabulary = {
     sugar free: sf, s free; extra virgin: ex virgin, e v, xv, ex vir, x virgin;
     extra virgin olive oil: evoo, ev olive oil; extra: ex, xtra, ext; extra large: xl, x large;
     large: lrg, lge, lg; medium: med, md; small: sml; organic: org, orgnc, duchy organic, duchy, so organic;
-    premium: finest, ttd, taste the difference, extra special, the best, specially selected, deluxe,
-    irresistible, irresist; ready salted: r salted, rdy salted, r s, rs; salt & vinegar: s and v, s v;
-    cheese & onion: c and o; sweet & sour: s and s; chicken: chkn, ckn, chick, chic, chk, chix, chckn;
+    with: w/; ready salted: r salted, rdy salted, r s, rs; salt & vinegar: s and v, s v;
+    cheese & onion: c and o; sweet & sour: s and s; chicken: chkn, ckn, chick, chic, chk, chix, chckn, chck, chkin;
     chickpeas: chick peas, chick pea, c peas; breast: brst, brs; fillets: flts, fil, fill, fils, fllts;
     fillet: flt; sausages: saus, sausa, ssg, ssgs; quarter: qtr, qrtr; burgers: burg, brgr;
     beef: bf; boneless: b less, bnls; skinless: sknls; seedless: s less, sdls, sless; smoked: smkd, smk;
@@ -136,5 +156,5 @@ export const ENGLISH: Vocabulary = {
     Coca-Cola: coke; McVitie's: mcv, mcvit; Warburtons: warb, warbs; Cadbury: cad, cadb, cadburys;
     Cadbury dairy milk: cdm; Hellmann's: hell, hellmans; Kellogg's: kell; Heinz: hz; Napolina: nap;
     Philadelphia: philly, phil; KitKat: kit kat; Kingsmill: k mill; beans: beanz; M&M's: m and ms;
-    7UP: 7 up; Birds Eye: b eye, birdseye; Aberdeen Angus mince: aa mince`,
+    7UP: 7 up; Birds Eye: b eye, birdseye; Aberdeen Angus mince: aa mince; peanut butter: p butter, pb; bacon: bcn, bac; pork: prk; lamb: lmb; zero: zro; iceberg: icebg, iceb`,
 };

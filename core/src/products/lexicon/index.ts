@@ -14,6 +14,7 @@ export interface Staple {
   name: readonly Word[];
   required: readonly Word[];
   optional: readonly Word[];
+  anyMaker: boolean;
 }
 
 export interface Lexicon {
@@ -66,7 +67,12 @@ function indexStaples(groups: readonly StapleGroup[], dictionary: Dictionary) {
       const wordings = phrasesOf(names).map((name) => dictionary.learn(name));
       const optional = [...dictionary.learn(own), ...shared];
       for (const required of wordings) {
-        const staple = { name: wordings[0] ?? required, required, optional };
+        const staple = {
+          name: wordings[0] ?? required,
+          required,
+          optional,
+          anyMaker: group.anyMaker,
+        };
         for (const { key } of required) addTo(index, key, staple);
       }
     }

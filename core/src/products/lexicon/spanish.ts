@@ -18,76 +18,95 @@ function inflect(word: string, role: Role): string[] {
 export const SPANISH: Vocabulary = {
   inflect,
 
-  nouns: `aceite aceituna acelga agua aguacate ajo albahaca albaricoque alcachofa alcaparra alioli
-    almeja almendra alubia anacardo anchoa apio arándano arroz atún avellana avena azafrán azúcar
-    bacalao bacon banana berberecho berenjena boniato bonito boquerón brócoli caballa cabra cacahuete
-    cacao café calabacín calabaza calamar canela cangrejo canónigo caqui caramelo carne castaña cebolla
-    cebolleta cebollino centeno cerdo cereal cereza cerveza champiñón chía chipirón chirimoya chocolate
-    chorizo cilantro ciruela clementina coco cogollo col cola coliflor comino conejo cordero crema
-    cúrcuma curry dátil dorada endibia ensalada escarola espárrago espelta espinaca frambuesa fresa
-    fruta fruto galleta gamba gambón garbanzo granada guindilla guisante haba hielo hierbabuena
-    higo huevo jamón jengibre judía kiwi langostino laurel leche lechuga lenguado lenteja lima limón
-    lubina maíz mandarina mango mantequilla manzana manzanilla marisco mayonesa mejillón melocotón
-    melón membrillo menta merluza miel mora mostaza nabo naranja nata nectarina níspero nuez oliva
-    orégano oveja pan papaya paraguayo pasa pasta patata pavo pepinillo pepino pera perejil pescado
-    pimentón pimienta pimiento piña piñón pipa pistacho plátano pollo pomelo pota puerro pulpo queso
-    quinoa rábano rabanito rape remolacha repollo romero ron rúcula sal salmón salsa sandía sardina
-    sardinilla sepia sésamo seta soja té ternera tofu tomate tomillo trigo trucha trufa turrón uva vaca
-    vainilla verdura vinagre vino yogurt zanahoria zumo tortilla burger`,
+  nouns: `abadejo aceite aceituna acelga agua aguacate ajo albahaca albaricoque alcachofa
+    alcaparra alioli almeja almendra aloe alubia anacardo anchoa anís apio arándano argán arroz
+    atún avellana avena azafrán azúcar bacalao bacon banana berberecho berenjena berro boletus
+    boniato bonito boquerón brócoli buey burger caballa cabra cabrito cacahuete cacao café
+    calabacín calabaza calamar canela cangrejo canónigo caqui caramelo carne castaña cazón cebada
+    cebolla cebolleta cebollino centeno cerdo cereal cereza cerveza champiñón chía chipirón
+    chirimoya chirla chocolate chorizo cilantro ciruela clementina coco codorniz cogollo col cola
+    coliflor comino conejo cordero crema cúrcuma curry dátil dorada emperador endibia eneldo
+    ensalada escarola espárrago espelta espinaca fletán frambuesa fresa fruta fruto galleta gamba
+    gambón garbanzo granada guindilla guisante gula haba hielo hierbabuena higo hinojo huevo jamón
+    jengibre judía kiwi langostino laurel lavanda leche lechuga lenguado lenteja lima limón lino
+    lubina macadamia maíz mandarina mango mantequilla manzana manzanilla maracuyá marisco mayonesa
+    mejillón melocotón melón membrillo menta merluza miel mora mostaza nabo naranja nata navaja
+    nectarina níscalo níspero nuez oliva orégano ostra oveja pan panga papaya paraguayo pasa pasta
+    patata pato pavo pepinillo pepino pera perca perejil pescadilla pescado pesto pimentón
+    pimienta pimiento piña piñón pipa pistacho plátano poleo pollo pomelo pota praliné puerro
+    pulpo queso quinoa rabanito rábano rape remolacha repollo rodaballo romero ron rooibos rúcula
+    sal salmón salsa sandía sardina sardinilla sarraceno sepia sésamo seta soja stracciatella té
+    teriyaki ternera tila toffee tofu tomate tomillo tortilla trigo trucha trufa turrón uva vaca
+    vainilla verdura vieira vinagre vino yogurt zanahoria zumo`,
 
-  forms: `aguja ala albóndiga algodón ambientador amoniaco aperitivo arena baguette barquillo
-    barra barrita bastoncillo batido bayeta bebida bífidus biscote bistec bizcocho bocadillo bolsa
-    bollo bombón brocheta brote butifarra caldo canelón cápsula cava cecina cepillo champú chapata
-    chicle chistorra chopped chuleta chuletón cinta colonia compresa confitura contramuslo cookie copo
-    corazón corteza costilla cracker croissant croqueta cuajada cuarto cubito cuscús dado dentífrico
-    desengrasante desodorante detergente disco empanada empanadilla ensaimada ensaladilla entrecot
-    escalopín esponja espetec espiral estropajo fabada fiambre fideo fideuá filete film flan fregona
-    friegasuelos fuet gazpacho gel gelatina ginebra gofre golosina granizado granola guacamole guante
-    harina helado hélice hígado hogaza hojaldre horchata hummus infusión jabón jamoncito
-    kéfir ketchup kombucha lacón lasaña lavavajillas lejía levadura licor limpiacristales limpiador
-    lomo loncha longaniza macarrón magdalena magro margarina masa mascarilla mascarpone medallón
-    menestra mermelada miga morcilla mortadela mousse mozzarella muesli muslo nacho napolitana natilla
-    néctar noodle nugget paella paleta paletilla palito palmera palomita panceta panecillo pañal
-    pañuelo papel papilla pastel pastilla paté pechuga pico pila pisto pizza pluma postre potito puré
-    quesito quitagrasas quitamanchas ravioli refresco requesón rodaja rollo rosquilla saco salami
-    salchicha salchichón salmorejo salteado sándwich sazonador secreto semilla servilleta sidra sobao
-    sobrasada solomillo sopa sorbete spaghetti suavizante surimi taco tallarín tampón tarta
-    tira toallita tocino tónica tortellini tortita ventresca vermut vinagreta acondicionador`,
+  forms: `acondicionador aguja ala albóndiga algodón ambientador amoniaco anilla aperitivo arena
+    aro baguette barquillo barra barreño barrita base bastoncillo batido bayeta bebida berlina
+    bífidus biscote bistec bizcocho bocadillo bocadito bolita bollo bolsa bombilla bombón brazo
+    brocheta brote butifarra caldo callo canelón cápsula carrillada carrillera cava cecina cepillo
+    champú chapata chicle chistorra chopped chuleta chuletón churrasco churro cinta coca cóctel
+    codillo colonia compresa confitura cono contramuslo cookie copo corazón corteza costilla
+    cracker crepe croissant croqueta cruz cuajada cuarto cubito cuscús dado delicia dentífrico
+    desengrasante desodorante detergente disco donut empanada empanadilla emulsión enjuague
+    ensaimada ensaladilla entrecot escalope escalopín escoba espetec espiral esponja espuma
+    estrella estropajo fabada falda fiambre fideo fideuá filete film flan flauta fregona
+    friegasuelos fuet fusilli gajo garrón gazpacho gel gelatina ginebra gnocchi gofre golosina
+    granizado granola guacamole guante harina helado hélice hígado hogaza hojaldre hojuela
+    horchata hummus infusión jabón jamoncito jarrete kéfir ketchup kombucha laca lacón lágrima
+    lasaña lavavajillas lazo lejía levadura licor limpiacristales limpiador loción lomo loncha
+    longaniza macarrón magdalena magro manita margarina masa mascarilla mascarpone medallón
+    menestra mermelada miga mollete morcilla morcillo mortadela mosto mousse mozzarella muesli
+    muslo nacho napolitana natilla néctar noodle nugget paella pajarita paleta paletilla palito
+    palmera palomita pañal panceta panecillo pañuelo papel papilla pastel pastilla paté pechuga
+    penne pico pila pinchito pincho pisto pizza pluma postre potito presa pulguita puré quesito
+    quitagrasas quitamanchas rabo ravioli recambio refresco regañá requesón risotto rodaja rollo
+    rosco roscón rosquilla rulo saco salami salchicha salchichón salmorejo salteado sándwich
+    sangría sazonador secreto semilla sérum servilleta sidra sirope sobao sobrasada solomillo sopa
+    sorbete spaghetti spray suavizante surimi taco tallarín tampón tarta tiburón tira toallita
+    tocino tónica torta tortellini tortita tosta vaso vela ventresca vermut vinagreta zanco`,
 
-  qualifiers: `ácido adobado adulto ahumado ajillo aliñado almíbar aluminio amargo amarillo añejo añojo
-    artesano asado azucarado azul baby balsámico bandeja baño barbacoa basmati basura bebé blanco
-    blando bola boloñesa bomba bote botella botellín bravo brie brik Burgos caja calcio campero canario
-    carbonara casero cebo cheddar cherry cocido cocina cocinar compra concentrado condensado
-    conferencia congelado corporal cortado corto cremoso crianza cristal crudo crujiente cuatro curado
-    dental descafeinado deshidratado deshuesado desmaquillante desnatado diente digestive doble ducha
-    dulce duro ecológico edam edulcorado emmental empanado energético entero escabeche especial
-    espresso exprimido extra extrafino facial familiar feta fino flor frankfurt freír fresco frito
-    fuerte fuji fundido fundir garrafa gas gato gigante girasol gluten golden gordo gouda grande granja
-    granny grano grasa griego grueso guarnición guisar higiénico hogar hoja horno hueso húmedo ibérico
-    iceberg infantil instantáneo integral intenso isotónico italiano jugo lactosa laminado largo lata
-    lavado ligero light limpieza limpio líquido loncheado maduro malla mano máquina margarita María
-    marinado marino mediano mesa mezcla mineral mini mixto molde molido montar morado moreno multiusos
-    natural negro normal nuevo Padrón pardina parmesano partido pelado pequeño perro picado picante
-    pinto piquillo plancha plano plástico polvo precocido proteína pueblo pulpa puro rallado rama
-    rebozado reciclado redondo refinado refrigerado relleno reserva rojo romano ropa rosa rosado rústico
-    sabor salado seco semicurado semidesnatado serrano sin soluble suave suelo surtido tableta tarrina
-    tarro tierno tinto tostado triguero triturado troceado trozo UHT vacuno vapor variado vegano vegetal
-    verde viejo virgen yodado zero claro gallina premium`,
+  qualifiers: `ácido adobado adulto agridulce ahumado ajillo albardado aliñado aliño almíbar
+    aluminio amargo amarillo andaluz añejo añojo antical anticaspa aromático artesano asado
+    azucarado azul baby balsámico bañado baño barbacoa basmati basura bebé blanco blando bola
+    boloñesa bomba bote botellín brasa braseado bravo brie Burgos cabello caja cajún calcio
+    campero canario caramelizado carbonara casero castellano cebo cheddar cherry chino claro
+    cobertura cocido cocina cocinar color compra concentrado condensado conferencia confitado
+    congelado corporal cortado corto cremoso crianza criollo cristal crudo crujiente cuatro
+    cubierto curado dental desalado descafeinado deshidratado deshuesado desmaquillante desmigado
+    desnatado diente digestive doble ducha dulce duro duroc ecológico edam edulcorado embuchado
+    emmental empanado energético enriquecido entero escabeche escaldado especial espresso espumoso
+    evaporado exprimido extra extrafino extrajugoso facial fermentado feta fibra fileteado fino
+    flor francés frankfurt freír fresco frito fuerte fuji fundido fundir gallina garrafa gas gato
+    gigante girasol glas glaseado gluten golden gordo gouda gourmet grande granja granny grano
+    grasa gratinado griego grueso guarnición guisar hervido hierba higiénico hogar hoja horneado
+    horno hueso húmedo ibérico iceberg infantil instantáneo integral intenso isotónico italiano
+    jardinera jugo jugoso lactosa laminado largo lata lavado lechal ligero light limpieza limpio
+    líquido loncheado macerado maduro mano máquina margarita María marinado marinera marino
+    mechado mediano mesa mexicano mezcla microondas mineral mini mixto molde molido montar morado
+    moreno multicereal multiusos natural negro noche normal nuevo omega ondulado oreado oriental
+    Padrón paja pardina parmesano parrilla partido payés pelado pequeño perfumado perro picado
+    picante pinto piquillo plancha plano plástico polvo precocido precocinado proteína provenzal
+    pueblo pulpa puro rallado rama rebozado reciclado redondo refinado refrigerado relleno reserva
+    rizado rojo romano ropa rosa rosado rústico rustido salado salmuera sazonado seco semicurado
+    semidesnatado semiseco sensible serrano silvestre sin soluble suave suelo surtido tableta
+    tarro tierno tinto tostado triguero triturado troceado tropical trozo trufado UHT ultra vacuno
+    vapor variado vegano vegetal verde viejo virgen vitamina yodado zero`,
 
-  fillers: `de del la el los las al a en con y e para d i amb and c pack paquete paq pk granel unidad
-    unidades ud uds u un und unid pieza pza pz kg kilo peso aprox original clásico classic tradicional
-    nacional selección ahorro formato oferta pet envasado`,
+  fillers: `a ahorro al amb and aprox bandeja blíster botella brik c calidad cat categoría clásico
+    classic con cuña d de del e el en envasado estilo estuche familiar formato frasco granel i kg
+    kilo la las los malla nacional oferta original pack paq paquete para peso pet pieza pk pz pza
+    sabor selección tarrina terrina tipo tradicional tub tubo u ud uds un und unid unidad unidades
+    y`,
 
   variants: `yogurt: yogur, iogurt; spaghetti: espagueti; burger: hamburguesa; fresa: fresón;
     ala: alita; taco: taquito; zero: cero; ecológico: eco, bio, orgánico; ${CATALAN}`,
 
-  abbreviations: `sin lactosa: s lact, s lactosa, s lac, sin lact, sin lac, s l, sl; sin gluten: s gluten,
+  abbreviations: `sin lactosa: s lact, s lactosa, s lac, sin lac, s l, sl; lactosa: lact; sin gluten: s gluten,
     s glut, sg; sin azúcar: s azucar, s azuc, s azuca, s az, s a, sin az, sin azuc, s azu; sin gas: s gas;
     sin hueso: s hueso, s h, s hues; sin sal: s sal; sin corteza: s corteza, s cort; sin piel: s piel;
     sin alcohol: s alcohol, s alc; sin semillas: s semillas, s sem, s semilla, s pepitas, sin pepitas;
-    sin cafeína: s cafeina, s caf; sin pulpa: s pulpa; semidesnatado: semidesn, semides, semid;
+    sin cafeína: s cafeina, s caf; sin pulpa: s pulpa; semidesnatado: semi, semidesn, semides, semid; semicurado: semi curado; semiseco: semi seco;
     leche semidesnatada: leche semi, leche semi desnatada, l semi, leche sem, lech semi;
-    llet semidesnatada: llet semi; queso semicurado: queso semi, q semi, queso semi curado;
+    llet semidesnatada: llet semi; bolsa de basura: b basura, b bas; queso semicurado: queso semi, q semi, queso semi curado;
     desnatado: desn, desnat, desna; entero: ent; natural: nat, natur, natu; integral: int, integ, integr;
     ecológico: ecol, ecolog; congelado: cong, congel, ultracongelado, ultrac; cocido: coc, coci;
     rallado: rall, ralla; triturado: trit; tostado: tost; molido: mol; descafeinado: descaf, desc;
@@ -113,6 +132,6 @@ export const SPANISH: Vocabulary = {
     spaghetti: spagueti, spaguetti, espaguetti; bacon: beicon, baicon;
     mozzarella: mozz, mozarella, mozzarela; brócoli: broculi; endibias: endivia, endivias; caqui: kaki;
     croissant: cruasan, croisant; cuscús: cous cous; mayonesa: mahonesa; ColaCao: cola cao;
-    ElPozo: el pozo; premium: deluxe; talla 1: t1; talla 2: t2; talla 3: t3, t 3; talla 4: t4, t 4;
+    ElPozo: el pozo; sin: s/; con: c/, a/; relleno: r/, f/; refrigerado: ref, refrig; talla 1: t1; talla 2: t2; talla 3: t3, t 3; talla 4: t4, t 4;
     talla 5: t5, t 5; talla 6: t6, t 6; formatge: form, format; del día: del dia`,
 };

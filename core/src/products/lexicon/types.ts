@@ -36,6 +36,8 @@ export interface Vocabulary {
 
 /** Everyday products, whose names may carry certain words without naming anything else. */
 export interface StapleGroup {
+  /** Plain goods, where a word that the lexicon lacks is as a rule the packer's name. */
+  anyMaker: boolean;
   /** Words that any staple of the group may carry. */
   optional: List;
   /** `name, other name: optional words`, where the colon and what follows may be left out. */
