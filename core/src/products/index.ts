@@ -1,3 +1,6 @@
 export * from './edits';
 export * from './identify';
 export * from './suggest';
+export { addTo, listOf } from './lexicon/dictionary';
+export { isLexiconWord } from './reading';
+export * from './shortening';

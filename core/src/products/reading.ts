@@ -118,3 +118,9 @@ export function readName(name: string): Reading {
   const spanishDoubt = unknownLetters(spanish) + unknownLetters(guessedSpanish);
   return spanishDoubt < englishDoubt ? guessedSpanish : guessedEnglish;
 }
+
+/** Whether a folded spelling is an everyday word or a maker's name, in full. */
+export function isLexiconWord(spelling: string, language: Lexicon['language']): boolean {
+  const { dictionary } = language === 'en' ? englishLexicon() : spanishLexicon();
+  return dictionary.get(spelling)?.every((word) => !word.expanded) ?? false;
+}

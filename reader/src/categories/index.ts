@@ -1,15 +1,6 @@
-import type { CategoryKey } from '@capazo/core/categories';
-import type { ReceiptKind } from '@capazo/core/entities';
+export { categorise } from './categorise';
+export type { Language } from './glossary';
 
-export type Language = 'en' | 'es';
-
-export function categorise(
-  name: string,
-  context: { kind: ReceiptKind; language?: Language; heading?: string },
-): CategoryKey {
-  return context.kind === 'grocery' && /milk|leche/i.test(name) ? 'dairy' : 'other';
-}
-
-export function respell(name: string, _language?: Language): string {
+export function respell(name: string, _language?: string): string {
   return name;
 }

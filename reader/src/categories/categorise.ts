@@ -1,0 +1,132 @@
+import type { CategoryKey } from '@capazo/core/categories';
+import { LIMITS, type ReceiptKind } from '@capazo/core/entities';
+import { identifyProduct } from '@capazo/core/products';
+
+import { glossaryOf, type Glossary, type Language, type Tier } from './glossary';
+import { findMatches, isInPhrase, type Match } from './matches';
+import { isWord } from './spelling';
+import { lettersOf, tokenise, type Token } from './tokens';
+import { MODIFIERS, type Modifier } from './vocabulary/modifiers';
+
+export interface CategoryContext {
+  kind: ReceiptKind;
+  language?: Language;
+  /** The department printed above the line, such as `PESCADO`. */
+  heading?: string;
+}
+
+interface Vote {
+  category: CategoryKey;
+  weight: number;
+}
+
+const TIER_WEIGHT: Record<Tier, number> = { heads: 3, brands: 3.2, goods: 1.5, hints: 0.5 };
+const PHRASE_WEIGHT = 1.25;
+const ASIDE_WEIGHT = 0.3;
+/** The noun that says what a product is comes last in English and first, more strictly, in Spanish. */
+const HEAD_NOUN_WEIGHT: Record<Language, number> = { en: 1.35, es: 2.6 };
+const SURE_ENOUGH = 0.45;
+const OTHER_LANGUAGE_WEIGHT = 0.7;
+const HEADING_WEIGHT = 0.3;
+/** What a category's other votes add to its strongest. */
+const SECONDING = 0.15;
+const LEAST_WEIGHT = 0.3;
+
+/** A café's dishes are no groceries, but a pharmacy's shampoo is still personal care. */
+const SOLD_ELSEWHERE: readonly CategoryKey[] = ['personal_care', 'baby', 'pets', 'cleaning'];
+
+function guessLanguage(name: string): Language {
+  const known = (language: Language) =>
+    lettersOf(name)
+      .filter((word) => isWord(word, language))
+      .join('').length;
+  return known('es') > known('en') ? 'es' : 'en';
+}
+
+function votesOf(matches: readonly Match[], tokens: readonly Token[], language: Language): Vote[] {
+  const isAside = ({ start }: Match) => tokens[start]?.aside === true;
+  const isNoun = ({ term }: Match) => term.tier === 'heads' || term.tier === 'goods';
+  const leaders = matches.filter(
+    (match) =>
+      match.sureness >= SURE_ENOUGH &&
+      !isAside(match) &&
+      (isNoun(match) || (language === 'es' && match.term.tier === 'brands')),
+  );
+  const first = Math.min(...leaders.map(({ start }) => start));
+  const last = Math.max(...leaders.map(({ end }) => end));
+
+  return matches.map((match) => {
+    const { term, start, end, sureness } = match;
+    const leads = leaders.includes(match) && (language === 'es' ? start === first : end === last);
+    const weight =
+      TIER_WEIGHT[term.tier] *
+      sureness *
+      (term.words.length > 1 ? PHRASE_WEIGHT : 1) *
+      (isAside(match) ? ASIDE_WEIGHT : 1) *
+      (leads ? HEAD_NOUN_WEIGHT[language] : 1);
+    return { category: term.category, weight };
+  });
+}
+
+/** Votes for the words that the receipt's own language lacks, where another has them exactly. */
+function borrowedVotes(tokens: readonly Token[], glossary: Glossary): Vote[] {
+  const borrowed = tokens.map((token): Token => {
+    const word = token.whole && token.readings.size > 0 ? undefined : glossary.wordFor(token.text);
+    return { ...token, whole: true, readings: new Map(word && word.length > 2 ? [[word, 1]] : []) };
+  });
+  return findMatches(borrowed, glossary).map(({ term, sureness }) => ({
+    category: term.category,
+    weight: TIER_WEIGHT[term.tier] * sureness * OTHER_LANGUAGE_WEIGHT,
+  }));
+}
+
+function weigh(name: string, language: Language): { votes: Vote[]; modifiers: Modifier[] } {
+  const glossary = glossaryOf(language);
+  const tokens = tokenise(name, language);
+  const matches = findMatches(tokens, glossary);
+  const others = [glossaryOf(language === 'en' ? 'es' : 'en'), glossaryOf('abroad')];
+  return {
+    votes: [
+      ...votesOf(matches, tokens, language),
+      ...others.flatMap((other) => borrowedVotes(tokens, other)),
+    ],
+    modifiers: tokens
+      .filter((_, at) => !isInPhrase(at, matches))
+      .flatMap(({ readings }) => [...readings])
+      .flatMap(([word, sureness]) => (sureness >= SURE_ENOUGH ? glossary.modifiersOf(word) : [])),
+  };
+}
+
+function winnerOf(votes: readonly Vote[]): Vote {
+  const totals = new Map<CategoryKey, number>();
+  for (const { category, weight } of votes.toSorted((a, b) => b.weight - a.weight)) {
+    const total = totals.get(category);
+    totals.set(category, total === undefined ? weight : total + weight * SECONDING);
+  }
+  return [...totals].reduce<Vote>(
+    (best, [category, weight]) => (weight > best.weight ? { category, weight } : best),
+    { category: 'other', weight: LEAST_WEIGHT },
+  );
+}
+
+/** The category of a product by its till name, or `other` where the name says too little. */
+export function categorise(tillName: string, context: CategoryContext): CategoryKey {
+  const name = tillName.slice(0, LIMITS.nameLength);
+  const language = context.language ?? guessLanguage(name);
+  const { displayName, size } = identifyProduct(name);
+  // The tidy name has its abbreviations expanded; the printed one still has its own label.
+  const [printed, tidy] = [weigh(name, language), weigh(displayName, language)];
+  const department = weigh(context.heading ?? '', language).votes.map((vote) => ({
+    ...vote,
+    weight: vote.weight * HEADING_WEIGHT,
+  }));
+  const { category, weight } = winnerOf([...printed.votes, ...tidy.votes, ...department]);
+
+  if (context.kind === 'other') {
+    return SOLD_ELSEWHERE.includes(category) && weight >= TIER_WEIGHT.goods ? category : 'other';
+  }
+  const modifiers = [...printed.modifiers, ...tidy.modifiers];
+  const modifier = MODIFIERS.find((one) => modifiers.includes(one) && one.from.includes(category));
+  // Fruit that is sold by the litre is a drink.
+  return modifier?.to ?? (category === 'fruit_veg' && size?.unit === 'l' ? 'drinks' : category);
+}
