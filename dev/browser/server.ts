@@ -9,8 +9,9 @@ const COMMAND = path.resolve(process.env.CAPAZO_DIST ?? 'dist', 'server/capazo.m
 export interface BuiltServer {
   url: string;
   dataFolder: string;
+  pid(): number;
   /** Stops it, then starts it again on the same port and data. */
-  restart(): Promise<void>;
+  restart(meanwhile?: () => Promise<void>): Promise<void>;
   /** Stops it and removes its data. */
   close(): Promise<void>;
 }
@@ -35,7 +36,7 @@ async function serve(settings: Record<string, string>) {
     child.kill();
     await exited;
   };
-  return { url, stop };
+  return { url, stop, pid: Number(child.pid) };
 }
 
 /** Runs the built `capazo serve` on a free loopback port, with a throw-away data folder. */
@@ -49,8 +50,10 @@ export async function startBuiltServer(
   return {
     url: running.url,
     dataFolder,
-    async restart() {
+    pid: () => running.pid,
+    async restart(meanwhile) {
       await running.stop();
+      await meanwhile?.();
       running = await on(new URL(running.url).port);
     },
     async close() {

@@ -5,7 +5,15 @@ import { z } from 'zod';
 
 import { SetupError } from './errors';
 
-const PORT_RULE = 'must be a whole number from 0 to 65535';
+/** What each setting must be. A wrong value is never repeated back, since it can hold a password. */
+const RULES: Record<string, string> = {
+  CAPAZO_PORT: 'a whole number from 0 to 65535',
+  CAPAZO_HOST: 'an IP address or a host name, such as 0.0.0.0',
+  CAPAZO_PUBLIC_URL: 'an address such as https://capazo.example.org',
+  CAPAZO_SMTP_URL: 'an address such as smtps://user:password@mail.example.org',
+  CAPAZO_MAIL_FROM: 'a sender such as "Capazo <capazo@example.org>"',
+  CAPAZO_TRUST_PROXY: 'the number of proxies in front of the server, or their addresses',
+};
 
 function isProxyList(addresses: string): boolean {
   try {
@@ -17,34 +25,24 @@ function isProxyList(addresses: string): boolean {
 }
 
 /** `true` means one proxy. Trusting every hop would let a client choose its own address. */
-const trustProxyField = z.union(
-  [
-    z.string().regex(/^\d+$/, { abort: true }).transform(Number),
-    z.stringbool().transform(Number),
-    z.string().refine(isProxyList, { abort: true }),
-  ],
-  'must be the number of proxies in front of the server, or their addresses or subnets',
-);
+const trustProxyField = z.union([
+  z.coerce.number().int().nonnegative(),
+  z.stringbool().transform(Number),
+  z.string().refine(isProxyList),
+]);
 
 const environmentSchema = z.object({
-  CAPAZO_PORT: z.coerce.number(PORT_RULE).int().min(0).max(65_535).default(4180),
-  CAPAZO_HOST: z
-    .union([z.ipv6(), z.hostname()], 'must be an IP address or a host name, such as 0.0.0.0')
-    .default('127.0.0.1'),
+  CAPAZO_PORT: z.coerce.number().int().min(0).max(65_535).default(4180),
+  CAPAZO_HOST: z.union([z.ipv6(), z.hostname()]).default('127.0.0.1'),
   CAPAZO_DATA: z.string().default('data'),
   CAPAZO_PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: 'must be an address such as https://capazo.example.org' })
+    .url({ protocol: /^https?$/ })
     .transform((url) => url.replace(/\/+$/, ''))
     .optional(),
-  CAPAZO_SMTP_URL: z
-    .url({
-      protocol: /^smtps?$/,
-      error: 'must be an address such as smtps://user:password@mail.example.org',
-    })
-    .optional(),
+  CAPAZO_SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./ }).optional(),
   CAPAZO_MAIL_FROM: z
     .string()
-    .regex(/^.+@.+$/, 'must be a sender such as "Capazo <capazo@example.org>"')
+    .regex(/^.+@.+$/)
     .default('Capazo <capazo@localhost>'),
   CAPAZO_TRUST_PROXY: trustProxyField.default(0),
 });
@@ -56,8 +54,8 @@ export function readSettings(env: Record<string, string | undefined>) {
   const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
   const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
   if (error) {
-    const faults = error.issues.map((issue) => `${issue.path.join()} ${issue.message}.`);
-    throw new SetupError(faults.join('\n'));
+    const names = new Set(error.issues.map((issue) => issue.path.join()));
+    throw new SetupError([...names].map((name) => `${name} must be ${RULES[name]}`).join('\n'));
   }
   return {
     port: data.CAPAZO_PORT,
