@@ -38,7 +38,7 @@ export function Celebration({ milestone }: { milestone: Milestone }) {
   const kind = t(`achievements.celebration.${isBadge ? 'badge' : 'rank'}`);
   const name = isBadge
     ? badgeTitle(milestone.badge, locale)
-    : t(`achievements.rank.names.${milestone.level}`);
+    : t(`achievements.rank.names.level${milestone.level}`);
 
   useEffect(() => {
     haptics.success();

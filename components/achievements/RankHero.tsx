@@ -22,7 +22,7 @@ export function RankHero({ rank }: { rank: Rank }) {
   const outlook = next
     ? t('achievements.rank.toGo', {
         points: next.pointsToGo,
-        rank: t(`achievements.rank.names.${next.level}`),
+        rank: t(`achievements.rank.names.level${next.level}`),
       })
     : t('achievements.rank.top');
 
@@ -39,7 +39,7 @@ export function RankHero({ rank }: { rank: Rank }) {
             {t('achievements.rank.position', { level: rank.level, levels: LEVELS.length })}
           </Text>
           <Text variant={isCramped ? 'subtitle' : 'headline'} role="heading" color="onBrand">
-            {t(`achievements.rank.names.${rank.level}`)}
+            {t(`achievements.rank.names.level${rank.level}`)}
           </Text>
           <Text weight="medium" color="onBrand">
             {t('achievements.points', { points: format.decimal(rank.points) })}

@@ -26,7 +26,7 @@ export function RankLadder({ yours }: { yours: Level }) {
         <ListRow
           key={level}
           leading={<RankDisc level={level} reached={level <= yours} size={48} />}
-          title={t(`achievements.rank.names.${level}`)}
+          title={t(`achievements.rank.names.level${level}`)}
           subtitle={threshold(LEVEL_POINTS[level])}
           trailing={<Standing level={level} yours={yours} />}
         />

@@ -5,11 +5,11 @@ export const achievements = {
   rank: {
     position: 'Rank {{level}} of {{levels}}',
     names: {
-      1: 'Apprentice',
-      2: 'Market regular',
-      3: 'Bargain hunter',
-      4: 'Price hawk',
-      5: 'Market legend',
+      level1: 'Apprentice',
+      level2: 'Market regular',
+      level3: 'Bargain hunter',
+      level4: 'Price hawk',
+      level5: 'Market legend',
     },
     progress: 'Progress to the next rank',
     toGo: '{{points}} points to {{rank}}',

@@ -7,11 +7,11 @@ export const achievements: typeof english = {
   rank: {
     position: 'Rango {{level}} de {{levels}}',
     names: {
-      1: 'Aprendiz',
-      2: 'Habitual del mercado',
-      3: 'Cazaofertas',
-      4: 'Lince de los precios',
-      5: 'Leyenda del mercado',
+      level1: 'Aprendiz',
+      level2: 'Habitual del mercado',
+      level3: 'Cazaofertas',
+      level4: 'Lince de los precios',
+      level5: 'Leyenda del mercado',
     },
     progress: 'Progreso hacia el siguiente rango',
     toGo: 'A {{points}} puntos de {{rank}}',
