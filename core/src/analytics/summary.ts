@@ -19,6 +19,7 @@ export interface SpendingChange {
 }
 
 export interface PeriodSummary {
+  period: Period;
   currency: string;
   groceryTotal: Minor;
   otherTotal: Minor;
@@ -66,6 +67,7 @@ export function summarisePeriod(
   const difference = groceryTotal - earlier;
 
   return {
+    period,
     currency,
     groceryTotal,
     otherTotal: totalOf(others),

@@ -1,6 +1,6 @@
 import { group, groups, sum } from 'd3-array';
 
-import { groceriesOf, purchasesIn, type Span } from '../analytics';
+import { groceriesOf, purchasesIn } from '../analytics';
 import type { Product } from '../entities';
 import { sumOf, type Minor } from '../money';
 import type { Purchase } from '../receipts';
@@ -26,7 +26,6 @@ export interface PriceMove {
 }
 
 export interface Inflation {
-  span: Span;
   productCount: number;
   /** The moves' mean, weighted by spending. Null where the products are too few. */
   rate: number | null;
@@ -65,7 +64,6 @@ export function inflationOf(
   const steepest = groups(moves, (move) => move.product.id).flatMap(([, [move]]) => move ?? []);
   const mean = sum(moves, (move) => move.change * move.spent) / sum(moves, (move) => move.spent);
   return {
-    span,
     productCount: steepest.length,
     rate: steepest.length >= LEAST_PRODUCTS ? mean : null,
     risers: steepest.filter((move) => move.change > 0),

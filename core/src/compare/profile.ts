@@ -27,13 +27,14 @@ export interface TillName {
 }
 
 /** All that is known of one product. Its figures are in one currency; its lists are complete. */
-export interface ProductProfile extends ProductTotal, Ranking {
+export interface ProductProfile extends Omit<ProductTotal, 'last'>, Ranking {
   /** The user's own, unless the product was only ever bought in another. */
   currency: string;
   /** The latest price at each store that has none recent enough to rank. */
   stale: StorePrice[];
   history: PriceHistory;
   sightings: Sighting[];
+  /** Its own, without those of the products merged into it. */
   tillNames: TillName[];
 }
 
@@ -103,6 +104,6 @@ export function profileProduct(
     spent: sumOf(counted, ({ line }) => line.lineTotal),
     ...pricingOf(counted, viewpoint.today),
     sightings,
-    tillNames: tillNamesOf(sightings),
+    tillNames: tillNamesOf(sightings.filter(({ line }) => line.productId === product.id)),
   };
 }
