@@ -2,11 +2,9 @@ import type { Minor } from '@capazo/core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Inline, Money, Stack, Text, Touchable } from '@/components/ui';
+import { Inline, Money, ProgressBar, Stack, Text, Touchable } from '@/components/ui';
 import { layout } from '@/constants/scales';
 import { useFormat } from '@/hooks/useFormat';
-
-import { Bar } from './Bar';
 
 interface ShareRowProps {
   leading: ReactNode;
@@ -48,7 +46,9 @@ export function ShareRow({
             <Money {...money} />
           </Inline>
           <Inline>
-            <Bar length={share / (fullShare || 1)} swatch={swatch} />
+            <Stack grow>
+              <ProgressBar share={share / (fullShare || 1)} swatch={swatch} height={6} />
+            </Stack>
             <Text variant="caption" figures align="right" style={styles.percent}>
               {percent}
             </Text>

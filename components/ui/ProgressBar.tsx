@@ -1,7 +1,12 @@
 import { View } from 'react-native';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { radius } from '@/constants/scales';
 import { useTheme } from '@/hooks/useTheme';
+
+const FILL_MS = 500;
+
+const filling = css.keyframes({ from: { width: '0%' } });
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -14,6 +19,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ share, label, swatch, height = 8 }: ProgressBarProps) {
   const { colors } = useTheme();
+  const still = useReducedMotion();
   const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
   const bar = { height, borderRadius: radius.pill };
   return (
@@ -24,7 +30,15 @@ export function ProgressBar({ share, label, swatch, height = 8 }: ProgressBarPro
       aria-valuenow={percent}
       style={[bar, { backgroundColor: colors.border, overflow: 'hidden' }]}
     >
-      <View style={[bar, { width: `${percent}%`, backgroundColor: swatch ?? colors.accentFill }]} />
+      <Animated.View
+        style={[
+          bar,
+          { width: `${percent}%`, backgroundColor: swatch ?? colors.accentFill },
+          share > 0 && { minWidth: height },
+          !still && { animationName: filling, animationDuration: FILL_MS },
+          !still && { transitionProperty: 'width', transitionDuration: FILL_MS },
+        ]}
+      />
     </View>
   );
 }

@@ -10,6 +10,8 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   undo: 'Undo',
+  showMore: 'Show {{count}} more',
+  showFewer: 'Show fewer',
   showTyping: 'Show what I typed',
   hideTyping: 'Hide what I typed',
   unknownStore: 'Unknown store',

@@ -12,6 +12,8 @@ export const common: typeof english = {
   retry: 'Reintentar',
   save: 'Guardar',
   undo: 'Deshacer',
+  showMore: 'Ver {{count}} más',
+  showFewer: 'Ver menos',
   showTyping: 'Mostrar lo escrito',
   hideTyping: 'Ocultar lo escrito',
   unknownStore: 'Tienda desconocida',

@@ -1,9 +1,10 @@
 import { compareRegulars } from '@capazo/core/compare';
+import { suggestMerges } from '@capazo/core/products';
 import type { Day } from '@capazo/core/time';
 
 import type { RootState } from '../reducer';
 import { selectCurrency } from '../selectors/account';
-import { selectCatalogue, selectPurchases } from '../selectors/records';
+import { selectCatalogue, selectProductsById, selectPurchases } from '../selectors/records';
 import { createStableSelector } from '../selectors/stable';
 
 /** It reads every line of the history, so call it when its answer is needed, not on each save. */
@@ -12,3 +13,10 @@ export const selectComparison = createStableSelector(
   (purchases, catalogue, currency, today) =>
     compareRegulars(purchases, catalogue, { currency, today }),
 );
+
+/** Merged ones are among them. */
+export const selectProducts = createStableSelector([selectProductsById], (products) =>
+  Object.values(products),
+);
+
+export const selectMergeSuggestions = createStableSelector([selectProducts], suggestMerges);

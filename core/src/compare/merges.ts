@@ -1,9 +1,12 @@
+import { sort } from 'd3-array';
+
 import type { Product } from '../entities';
 import { canonicalProductId, type MergeSuggestion } from '../products';
 import { foldWords } from '../text';
 import { latestQuotes } from './prices';
 import { REGULAR_TIMES, type Comparison } from './regulars';
 import type { Products } from './sightings';
+import type { ProductTotal } from './totals';
 
 /** The suggestions that, if accepted, would put a regular product's prices at two stores side by side. */
 export function usefulSuggestions(
@@ -33,16 +36,13 @@ export const mergedInto = (
   );
 
 /** What a product could be merged with: those that share most words with it, or its category, first. */
-export function mergeCandidates(product: Product, others: readonly Product[]): Product[] {
+export function mergeCandidates(product: Product, totals: readonly ProductTotal[]): ProductTotal[] {
   const words = new Set(product.normalizedName.split(' '));
-  const kinship = (other: Product) =>
-    2 * other.normalizedName.split(' ').filter((word) => words.has(word)).length +
-    Number(other.defaultCategoryId === product.defaultCategoryId);
-  return others
-    .filter((other) => other.id !== product.id)
-    .map((other) => ({ other, kinship: kinship(other) }))
-    .sort((a, b) => b.kinship - a.kinship)
-    .map(({ other }) => other);
+  return sort(
+    totals.filter((other) => other.product.id !== product.id),
+    (other) => -other.product.normalizedName.split(' ').filter((word) => words.has(word)).length,
+    (other) => other.product.defaultCategoryId !== product.defaultCategoryId,
+  );
 }
 
 /** Matches the products whose name holds every typed word, whatever its case and accents. */

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import type { Size } from '../entities';
+import type { Product, Size } from '../entities';
 import { parseDecimal, toQuantity } from '../money';
 import { splitSize } from '../products/size';
+import { suppliedSize, type Sighting } from './sightings';
 
 export const PACK_UNITS = ['g', 'kg', 'ml', 'l', 'pt', 'pcs'] as const;
 export type PackUnit = (typeof PACK_UNITS)[number];
@@ -29,4 +30,14 @@ export function asPrinted({ amount, unit }: Size): { amount: number; unit: PackU
   if (unit === 'each') return { amount, unit: 'pcs' };
   if (amount >= 1) return { amount, unit };
   return { amount: toQuantity(amount * 1000), unit: unit === 'kg' ? 'g' : 'ml' };
+}
+
+/** Whether the size of a line's pack is the user's to give, since the till printed none. */
+export const takesSize = ({ receipt, line }: Sighting): boolean =>
+  receipt.kind === 'grocery' && line.unit === 'each' && line.size === null;
+
+/** The product on which to change a line's size: one given before a merge stays where it was. */
+export function sizeKeeperId(product: Product, { receipt, line, size }: Sighting): string {
+  const isInherited = size !== null && !suppliedSize(product, receipt);
+  return isInherited ? (line.productId ?? product.id) : product.id;
 }

@@ -29,6 +29,8 @@ export interface Comparison {
   saving: Minor;
   /** The stores whose price for some regular product stands beside another store's. */
   storeIds: ReadonlySet<string>;
+  /** Recent groceries in another currency, whose prices are not compared. */
+  leftOut: Purchase[];
   /** What it was made from: every product bought, regular or not, and its recent lines. */
   totals: ProductTotal[];
   recent: ReadonlyMap<Product, Sighting[]>;
@@ -59,6 +61,9 @@ export function compareRegulars(
     regulars,
     saving: sumOf(regulars, savingOf),
     storeIds: new Set(rivals.flat().map((price) => price.storeId)),
+    leftOut: purchasesIn(purchases, recentSpan(today)).filter(
+      (purchase) => purchase.kind === 'grocery' && purchase.currency !== currency,
+    ),
     totals,
     recent,
   };
@@ -70,4 +75,11 @@ export function cheapestStores({ regulars }: Comparison): { storeId: string; win
   return groups(best, (price) => price.storeId)
     .map(([storeId, prices]) => ({ storeId, wins: prices.length }))
     .sort((a, b) => b.wins - a.wins);
+}
+
+/** What the receipts still lack, or null once some regular product has prices at two stores. */
+export function missingForComparison({ regulars, storeIds }: Comparison) {
+  if (storeIds.size > 0) return null;
+  if (regulars.length === 0) return 'regulars';
+  return regulars.some(({ ranked }) => ranked.length > 0) ? 'stores' : 'recent';
 }

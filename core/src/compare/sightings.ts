@@ -25,7 +25,7 @@ export function productFinder(products: Products): (line: Line) => Product | nul
   };
 }
 
-const suppliedSize = (product: Product | undefined, receipt: Purchase): Size | undefined =>
+export const suppliedSize = (product: Product | undefined, receipt: Purchase): Size | undefined =>
   product?.sizes.find((size) => size.storeId === receipt.storeId);
 
 function sizeOf(line: Line, receipt: Purchase, product: Product, products: Products): Size | null {

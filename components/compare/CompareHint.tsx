@@ -1,0 +1,23 @@
+import {
+  missingForComparison,
+  RECENT_DAYS,
+  REGULAR_TIMES,
+  type Comparison,
+} from '@capazo/core/compare';
+import { useTranslation } from 'react-i18next';
+
+import { ScanInvitation } from '@/components/analytics/ScanInvitation';
+
+/** Says what Compare needs, and which part of it the user's receipts still lack. */
+export function CompareHint({ comparison }: { comparison: Comparison }) {
+  const { t } = useTranslation();
+  const missing = missingForComparison(comparison);
+  if (!missing) return null;
+  return (
+    <ScanInvitation
+      icon="scale-balance"
+      title={t('compare.missing.title')}
+      hint={t(`compare.missing.${missing}`, { times: REGULAR_TIMES, days: RECENT_DAYS })}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { inventHistory } from '../../../dev/demo/history';
+import { item, recordsOf, visit } from '../../core/support/shopping';
+import { card, daysAgo, fixToday, scrollTo, TODAY } from '../support/figures';
+import { button, openTab, screen } from '../support/fixtures';
+import { tour } from '../support/tour';
+
+tour('compare', async ({ page, enter, country, t, shot }) => {
+  await fixToday(page);
+  await enter(inventHistory({ country, today: TODAY }));
+  await openTab(page, t('common.tabs.Compare'));
+  const savings = page.getByRole('heading', { name: t('compare.groups.saving.title') });
+  await savings.waitFor();
+  await shot('compare');
+  await scrollTo(savings);
+  await shot('compare-list');
+
+  await screen(page).getByTestId('cheapest-price').first().click();
+  await card(page, t('compare.history.title')).waitFor();
+  await shot('product');
+  for (const part of ['history', 'names']) {
+    await scrollTo(card(page, t(`compare.${part}.title`)));
+    await shot(`product-${part}`);
+  }
+  await button(page, t('compare.names.merge')).click();
+  await shot('product-merge');
+  await button(page, t('common.close')).click();
+  await button(page, t('compare.product.rename')).click();
+  await shot('product-rename');
+});
+
+tour('compare with questions for the user', async ({ page, enter, country, t, shot }) => {
+  const money = { currency: country === 'uk' ? 'GBP' : 'EUR' };
+  const usual = [
+    item('OLIVE OIL', 2.2, { categoryKey: 'oils_sauces' }),
+    item('MATURE CHEDDAR', 3.25),
+    item('KEFIR', 1.6),
+  ];
+  const other = [
+    item('OLIVE OIL 1L', 6.95, { categoryKey: 'oils_sauces' }),
+    item('GLENMOOR MATURE CHEDDAR', 2.79),
+  ];
+  await fixToday(page);
+  await enter(
+    recordsOf([
+      ...[20, 12, 4].map((days) => visit('Aldi', daysAgo(days), usual, money)),
+      visit('Lidl', daysAgo(2), other, money),
+    ]),
+  );
+  await openTab(page, t('common.tabs.Compare'));
+  await card(page, t('compare.suggest.title')).waitFor();
+  await shot('compare-questions');
+
+  await page.getByText(t('compare.size.prompt')).click();
+  await card(page, t('compare.product.latest')).waitFor();
+  await shot('product-needs-size');
+  await page.getByRole('button', { name: t('compare.size.add') }).click();
+  await button(page, t('common.save')).click();
+  await shot('product-size');
+});
