@@ -1,7 +1,9 @@
 import type { Extraction } from '@capazo/core/extraction';
 
 import { extract } from './parse';
-import { inspect } from './picture/inspect';
+import { formatOf, inspect } from './picture/inspect';
+import { readSheet } from './rows/sheet';
+import { QUICK } from './text/locate';
 import { createPool } from './workers/pool';
 
 export interface Reader {
@@ -18,13 +20,13 @@ export async function createReader(): Promise<Reader> {
   return {
     async read(files) {
       await inspect(files);
-      return extract(
-        await Promise.all(files.map(async (file) => ({ rows: await pool.run('readPhoto', file) }))),
-      );
+      return extract(await Promise.all(files.map((file) => readSheet(pool, file, QUICK))));
     },
     async pictures(file) {
       await inspect([file]);
-      return [await pool.run('displayPhoto', file)];
+      return formatOf(file) === 'pdf'
+        ? pool.run('displayPdf', file)
+        : [await pool.run('displayPhoto', file)];
     },
     close: () => pool.close(),
   };

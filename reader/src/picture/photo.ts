@@ -2,55 +2,58 @@ import { LIMITS } from '@capazo/core/entities';
 import sharp, { type Sharp } from 'sharp';
 
 import { damagedFile, formatOf } from './inspect';
-import { buildPyramid, type Pyramid } from './raster';
+import { createPage, type Page } from './raster';
 
-const READING_PIXELS = 13_000_000;
+/** Shrinking costs more time than it saves, so it only bounds the memory that a photo takes. */
+const READING_PIXELS = 26_000_000;
 const DISPLAY_PIXELS = 4_000_000;
 /** The longest side that phones can hold in one texture. */
-const DISPLAY_SIDE = 16_000;
+const DISPLAY_SIDE = 8192;
 const DISPLAY_QUALITY = 80;
+
+/** The EXIF orientations that only turn a photo, in quarter turns. The others also mirror it. */
+const QUARTER_TURNS: Record<number, number> = { 1: 0, 3: 2, 6: -1, 8: 1 };
 
 async function open(file: Uint8Array): Promise<Sharp> {
   if (formatOf(file) !== 'heic') {
     // Cameras write slightly malformed files that every viewer shows; only missing data is refused.
-    return sharp(file, {
-      autoOrient: true,
-      failOn: 'truncated',
-      limitInputPixels: LIMITS.filePixels,
-    });
+    return sharp(file, { failOn: 'truncated', limitInputPixels: LIMITS.filePixels });
   }
   const { default: decodeHeic } = await import('heic-decode');
   const { data, width, height } = await decodeHeic({ buffer: file });
   return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
-async function shrink(image: Sharp, pixels: number): Promise<Sharp> {
-  const { width, height } = (await image.metadata()).autoOrient;
-  const scale = Math.min(
-    1,
-    Math.sqrt(pixels / (width * height)),
-    DISPLAY_SIDE / Math.max(width, height),
-  );
+async function withPhoto<T>(file: Uint8Array, use: (image: Sharp) => Promise<T>): Promise<T> {
+  try {
+    return await use((await open(file)).flatten({ background: 'white' }));
+  } catch {
+    throw damagedFile();
+  }
+}
+
+export const decodePhoto = (file: Uint8Array): Promise<Page> =>
+  withPhoto(file, async (image) => {
+    const { width, height, orientation = 1 } = await image.metadata();
+    const turns = QUARTER_TURNS[orientation];
+    if (turns === undefined) image.autoOrient();
+    const shrink = Math.ceil(Math.sqrt((width * height) / READING_PIXELS));
+    const side = Math.ceil(Math.max(width, height) / shrink);
+    if (shrink > 1) image.resize(side, side, { fit: 'inside', kernel: 'linear' });
+    const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
+    return createPage({ ...info, pixels: data }, ((turns ?? 0) * Math.PI) / 2);
+  });
+
+export async function encodeForDisplay(image: Sharp): Promise<Uint8Array> {
+  const { width, height } = await image.metadata();
+  const scale = Math.min(1, Math.sqrt(DISPLAY_PIXELS / (width * height)));
+  const side = Math.min(Math.ceil(Math.max(width, height) * scale), DISPLAY_SIDE);
   return image
-    .resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'fill' })
-    .flatten({ background: 'white' });
+    .autoOrient()
+    .resize(side, side, { fit: 'inside' })
+    .jpeg({ quality: DISPLAY_QUALITY })
+    .toBuffer();
 }
 
-export async function decodePhoto(file: Uint8Array): Promise<Pyramid> {
-  try {
-    const image = await shrink(await open(file), READING_PIXELS);
-    const { data, info } = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
-    return buildPyramid(data, info.width, info.height);
-  } catch {
-    throw damagedFile();
-  }
-}
-
-export async function displayPhoto(file: Uint8Array): Promise<Uint8Array> {
-  try {
-    const image = await shrink(await open(file), DISPLAY_PIXELS);
-    return await image.jpeg({ quality: DISPLAY_QUALITY }).toBuffer();
-  } catch {
-    throw damagedFile();
-  }
-}
+export const displayPhoto = (file: Uint8Array): Promise<Uint8Array> =>
+  withPhoto(file, encodeForDisplay);

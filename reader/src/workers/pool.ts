@@ -29,6 +29,6 @@ export async function createPool(): Promise<Pool> {
     return reply.output;
   }
 
-  await Promise.all(threads.threads.map(() => run('ready')));
+  await Promise.all(threads.threads.map(() => run('warmUp')));
   return { size, run, close: () => threads.close() };
 }

@@ -1,12 +1,5 @@
 import { InputError, type InputErrorCode } from '../errors';
-import { decodePhoto, displayPhoto } from '../picture/photo';
-import { readRows } from '../text/read';
-
-const tasks = {
-  ready: () => Promise.resolve(),
-  displayPhoto,
-  readPhoto: async (file: Uint8Array) => readRows(await decodePhoto(file)),
-};
+import * as tasks from './tasks';
 
 type Tasks = typeof tasks;
 export type TaskName = keyof Tasks;

@@ -1,0 +1,109 @@
+/**
+ * PP-OCR is exported with every training-time scale, shift and activation spelt out as its own
+ * pass over memory, and these take longer than the convolutions. Each edit here computes the same
+ * function with less work.
+ */
+import { floatAttribute, type Graph, intAttribute, type Node, type Weights } from './graph';
+
+const [KERNEL, BIAS] = [1, 2];
+
+function rewrite(
+  graph: Graph,
+  node: Node,
+  input: number,
+  change: (value: number, index: number) => number,
+): void {
+  const { values, shape } = graph.weights(node, input);
+  node.input[input] = graph.constant({ values: values.map(change), shape });
+}
+
+const tabulate = (shape: number[], at: (index: number) => number | undefined): Weights => ({
+  values: new Float32Array(shape.reduce((a, b) => a * b)).map((_, index) => at(index) ?? 0),
+  shape,
+});
+
+/** Takes one grey channel in place of three equal ones. */
+export function takeGrey(graph: Graph): void {
+  const [first] = graph.all('Conv');
+  if (!first) return;
+  const { values, shape } = graph.weights(first, KERNEL);
+  const [outputs = 0, colours = 0, height = 0, width = 0] = shape;
+  const area = height * width;
+  const grey = tabulate([outputs, 1, height, width], () => 0);
+  values.forEach((value, index) => {
+    const to = Math.floor(index / (colours * area)) * area + (index % area);
+    grey.values[to] = (grey.values[to] ?? 0) + value;
+  });
+  first.input[KERNEL] = graph.constant(grey);
+}
+
+/** conv(x) * scale + shift is a convolution with other weights. */
+function foldAfterConvolutions(graph: Graph): void {
+  for (const conv of graph.all('Conv')) {
+    const affine = graph.after(conv, 'Mul', 'Add');
+    const [scale, shift] = affine.map((node) => graph.scalar(node));
+    if (scale === undefined || shift === undefined) continue;
+    rewrite(graph, conv, KERNEL, (weight) => weight * scale);
+    rewrite(graph, conv, BIAS, (bias) => bias * scale + shift);
+    graph.replace([conv, ...affine], [conv]);
+  }
+}
+
+/** x * clip(x + 3, 0, 6) / 6 is x * hardSigmoid(x). */
+function fuseHardSwish(graph: Graph): void {
+  for (const add of graph.all('Add')) {
+    const rest = graph.after(add, 'Clip', 'Mul', 'Div');
+    if (rest.length === 0) continue;
+    const [x] = add.input;
+    const gate = graph.node('HardSigmoid', [x], floatAttribute('alpha', 1 / 6));
+    graph.replace([add, ...rest], [gate, graph.node('Mul', [x, gate])]);
+  }
+}
+
+/** conv(x * scale + shift) is a convolution with other weights too, unless it pads its input. */
+function foldBeforeConvolutions(graph: Graph): void {
+  for (const multiply of graph.all('Mul')) {
+    const [add, conv] = graph.after(multiply, 'Add', 'Conv');
+    const [scale, shift] = [graph.scalar(multiply), graph.scalar(add)];
+    if (!add || !conv || scale === undefined || shift === undefined) continue;
+    const { values, shape } = graph.weights(conv, KERNEL);
+    const [outputs = 0, inputs = 0, side] = shape;
+    const x = multiply.input[1];
+    if (side === 1) {
+      const rowSum = (row: number) =>
+        values.subarray(row * inputs, (row + 1) * inputs).reduce((a, b) => a + b);
+      rewrite(graph, conv, KERNEL, (weight) => weight * scale);
+      rewrite(graph, conv, BIAS, (bias, row) => bias + shift * rowSum(row));
+      conv.input[0] = x ?? '';
+      graph.replace([multiply, add, conv], [conv]);
+    } else {
+      // As a convolution, the step keeps the runtime's fast channel-blocked layout.
+      const kernel = graph.constant(tabulate([outputs, 1, 1, 1], () => scale));
+      const bias = graph.constant(tabulate([outputs], () => shift));
+      const affine = graph.node('Conv', [x, kernel, bias], intAttribute('group', outputs));
+      graph.replace([multiply, add], [affine]);
+    }
+  }
+}
+
+export function foldArithmetic(graph: Graph): void {
+  foldAfterConvolutions(graph);
+  fuseHardSwish(graph);
+  foldBeforeConvolutions(graph);
+}
+
+/** Cuts the recogniser's last layer down to these classes, in this order. */
+export function keepClasses(graph: Graph, classes: number[]): void {
+  const product = graph.all('MatMul').at(-1);
+  const [add] = product ? graph.after(product, 'Add') : [];
+  if (!product || !add) throw new Error('The recogniser does not end in a dense layer.');
+  for (const node of [product, add]) {
+    const { values, shape } = graph.weights(node, 1);
+    const all = shape.at(-1) ?? 0;
+    const kept = tabulate(shape.with(-1, classes.length), (index) => {
+      const row = Math.floor(index / classes.length);
+      return values[row * all + (classes[index % classes.length] ?? 0)];
+    });
+    node.input[1] = graph.constant(kept);
+  }
+}

@@ -1,0 +1,20 @@
+import { createPage, createRaster } from '../picture/raster';
+import { planBands } from '../text/bands';
+import { detectBand } from '../text/detect';
+import { FIRST_LOOK } from '../text/looks';
+import { recognise } from '../text/recognise';
+
+const SIDE = 160;
+
+/** Runs both networks on a blank page, so that the first photo does not pay for their first run. */
+export async function warmUp(): Promise<void> {
+  const page = createPage({ pixels: new Uint8Array(3 * SIDE ** 2), width: SIDE, height: SIDE });
+  const map = { ...createRaster(SIDE, SIDE), left: 0, top: 0, step: 1, faintest: 0.1 };
+  for (const band of planBands(SIDE, SIDE)) await detectBand(page, map, band);
+  const spine = [{ x: 0, y: SIDE / 2 }];
+  await recognise(
+    page,
+    { spine, left: 0, right: SIDE, height: SIDE / 10, contrast: 1 },
+    FIRST_LOOK,
+  );
+}
