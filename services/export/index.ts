@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { AppError, coded } from '../errors';
@@ -22,7 +22,7 @@ export const archives = {
     const file = new File(folder(), name);
     writing(() => file.create({ intermediates: true, overwrite: true }));
     // Not `write` with `append`, which on iOS crashes rather than throws when the disk is full.
-    const handle = file.open();
+    const handle = file.open(FileMode.WriteOnly);
     try {
       for (let chunk = await body.read(); !chunk.done; chunk = await body.read()) {
         const bytes = chunk.value;
