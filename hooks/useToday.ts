@@ -6,7 +6,7 @@ import { localDay } from '@/locales/format';
 
 const CHECK_EVERY_MS = 30_000;
 
-function watchClock(onTick: () => void) {
+export function watchClock(onTick: () => void) {
   const timer = setInterval(onTick, CHECK_EVERY_MS);
   const subscription = AppState.addEventListener('change', onTick);
   return () => {

@@ -35,8 +35,10 @@ export type StackParams = {
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Scan: undefined;
-  Review: { id: string };
+  /** `batch` lists the receipts that were chosen together, with commas between their ids. */
+  Review: { id: string; batch?: string };
   Receipt: { id: string };
+  Photo: { id: string };
   Product: { id: string };
   Achievements: undefined;
   Notifications: undefined;
@@ -68,6 +70,7 @@ export const linking: LinkingOptions<StackParams> = {
       Scan: 'scan',
       Review: 'review/:id',
       Receipt: 'receipt/:id',
+      Photo: 'receipt/:id/photo',
       Product: 'product/:id',
       Achievements: 'achievements',
       Notifications: 'notifications',

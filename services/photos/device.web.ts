@@ -1,7 +1,7 @@
 import { brand } from '@/constants/theme';
 
 import { chooseDocuments } from './pickers';
-import { checkLimits, JPEG_QUALITY, uploadSize } from './size';
+import { JPEG_QUALITY, limitBrokenBy, uploadSize } from './size';
 import type { PhotoDevice } from './types';
 
 /** Reads the header alone, so a picture's size is known before its pixels take up memory. */
@@ -22,7 +22,8 @@ export const photoDevice: PhotoDevice = {
   // expo-image-manipulator resizes pixel by pixel in JavaScript here, which takes seconds.
   async redraw({ uri }) {
     const image = await load(uri);
-    checkLimits({ pixels: image });
+    const refusal = limitBrokenBy({ pixels: image });
+    if (refusal) throw refusal;
     const { width, height } = uploadSize(image);
     const canvas = new OffscreenCanvas(width, height);
     const context = canvas.getContext('2d');

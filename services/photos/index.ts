@@ -1,5 +1,5 @@
 export { photoDevice } from './device';
 export { chooseDocuments, hasCameraAccess, PDF, recoverPhotos, takePhoto } from './pickers';
 export { withPrepared } from './prepare';
-export { checkLimits } from './size';
+export { limitBrokenBy } from './size';
 export type { PickedFile } from './types';

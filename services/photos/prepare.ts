@@ -1,7 +1,6 @@
 import { AppError } from '../errors';
 import { photoDevice } from './device';
 import { PDF } from './pickers';
-import { checkLimits } from './size';
 import type { LocalFile, PickedFile } from './types';
 
 async function prepare(file: PickedFile): Promise<LocalFile> {
@@ -23,7 +22,6 @@ export async function withPrepared<Result>(
   picked: readonly PickedFile[],
   keep: (files: LocalFile[]) => Promise<Result>,
 ): Promise<Result> {
-  picked.forEach(checkLimits);
   const prepared: LocalFile[] = [];
   try {
     // One at a time, since a decoded photo is large.

@@ -11,12 +11,12 @@ const SHORTEST_SIDE = 720;
 
 export const JPEG_QUALITY = 0.88;
 
-/** Throws the limit that a file is over, if any. */
-export function checkLimits({ bytes = 0, pixels }: Pick<PickedFile, 'bytes' | 'pixels'>): void {
-  if (bytes > LIMITS.fileBytes) throw new AppError('file_too_large');
-  if (pixels && pixels.width * pixels.height > LIMITS.filePixels) {
-    throw new AppError('too_many_pixels');
-  }
+type Measures = Pick<PickedFile, 'bytes' | 'pixels'>;
+
+export function limitBrokenBy({ bytes = 0, pixels }: Measures): AppError | undefined {
+  if (bytes > LIMITS.fileBytes) return new AppError('file_too_large');
+  const area = pixels ? pixels.width * pixels.height : 0;
+  return area > LIMITS.filePixels ? new AppError('too_many_pixels') : undefined;
 }
 
 /** Shrinks by area. A cap on the longer side alone would leave a long receipt too narrow to read. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { categoryKeySchema, type CategoryKey } from '../categories';
+import type { CategoryKey } from '../categories';
 import { LIMITS, unitField, type Catalogue } from '../entities';
 import {
   formatDecimal,
@@ -36,7 +36,6 @@ const typedFields = z.object({
   unit: unitField,
   unitPrice: z.string(),
   discount: z.string(),
-  categoryId: categoryKeySchema,
 });
 export type LineForm = z.infer<typeof typedFields>;
 
@@ -76,8 +75,8 @@ export const lineFormSchema = z
   .preprocess((form: LineForm) => form, typedLine)
   .transform((typed) => {
     const figures = figuresOf(typed);
-    const { name, unit, categoryId } = typed;
-    return { name, unit, categoryId, ...figures, lineTotal: lineTotalOf(figures) };
+    const { name, unit } = typed;
+    return { name, unit, ...figures, lineTotal: lineTotalOf(figures) };
   })
   .refine(({ lineTotal }) => Math.abs(fromMinor(lineTotal)) <= LIMITS.amount, {
     path: ['unitPrice'],
@@ -89,7 +88,7 @@ export type LineEdit = z.output<typeof lineFormSchema>;
 const TYPED_ID = 'typed:';
 
 /** A line that the user added has no printed name to keep. */
-const isTyped = (line: UnfiledLine) => line.id.startsWith(TYPED_ID);
+export const isTyped = (line: UnfiledLine): boolean => line.id.startsWith(TYPED_ID);
 
 export const blankLine = (uniqueId: string): UnfiledLine => ({
   id: TYPED_ID + uniqueId,
@@ -115,7 +114,6 @@ export function lineFormOf(line: UnfiledLine, locale: Locale): LineForm {
     unit: line.unit,
     unitPrice: hasNoPrice ? '' : formatDecimal(fromMills(Math.abs(line.unitPrice)), locale, 2),
     discount: line.discount === 0 ? '' : asTyped(Math.abs(line.discount), locale),
-    categoryId: line.categoryId,
   };
 }
 
@@ -129,10 +127,9 @@ const hasSameFigures = (a: Figures, b: Figures) =>
  * figure was changed: tills round weights in ways of their own.
  */
 export function editLine(line: UnfiledLine, { name, ...edit }: LineEdit): UnfiledLine {
-  const { unit, categoryId } = edit;
   return {
     ...line,
-    ...(hasSameFigures(line, edit) ? { unit, categoryId } : edit),
+    ...(hasSameFigures(line, edit) ? { unit: edit.unit } : edit),
     ...(isTyped(line) ? { rawName: name } : { name: name && name !== line.rawName ? name : null }),
     uncertain: false,
   };

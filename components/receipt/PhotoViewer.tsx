@@ -1,0 +1,83 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { IconButton, Inline } from '@/components/ui';
+import { radius, space } from '@/constants/scales';
+import { themedStyles } from '@/hooks/useTheme';
+
+import { useZoom } from './useZoom';
+
+const ZOOM_STEP = 1.6;
+const USUAL_SHAPE = 3 / 4;
+
+function Page({ uri }: { uri: string }) {
+  const { t } = useTranslation();
+  const [aspectRatio, setAspectRatio] = useState(USUAL_SHAPE);
+  return (
+    <Image
+      source={uri}
+      accessibilityLabel={t('receipt.photo.title')}
+      allowDownscaling={false}
+      cachePolicy="none"
+      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      style={{ width: '100%', aspectRatio }}
+    />
+  );
+}
+
+/** A receipt's pictures one under another, to pinch and drag. Children are further buttons. */
+export function PhotoViewer({ uris, children }: { uris: string[]; children?: ReactNode }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { gesture, contentStyle, zoomBy, onFrameLayout, onContentLayout } = useZoom();
+  return (
+    <View style={styles.frame} onLayout={onFrameLayout}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.touchArea}>
+          <Animated.View style={[styles.pages, contentStyle]} onLayout={onContentLayout}>
+            {uris.map((uri) => (
+              <Page key={uri} uri={uri} />
+            ))}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <Inline style={styles.buttons}>
+        <IconButton
+          icon="minus"
+          label={t('receipt.photo.zoomOut')}
+          onPress={() => zoomBy(1 / ZOOM_STEP)}
+        />
+        <IconButton
+          icon="plus"
+          label={t('receipt.photo.zoomIn')}
+          onPress={() => zoomBy(ZOOM_STEP)}
+        />
+        {children}
+      </Inline>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.viewer,
+  },
+  touchArea: { flex: 1 },
+  pages: {
+    position: 'absolute',
+    width: '100%',
+    transformOrigin: 'left top',
+    pointerEvents: 'none',
+  },
+  // Amounts are printed on the right, so the buttons keep to the left.
+  buttons: { position: 'absolute', left: space.sm, bottom: space.sm },
+}));

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+
+import { useRequest } from '@/hooks/useRequest';
+import { haptics } from '@/services/haptics';
+import {
+  chooseDocuments,
+  limitBrokenBy,
+  photoDevice,
+  takePhoto,
+  withPrepared,
+  type PickedFile,
+} from '@/services/photos';
+import { queueScan, useAppDispatch } from '@/store';
+
+const SOURCES = {
+  camera: takePhoto,
+  library: photoDevice.chooseFromLibrary,
+  documents: chooseDocuments,
+};
+export type Source = keyof typeof SOURCES;
+
+export const GROUPINGS = ['together', 'apart'] as const;
+
+/** Files that wait for more of their kind, or for the user to say how many receipts they are. */
+export interface Tray {
+  files: PickedFile[];
+  grouping: (typeof GROUPINGS)[number];
+}
+
+export const receiptsIn = ({ files, grouping }: Tray): PickedFile[][] =>
+  grouping === 'together' ? [files] : files.map((file) => [file]);
+
+/** Takes files from the camera or a picker to the queue. A single one goes there at once. */
+export function useCapture(onQueued: (receiptIds: string[]) => void) {
+  const dispatch = useAppDispatch();
+  const [tray, setTray] = useState<Tray>();
+  const [denied, setDenied] = useState(false);
+  const [error, setError] = useState<unknown>();
+
+  const { send, busy } = useRequest(async (receipts: PickedFile[][]) => {
+    const ids: string[] = [];
+    try {
+      for (const files of receipts) {
+        ids.push(await withPrepared(files, (ready) => dispatch(queueScan(ready))));
+        // Should a later one fail, another try must not queue this one again.
+        setTray(
+          (held) => held && { ...held, files: held.files.filter((file) => !files.includes(file)) },
+        );
+      }
+    } catch (failure) {
+      setError(failure);
+      throw failure;
+    }
+    onQueued(ids);
+  });
+
+  const receive = (picked: PickedFile[] | 'denied') => {
+    if (picked === 'denied') return setDenied(true);
+    if (picked.length === 0) return;
+    setError(picked.map(limitBrokenBy).find(Boolean));
+    const files = picked.filter((file) => !limitBrokenBy(file));
+    if (files.length === 0) return;
+    haptics.tap();
+    if (tray) setTray({ ...tray, files: [...tray.files, ...files] });
+    else if (picked.length > 1) setTray({ files, grouping: 'apart' });
+    else send([files]);
+  };
+
+  return {
+    tray,
+    setTray,
+    denied,
+    busy,
+    error,
+    pick: (source: Source) => {
+      if (!busy) SOURCES[source]().then(receive, setError);
+    },
+    sendTray: () => tray && send(receiptsIn(tray)),
+  };
+}
+
+export type Capture = ReturnType<typeof useCapture>;
