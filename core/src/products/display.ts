@@ -16,7 +16,7 @@ function agree(word: Word, subject: Word | undefined): string {
 function soften({ shown }: Word): string {
   const pronounceable =
     /^\p{L}{3,}$/u.test(shown) && /[aeiouy]/i.test(shown) && !/^a+$/i.test(shown);
-  return pronounceable && shown === shown.toUpperCase() ? shown.toLowerCase() : shown;
+  return pronounceable ? shown.toLowerCase() : shown;
 }
 
 /** The words as a person would write them, in sentence case. */

@@ -35,7 +35,9 @@ function applySynonyms(words: readonly Word[], { synonyms }: Lexicon): Word[] {
 
 /** A weight or volume whose unit the till cut off. */
 const isBareMeasure = (word: Word, before: Word | undefined): boolean =>
-  /^(\d{3}|\d\d00)$/.test(word.key) && before !== undefined && !NUMBERED.test(before.key);
+  /^(\d{3}|\d\d00|[0-2]\.[1-9]\d?)$/.test(word.key) &&
+  before !== undefined &&
+  !NUMBERED.test(before.key);
 
 function dropNeedless(words: readonly Word[], { implied }: Lexicon): Word[] {
   const needless = words.flatMap(({ key }) => implied.get(key) ?? []);

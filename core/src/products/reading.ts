@@ -14,6 +14,9 @@ const LONGEST_PHRASE = 4;
 /** Fewer letters than this could be the start of too many words that the lexicon lacks. */
 const SHORTEST_CUT = 5;
 const SHORTEST_PART = 4;
+/** A shorter word that can be pronounced is more likely to be whole than to lack a vowel. */
+const LONG_WORD = 7;
+const UNPRONOUNCEABLE = /^.[^aeiouy]{2,}y?$|^([^aeiouyl])\1|[^aeiouy]{3}[aeiouy]|[^aeiouy]{4}/;
 
 function tokenOf(shown: string): Word {
   if (shown === '&') return { key: 'and', shown, role: 'filler' };
@@ -23,6 +26,7 @@ function tokenOf(shown: string): Word {
 
 function tokensOf(name: string): Word[] {
   const spaced = name
+    .replace(/(\p{Ll}{2})(\p{Lu})/gu, '$1 $2')
     .replace(/(\p{L}{3})(\d+)\b/gu, '$1 $2')
     .replace(/\b([1-9]\d*)(\p{L}{3})/gu, '$1 $2');
   return (spaced.match(TOKEN) ?? []).map(tokenOf);
@@ -68,13 +72,12 @@ function completeCut(cut: string, dictionary: Dictionary): Word[] | undefined {
   // Where PIM is known to stand for pimiento, so does PIMI.
   const usual = dictionary.get(cut.slice(0, SHORTEST_PART - 1))?.find((word) => word.expanded);
   if (usual && fold(usual.shown).startsWith(cut)) return [usual];
-  const nearlyWhole = cut.length >= SHORTEST_PART && fulls[0]?.length === cut.length + 1;
+  const nearlyWhole = /...[^aeiou]$/.test(cut) && fulls[0]?.length === cut.length + 1;
   return cut.length >= SHORTEST_CUT || nearlyWhole ? soleWord(fulls, dictionary) : undefined;
 }
 
 function restoreVowels(short: string, dictionary: Dictionary): Word[] | undefined {
-  const unpronounceable = /^.[^aeiouy]{2,}y?$|[^aeiouy]{3}[aeiouy]|[^aeiouy]{4}/.test(short);
-  if (!unpronounceable && short.length <= SHORTEST_CUT) return undefined;
+  if (!UNPRONOUNCEABLE.test(short) && short.length < LONG_WORD) return undefined;
   const fulls = dictionary
     .fullWordsLike(short)
     .filter((full) => isShortFor(short, full) && skeletonOf(full) === skeletonOf(short));
@@ -102,8 +105,9 @@ function guessUnknown({ lexicon, words }: Reading): Reading {
   };
 }
 
+/** Initials are not counted, since they say nothing of the language. */
 const unknownLetters = ({ words }: Reading): number =>
-  words.reduce((sum, { key, role }) => sum + (role === 'unknown' ? key.length : 0), 0);
+  words.reduce((sum, { key, role }) => sum + (role === 'unknown' ? key.length - 1 : 0), 0);
 
 /** Reads a name in whichever language explains more of it. */
 export function readName(name: string): Reading {
@@ -117,10 +121,4 @@ export function readName(name: string): Reading {
   const englishDoubt = unknownLetters(english) + unknownLetters(guessedEnglish);
   const spanishDoubt = unknownLetters(spanish) + unknownLetters(guessedSpanish);
   return spanishDoubt < englishDoubt ? guessedSpanish : guessedEnglish;
-}
-
-/** Whether a folded spelling is an everyday word or a maker's name, in full. */
-export function isLexiconWord(spelling: string, language: Lexicon['language']): boolean {
-  const { dictionary } = language === 'en' ? englishLexicon() : spanishLexicon();
-  return dictionary.get(spelling)?.every((word) => !word.expanded) ?? false;
 }

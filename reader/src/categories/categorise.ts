@@ -2,10 +2,10 @@ import type { CategoryKey } from '@capazo/core/categories';
 import { LIMITS, type ReceiptKind } from '@capazo/core/entities';
 import { identifyProduct } from '@capazo/core/products';
 
-import { glossaryOf, type Glossary, type Language, type Tier } from './glossary';
+import { glossaryOf, otherGlossaries, type Glossary, type Language, type Tier } from './glossary';
 import { findMatches, isInPhrase, type Match } from './matches';
-import { isWord } from './spelling';
-import { lettersOf, tokenise, type Token } from './tokens';
+import { guessLanguage } from './spelling';
+import { tokenise, type Token } from './tokens';
 import { MODIFIERS, type Modifier } from './vocabulary/modifiers';
 
 export interface CategoryContext {
@@ -20,11 +20,13 @@ interface Vote {
   weight: number;
 }
 
-const TIER_WEIGHT: Record<Tier, number> = { heads: 3, brands: 3.2, goods: 1.5, hints: 0.5 };
+const TIER_WEIGHT: Record<Tier, number> = { heads: 3, brands: 4.2, goods: 1.5, hints: 0.5 };
 const PHRASE_WEIGHT = 1.25;
 const ASIDE_WEIGHT = 0.3;
+/** Beside any other food, fruit in an English name is as a rule its flavour. */
+const FLAVOUR_WEIGHT = 0.7;
 /** The noun that says what a product is comes last in English and first, more strictly, in Spanish. */
-const HEAD_NOUN_WEIGHT: Record<Language, number> = { en: 1.35, es: 2.6 };
+const HEAD_NOUN_WEIGHT: Record<Language, number> = { en: 1.35, es: 3 };
 const SURE_ENOUGH = 0.45;
 const OTHER_LANGUAGE_WEIGHT = 0.7;
 const HEADING_WEIGHT = 0.3;
@@ -34,14 +36,6 @@ const LEAST_WEIGHT = 0.3;
 
 /** A café's dishes are no groceries, but a pharmacy's shampoo is still personal care. */
 const SOLD_ELSEWHERE: readonly CategoryKey[] = ['personal_care', 'baby', 'pets', 'cleaning'];
-
-function guessLanguage(name: string): Language {
-  const known = (language: Language) =>
-    lettersOf(name)
-      .filter((word) => isWord(word, language))
-      .join('').length;
-  return known('es') > known('en') ? 'es' : 'en';
-}
 
 function votesOf(matches: readonly Match[], tokens: readonly Token[], language: Language): Vote[] {
   const isAside = ({ start }: Match) => tokens[start]?.aside === true;
@@ -63,6 +57,9 @@ function votesOf(matches: readonly Match[], tokens: readonly Token[], language: 
       sureness *
       (term.words.length > 1 ? PHRASE_WEIGHT : 1) *
       (isAside(match) ? ASIDE_WEIGHT : 1) *
+      (language === 'en' && term.category === 'fruit_veg' && term.tier === 'goods'
+        ? FLAVOUR_WEIGHT
+        : 1) *
       (leads ? HEAD_NOUN_WEIGHT[language] : 1);
     return { category: term.category, weight };
   });
@@ -76,7 +73,7 @@ function borrowedVotes(tokens: readonly Token[], glossary: Glossary): Vote[] {
   });
   return findMatches(borrowed, glossary).map(({ term, sureness }) => ({
     category: term.category,
-    weight: TIER_WEIGHT[term.tier] * sureness * OTHER_LANGUAGE_WEIGHT,
+    weight: Math.min(TIER_WEIGHT[term.tier], TIER_WEIGHT.heads) * sureness * OTHER_LANGUAGE_WEIGHT,
   }));
 }
 
@@ -84,11 +81,10 @@ function weigh(name: string, language: Language): { votes: Vote[]; modifiers: Mo
   const glossary = glossaryOf(language);
   const tokens = tokenise(name, language);
   const matches = findMatches(tokens, glossary);
-  const others = [glossaryOf(language === 'en' ? 'es' : 'en'), glossaryOf('abroad')];
   return {
     votes: [
       ...votesOf(matches, tokens, language),
-      ...others.flatMap((other) => borrowedVotes(tokens, other)),
+      ...otherGlossaries(language).flatMap((other) => borrowedVotes(tokens, other)),
     ],
     modifiers: tokens
       .filter((_, at) => !isInPhrase(at, matches))

@@ -112,3 +112,8 @@ export function glossaryOf(language: Glossary['language']): Glossary {
   built.set(language, glossary);
   return glossary;
 }
+
+export const otherGlossaries = (language: Language): Glossary[] => [
+  glossaryOf(language === 'en' ? 'es' : 'en'),
+  glossaryOf('abroad'),
+];

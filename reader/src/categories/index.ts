@@ -1,6 +1,3 @@
 export { categorise } from './categorise';
 export type { Language } from './glossary';
-
-export function respell(name: string, _language?: string): string {
-  return name;
-}
+export { respell } from './respell';

@@ -1,9 +1,8 @@
 import { isLexiconWord, isShortFor } from '@capazo/core/products';
-import { foldWords } from '@capazo/core/text';
 import { distance } from 'fastest-levenshtein';
 
-import { glossaryOf, type Glossary, type Language } from './glossary';
-import { isWord, lettersForDigits, splitIntoWords } from './spelling';
+import { glossaryOf, otherGlossaries, type Glossary, type Language } from './glossary';
+import { isWord, lettersOf, splitIntoWords } from './spelling';
 
 /** One printed word, and what it may stand for. */
 export interface Token {
@@ -38,7 +37,11 @@ function share(words: readonly string[], sureness: number, language: Language): 
 function guessesFor(text: string, glossary: Glossary, language: Language): [string, number][] {
   if (text.length < SHORTEST_STUMP) return [];
   const alike = glossary.wordsWithInitialOf(text);
-  const cut = alike.filter((word) => word.startsWith(text));
+  const isOnlyBrand = (word: string) =>
+    glossary.termsWith(word).every(({ tier }) => tier === 'brands');
+  const cut = alike.filter(
+    (word) => word.startsWith(text) && (text.length > SHORTEST_STUMP || !isOnlyBrand(word)),
+  );
   if (cut.length > 0) {
     return share(cut, SURENESS.cut * Math.min(1, text.length / TELLING_STUMP), language);
   }
@@ -63,9 +66,13 @@ function guessesFor(text: string, glossary: Glossary, language: Language): [stri
   return text.length > SHORTEST_STUMP ? share(shortened, SURENESS.shortened, language) : [];
 }
 
+/** Another language's short words are more likely to be stumps of this one's. */
+const isForeignWord = (text: string, language: Language): boolean =>
+  text.length > TELLING_STUMP && otherGlossaries(language).some((other) => other.wordFor(text));
+
 function tokensFor(text: string, aside: boolean, language: Language): Token[] {
   const glossary = glossaryOf(language);
-  if (isWord(text, language)) {
+  if (isWord(text, language) || isForeignWord(text, language)) {
     const forms = [glossary.wordFor(text), glossary.singularOf(text)];
     const readings = new Map(forms.flatMap((word) => (word ? [[word, 1] as const] : [])));
     return [{ text, readings, whole: true, aside }];
@@ -87,22 +94,15 @@ function longestWordAtStart(text: string, language: Language): string | undefine
   return undefined;
 }
 
-/** A name's words, in lower case and without figures. */
-export const lettersOf = (name: string): string[] =>
-  foldWords(name)
-    .replace(
-      /(?<=[a-z])[0158]{1,2}(?=[a-z]{2})|\b0(?=[a-z]{2})|(?<=[a-z]{3})0\b/g,
-      lettersForDigits,
-    )
-    .replace(/\d+[a-z]{0,2}\b/g, ' ')
-    .match(/[a-z]+/g) ?? [];
-
 export function tokenise(name: string, language: Language): Token[] {
   const words = lettersOf(name);
   const asideFrom = words.findIndex((word, at) => at > 0 && BEGINS_ASIDE.has(word));
   return words
     .flatMap((word, at) => {
-      const denied = words[at + 1] === 'free' && words[at + 2] !== 'range';
+      const denied =
+        language === 'es'
+          ? words[at - 1] === 's'
+          : words[at + 1] === 'free' && words[at + 2] !== 'range';
       return tokensFor(word, denied || (asideFrom > 0 && at > asideFrom), language);
     })
     .filter(({ text }, at) => at === 0 || !(PARTICLES.has(text) || BEGINS_ASIDE.has(text)));

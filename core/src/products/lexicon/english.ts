@@ -27,12 +27,12 @@ export const ENGLISH: Vocabulary = {
     papaya paprika parsley parsnip passion pasta pastrami pea peach peanut pear pecan pepper
     peppercorn peppermint pepperoni pesto pickle pilchard pineapple pistachio plaice plum pollock
     pomegranate poppy pork potato praline prawn prune pudding pumpkin radish raisin raspberry
-    rhubarb rice rocket rosemary rum rye saffron sage salad salami salmon salt sardine satay
-    satsuma sauce scallop seabass seed sesame shallot soda soya spearmint spelt spice spinach
-    sprout squid sriracha strawberry sugar sultana sunflower swede sweetcorn syrup tangerine
-    tarragon tea teriyaki thyme toffee tofu tomato tonic treacle trout truffle tuna turkey
-    turmeric turnip vanilla veal vegetable venison vinegar vodka walnut wasabi water watercress
-    watermelon wheat whisky wine yeast`,
+    redcurrant rhubarb rice rocket rosemary rum rye saffron sage salad salami salmon salt sardine
+    satay satsuma sauce scallop seabass seed sesame shallot soda soya spearmint spelt spice
+    spinach sprout squid sriracha strawberry sugar sultana sunflower swede sweetcorn syrup
+    tangerine tarragon tea teriyaki thyme toffee tofu tomato tonic treacle trout truffle tuna
+    turkey turmeric turnip vanilla veal vegetable venison vinegar vodka walnut wasabi water
+    watercress watermelon wheat whisky wine yeast`,
 
   forms: `antiperspirant bag bagel baguette bake ball balm bap bar base baton batter battery bhaji
     biryani bite bleach bloomer bowl breadcrumb breadstick breast brie brioche brisket broth brush
@@ -68,93 +68,97 @@ export const ENGLISH: Vocabulary = {
     caesar cajun can candied cannellini cantaloupe caramelised carbonara care Caribbean carrier
     cart caster cat chantenay chardonnay chargrilled charlotte charred cheesy chewing chewy
     chilled Chinese chopped Christmas chunky citrus clean clear closed clotted cloudy coarse
-    coated cocktail coco cold colour complete concentrate condensed conference continental cooked
-    cooking cool corned corner Cornish cottage cotton cox cracked creamed creamy creme crinkle
-    crispy crown crumbed crunch crunchy crushed crust crusty Cumberland cup cured curly cut daily
-    dairy dark decaf deep deli demerara demi diced diet dijon dishwasher dog double dressed dried
-    dry dusted Easter easy evaporated extra extreme fabric face facial Fairtrade fancy farmhouse
-    fat filled filtered fine fizzy flaked flame flat floral fluffy forest four fraiche frais free
-    freezer French fresh freshener fried fromage frosted frozen fruity full gala garden garlicky
-    gem gentle giant glace glazed gluten goat gold golden gourmet grain granary grand granny
-    granulated grated Greek green grigio grill grilled ground hair half hand hard hash healthy
-    heavy herby high honeydew hot hunter iceberg iced icing Indian instant Italian jacket jaffa
-    jar jasmine jazz jerk jumbo kid kidney king kitchen korma lactose lady large laundry lean
-    Leicester lemony life light lightly Lincolnshire little long low luxury malbec malt malted
-    margherita marinated Maris masala mashed mat mature max meal meaty Mediterranean medium
-    melting merlot Mexican microwave midget mild milky mineral mini minted minty mix mixed moist
-    Moroccan multigrain natural new night no non nutty organic oven pale pan Parma party past
-    pedal peeled pen peppered peri petit pickled pilau pin pine pink pinot Piper piri pitted plain
-    plan plant poached pointed pois port portion pounder power press pressed print protein puff
-    pulled pump pure purple quarter quick quilted rainbow raising range rapeseed raw ready real
-    red reduced refill refried refuse ribeye rich rioja ripe ripen roast roasted roasting rolled
-    romaine rose rotisserie round royal rump runner rustic salted salty sand saucy sauvignon
-    savoury savoy scented scotch scrambled sea season seasoned seeded seedless self semi sensitive
-    serrano share sharing shaved shell shiraz short shortcrust shower shredded silverskin single
-    sirloin sizzling skimmed skinless skinny sliced slow small smart smashed Smith smoked smoky
-    smooth soft sour sourdough soured southern sparkling spiced spicy spreadable spring squeezy
-    stamp star steam steamed stewed stewing sticky still stir stone stonebaked straight straw
-    streaky string strip strong stuffed sugared summer sun sunblush sundried super sweet sweetened
-    sweetheart swing table tandoori tangy tape tempura tender tenderstem Thai thick thin three
-    tiger tikka tin toasted toastie toilet topped tray trimmed triple tropical twin UHT ultra
-    unsalted unsmoked unsweetened unwaxed up vegan vegetarian vine vintage virgin vitamin washed
-    washing whipping white whole wholegrain wholemeal wholewheat wild Wiltshire wonky wool wrapped
-    yellow Yorkshire zero zesty`,
+    coated cocktail coco cold colour complete concentrate condensed conference continental cook
+    cooked cooking cool corned corner Cornish cottage cotton cox cracked creamed creamy creme
+    crinkle crispy crown crumbed crunch crunchy crushed crust crusty Cumberland cup cured curly
+    cut daily dairy dark decaf deep deli demerara demi diced diet dijon dishwasher dog double
+    dressed dried dry dusted Earl Easter easy evaporated extra extreme fabric face facial
+    Fairtrade fancy farmhouse fat filled filtered fine fizzy flaked flame flat floral fluffy
+    forest four fraiche frais free freezer French fresh freshener fried fromage frosted frozen
+    fruity full gala garden garlicky gem gentle giant glace glazed gluten goat gold golden gourmet
+    grain granary grand granny granulated grated Greek green Grey grigio grill grilled ground hair
+    half hand hard hash healthy heavy herby high honeydew hot hunter iceberg iced icing Indian
+    instant Italian jacket jaffa jar jasmine jazz jerk Jersey jumbo kid kidney king kitchen korma
+    lactose lady large laundry lean Leicester lemony life light lightly Lincolnshire little long
+    low luxury malbec malt malted margherita marinated Maris masala mashed mat mature max meal
+    meaty Mediterranean medium melting merlot Mexican microwave midget mild milky mineral mini
+    minted minty mix mixed moist Moroccan multigrain natural new night no non nutty organic oven
+    pale pan Parma party past pedal peeled pen peppered peri petit pickled pilau pin pine pink
+    pinot Piper piri pitted plain plan plant plus poached pointed pois port portion pounder power
+    press pressed print protein puff pulled pump pure purple quarter quick quilted rainbow raising
+    range rapeseed raw ready real red reduced refill refried refuse ribeye rich rioja ripe ripen
+    roast roasted roasting rolled romaine rose rotisserie round royal rump runner rustic salted
+    salty sand saucy sauvignon savoury savoy scented scotch scrambled sea season seasoned seeded
+    seedless self semi sensitive serrano share sharing shaved shell shiraz short shortcrust shower
+    shredded silverskin single sirloin sizzling skimmed skinless skinny sliced slow small smart
+    smashed Smith smoked smoky smooth soft sour sourdough soured southern sparkling spiced spicy
+    spreadable spring squeezy stamp star steam steamed stewed stewing sticky still stir stone
+    stonebaked straight straw streaky string strip strong stuffed sugared summer sun sunblush
+    sundried super sweet sweetened sweetheart swing table tandoori tangy tape tempura tender
+    tenderstem Thai thick thin three tiger tikka tin toasted toastie toilet topped tray trimmed
+    triple tropical twin UHT ultra unsalted unsmoked unsweetened unwaxed up vegan vegetarian vine
+    vintage virgin vitamin washed washing whipping white whole wholegrain wholemeal wholewheat
+    wild Wiltshire wonky wool wrapped yellow Yorkshire zero zesty`,
 
   fillers: `and approx bottle British carton classic de ea each English family flavour flavoured
     for in Irish kg loose lse multipack n of original pack packet per pk pmp pp prepack prepacked
     punnet regular Scottish standard std style the traditional tub UK Welsh with`,
 
-  variants: `hummus: houmous; yogurt: yoghurt; whisky: whiskey; soya: soy; pitta: pita; chilli: chili;
-    mince: minced; tortelloni: tortellini; tin: tinned, canned`,
+  variants: `hummus: houmous; yogurt: yoghurt; whisky: whiskey; soya: soy; pitta: pita; chilli:
+    chili; mince: minced; tortelloni: tortellini; tin: tinned, canned`,
 
-  abbreviations: `semi skimmed: s skim, s skimmed, s skmd, s skm, s sk, sskim, semi skim, semi sk, ss,
-    s s, semi skm, smi skm, sem skim; skimmed: skim, skm, skmd; whole: whl, whle;
-    wholemeal: w meal, wmeal, wml, w ml, whml, whole meal, wm; wholegrain: w grain, wgrain, whole grain;
-    wholewheat: w wheat, whole wheat; free range: f range, f r, fr range, frange, f rng, fr rng;
-    free range eggs: fr eggs, fr egg; Fairtrade: f t, ft, f trade, ftrade, fair trade;
-    self raising: s r, sr, s raising, s raise; gluten free: gf, g f, g free; low fat: lf, l f, l fat;
-    fat free: f free; reduced fat: rf, r fat, red fat; no added sugar: nas, n a s;
+  abbreviations: `semi skimmed: s skim, s skimmed, s skmd, s skm, s sk, sskim, semi skim, semi sk,
+    ss, s s, semi skm, smi skm, sem skim; skimmed: skim, skm, skmd; whole: whl, whle; wholemeal:
+    w meal, wmeal, wml, w ml, whml, whole meal, wm; wholegrain: w grain, wgrain, whole grain;
+    wholewheat: w wheat, whole wheat; free range: f range, f r, fr range, frange, f rng, f rnge,
+    fr rng; free range eggs: fr eggs, fr egg; Fairtrade: f t, ft, f trade, ftrade, fair trade;
+    self raising: s r, sr, s raising, s raise; gluten free: gf, g f, g free; low fat: lf, l f,
+    l fat; fat free: f free; reduced fat: rf, r fat, red fat; no added sugar: nas, n a s;
     sugar free: sf, s free; extra virgin: ex virgin, e v, xv, ex vir, x virgin;
     extra virgin olive oil: evoo, ev olive oil; extra: ex, xtra, ext; extra large: xl, x large;
-    large: lrg, lge, lg; medium: med, md; small: sml; organic: org, orgnc, duchy organic, duchy, so organic;
-    with: w/; ready salted: r salted, rdy salted, r s, rs; salt & vinegar: s and v, s v;
-    cheese & onion: c and o; sweet & sour: s and s; chicken: chkn, ckn, chick, chic, chk, chix, chckn, chck, chkin;
-    chickpeas: chick peas, chick pea, c peas; breast: brst, brs; fillets: flts, fil, fill, fils, fllts;
-    fillet: flt; sausages: saus, sausa, ssg, ssgs; quarter: qtr, qrtr; burgers: burg, brgr;
-    beef: bf; boneless: b less, bnls; skinless: sknls; seedless: s less, sdls, sless; smoked: smkd, smk;
-    unsmoked: unsmkd, unsmk, u smkd, unsm; streaky: strky; roast: rst; cooked: ckd; salmon: salm;
-    tomato: tom, tomatoe; tomatoes: toms; potato: potatoe; Piper potatoes: piper pots, piper pot;
-    baby potatoes: baby pots; new potatoes: new pots; baking potatoes: baking pots, bkg pots, bakers;
-    sweet potato: sweet pot, swt pot, s potato; white potatoes: white pots; salad potatoes: salad pots;
-    mushrooms: mush, mushrm, m rooms, mshrms, mushs; mushroom: m room, mroom; broccoli: broc, brocc,
-    brocolli; cauliflower: cauli; cucumber: cuc, cucu, cuke; strawberries: strawbs, s berries;
-    strawberry: strawb, strwb, s berry, sberry, strw; raspberries: rasps, raspbs; raspberry: rasp,
-    r berry; blueberries: bluebs; blackcurrant: b currant, blkcrnt, bcurrant, b curr;
-    pineapple: p apple, papple; avocado: avo; vegetable: veg; vegetarian: veggie; sweetcorn: s corn,
-    sweet corn; spring onions: s onions, spr onions, spr onion; butternut: b nut; peanut: p nut, pnut;
-    lettuce: lett; cabbage: cabb; onion: oni, onin; orange: orng, ornge; apple: app, apl; lemon: lem;
-    garlic: garl, grlc; spinach: spin; banana: ban; chocolate: choc, chc, choco; chocolates: chocs;
-    cheese: chs, chse, chee; cheddar: ched, chedd, chdr, chd; mature cheddar: mat cheddar, mat ched,
-    mat chedd; mozzarella: mozz, mozzerella, mozarella; parmesan: parm; yogurt: yog, ygt, yogh,
-    ygrt; yogurts: yogs; cream: crm, crem; double: dbl, dble; single: sgl, sngl; butter: btr,
-    bttr, butt; milk: mlk, mk; natural: nat, ntrl; Greek: grk; margarine: marg; spreadable: sprdbl;
-    mayonnaise: mayo; ketchup: ketch; sauce: sce, sau; vinegar: vin; spaghetti: spag; bolognese: bol,
-    bolog; tagliatelle: tag; biscuits: bisc, biscs, bisk, bics; digestives: digs; doughnuts: dnuts,
-    donuts, d nuts; doughnut: donut; bread: brd; white: wht, whi, wh; brown: brn, brwn; black: blk;
-    green: grn; yellow: ylw; sweet: swt; sliced: slcd, sli, slc; chopped: chpd, chppd; grated: grtd;
-    frozen: frz, frzn, froz; fresh: frsh; original: orig; flavour: flav, flv; assorted: asstd, asst;
-    mixed: mxd; light: lite, lighter, lght; juice: jce, jc; orange juice: oj; sparkling: spkl, sprk,
-    spklg; water: wtr; coffee: cof, coff; ground: grnd, grd; instant: inst; decaf: decaff, decaffeinated;
-    tea bags: t bags, tbags, teabags, teabag, t bag; sauvignon: sauv; vanilla: van, vnl, vnla;
-    BBQ: barbecue, barbeque; stonebaked: sb, stone baked; sandwich: sw, swich, s wich, sandw;
-    hummus: humous, hoummous; aluminium: alum, alu; liquid: liq, lqd; washing up: w up, wash up, wup;
-    washing up liquid: wul; antibacterial: antibac, anti bac, antibc, anti bacterial; tablets: tabs;
-    capsules: caps; conditioner: cond; deodorant: deo, deod; antiperspirant: apd, anti perspirant;
-    toothpaste: t paste, tpaste; toothbrush: t brush; toilet tissue: t tissue; toilet roll: t roll;
+    large: lrg, lge, lg; medium: med, md; small: sml; organic: org, orgnc, duchy organic, duchy,
+    so organic; with: w/; ready salted: r salted, rdy salted, r s, rs; salt & vinegar: s and v,
+    s v; cheese & onion: c and o; sweet & sour: s and s; chicken: chkn, ckn, chick, chic, chk,
+    chix, chckn, chck, chkin; chickpeas: chick peas, chick pea, c peas; breast: brst, brs;
+    fillets: flts, fil, fill, fils, fllts; fillet: flt; sausages: saus, sausa, ssg, ssgs; quarter:
+    qtr, qrtr; burgers: burg, brgr; beef: bf; boneless: b less, bnls; skinless: sknls; seedless:
+    s less, sdls, sless; smoked: smkd, smk; unsmoked: unsmkd, unsmk, u smkd, unsm; streaky: strky;
+    roast: rst; cooked: ckd; salmon: salm; tomato: tom, tomatoe; tomatoes: toms; potato: potatoe;
+    Piper potatoes: piper pots, piper pot; baby potatoes: baby pots; new potatoes: new pots;
+    baking potatoes: baking pots, bkg pots, bakers; sweet potato: sweet pot, swt pot, s potato;
+    white potatoes: white pots; salad potatoes: salad pots; mushrooms: mush, mushrm, m rooms,
+    mshrms, mushs; mushroom: m room, mroom; broccoli: broc, brocc, brocolli; cauliflower: cauli;
+    cucumber: cuc, cucu, cuke; strawberries: strawbs, s berries; strawberry: strawb, strwb,
+    s berry, sberry, strw; raspberries: rasps, raspbs; raspberry: rasp, r berry; blueberries:
+    bluebs; blackcurrant: b currant, blkcrnt, bcurrant, b curr; pineapple: p apple, papple;
+    avocado: avo; vegetable: veg; vegetarian: veggie; sweetcorn: s corn, sweet corn;
+    spring onions: s onions, spr onions, spr onion; butternut: b nut; peanut: p nut, pnut;
+    lettuce: lett; cabbage: cabb; onion: oni, onin; orange: orng, ornge; apple: app, apl; lemon:
+    lem; garlic: garl, grlc; spinach: spin; banana: ban; chocolate: choc, chc, choco; chocolates:
+    chocs; cheese: chs, chse, chee; cheddar: ched, chedd, chdr, chd; mature cheddar: mat cheddar,
+    mat ched, mat chedd; mozzarella: mozz, mozzerella, mozarella; parmesan: parm; yogurt: yog,
+    ygt, yogh, ygrt; yogurts: yogs; cream: crm, crem; double: dbl, dble; single: sgl, sngl;
+    butter: btr, bttr, butt; milk: mlk, mk; natural: nat, ntrl; Greek: grk; margarine: marg;
+    spreadable: sprdbl; mayonnaise: mayo; ketchup: ketch; sauce: sce, sau; vinegar: vin;
+    spaghetti: spag; bolognese: bol, bolog; tagliatelle: tag; biscuits: bisc, biscs, bisk, bics;
+    digestives: digs; doughnuts: dnuts, donuts, d nuts; doughnut: donut; bread: brd; white: wht,
+    whi, wh; brown: brn, brwn; black: blk; green: grn; yellow: ylw; sweet: swt; sliced: slcd, sli,
+    slc; chopped: chpd, chppd; grated: grtd; frozen: frz, frzn, froz; fresh: frsh; original: orig;
+    flavour: flav, flv; assorted: asstd, asst; mixed: mxd; light: lite, lighter, lght; juice: jce,
+    jc; orange juice: oj; sparkling: spkl, spk, sprk, spklg; water: wtr; coffee: cof, coff;
+    ground: grnd, grd; instant: inst; decaf: decaff, decaffeinated; tea bags: t bags, tbags,
+    teabags, teabag, t bag; sauvignon: sauv; vanilla: van, vnl, vnla; BBQ: barbecue, barbeque;
+    stonebaked: sb, stone baked; sandwich: sw, swich, s wich, sandw; hummus: humous, hoummous;
+    aluminium: alum, alu; liquid: liq, lqd; washing up: w up, wash up, wup; washing up liquid:
+    wul; antibacterial: antibac, anti bac, antibc, anti bacterial; tablets: tabs; capsules: caps;
+    conditioner: cond; deodorant: deo, deod; antiperspirant: apd, anti perspirant; toothpaste:
+    t paste, tpaste; toothbrush: t brush; toilet tissue: t tissue; toilet roll: t roll;
     dishwasher: d wash, dishwash, dw; handwash: hw, hand wash; kitchen: kitch, ktchn; fabric: fab;
     British: brit, brt, btsh; Scottish: scot; traditional: trad; ripe and ready: r and r, rte;
     Coca-Cola: coke; McVitie's: mcv, mcvit; Warburtons: warb, warbs; Cadbury: cad, cadb, cadburys;
-    Cadbury dairy milk: cdm; Hellmann's: hell, hellmans; Kellogg's: kell; Heinz: hz; Napolina: nap;
-    Philadelphia: philly, phil; KitKat: kit kat; Kingsmill: k mill; beans: beanz; M&M's: m and ms;
-    7UP: 7 up; Birds Eye: b eye, birdseye; Aberdeen Angus mince: aa mince; peanut butter: p butter, pb; bacon: bcn, bac; pork: prk; lamb: lmb; zero: zro; iceberg: icebg, iceb`,
+    Cadbury dairy milk: cdm; Hellmann's: hell, hellmans; Kellogg's: kell; Heinz: hz; Napolina:
+    nap; Philadelphia: philly, phil; KitKat: kit kat; Kingsmill: k mill; beans: beanz; M&M's:
+    m and ms; 7UP: 7 up; Birds Eye: b eye, birdseye; Aberdeen Angus mince: aa mince;
+    peanut butter: p butter, pb; bacon: bcn, bac; pork: prk; lamb: lmb; zero: zro; Yorkshire: yrk,
+    yorks; regular: reg; sausage: ssage; easy cook: easyck, e cook, ez cook; iceberg: icebg, iceb`,
 };

@@ -110,3 +110,13 @@ export const englishLexicon = (): Lexicon =>
 /** Spanish, with Catalan read as Spanish. */
 export const spanishLexicon = (): Lexicon =>
   (spanish ??= build('es', SPANISH, SPANISH_EQUIVALENCES));
+
+const meaningsOf = (spelling: string, language: Language) =>
+  (language === 'en' ? englishLexicon() : spanishLexicon()).dictionary.get(spelling);
+
+/** Whether a folded spelling is an everyday word or a maker's name, in full. */
+export const isLexiconWord = (spelling: string, language: Language): boolean =>
+  meaningsOf(spelling, language)?.every((word) => !word.expanded) ?? false;
+
+export const isTillAbbreviation = (spelling: string, language: Language): boolean =>
+  meaningsOf(spelling, language)?.some((word) => word.expanded) ?? false;
