@@ -2,7 +2,14 @@ import type { CategoryKey } from '@capazo/core/categories';
 import { LIMITS, type ReceiptKind } from '@capazo/core/entities';
 import { identifyProduct } from '@capazo/core/products';
 
-import { glossaryOf, otherGlossaries, type Glossary, type Language, type Tier } from './glossary';
+import {
+  glossaryOf,
+  otherGlossaries,
+  type Glossary,
+  type Language,
+  type Term,
+  type Tier,
+} from './glossary';
 import { findMatches, isInPhrase, type Match } from './matches';
 import { guessLanguage } from './spelling';
 import { tokenise, type Token } from './tokens';
@@ -23,7 +30,7 @@ interface Vote {
 const TIER_WEIGHT: Record<Tier, number> = { heads: 3, brands: 4.2, goods: 1.5, hints: 0.5 };
 const PHRASE_WEIGHT = 1.25;
 const ASIDE_WEIGHT = 0.3;
-/** Beside any other food, fruit in an English name is as a rule its flavour. */
+/** Beside any other food, a fruit, herb or syrup in an English name is as a rule its flavour. */
 const FLAVOUR_WEIGHT = 0.7;
 /** The noun that says what a product is comes last in English and first, more strictly, in Spanish. */
 const HEAD_NOUN_WEIGHT: Record<Language, number> = { en: 1.35, es: 3 };
@@ -36,6 +43,9 @@ const LEAST_WEIGHT = 0.3;
 
 /** A café's dishes are no groceries, but a pharmacy's shampoo is still personal care. */
 const SOLD_ELSEWHERE: readonly CategoryKey[] = ['personal_care', 'baby', 'pets', 'cleaning'];
+
+const isFlavour = ({ tier, category }: Term): boolean =>
+  tier === 'goods' && ['fruit_veg', 'oils_sauces', 'breakfast_baking'].includes(category);
 
 function votesOf(matches: readonly Match[], tokens: readonly Token[], language: Language): Vote[] {
   const isAside = ({ start }: Match) => tokens[start]?.aside === true;
@@ -57,9 +67,7 @@ function votesOf(matches: readonly Match[], tokens: readonly Token[], language: 
       sureness *
       (term.words.length > 1 ? PHRASE_WEIGHT : 1) *
       (isAside(match) ? ASIDE_WEIGHT : 1) *
-      (language === 'en' && term.category === 'fruit_veg' && term.tier === 'goods'
-        ? FLAVOUR_WEIGHT
-        : 1) *
+      (language === 'en' && isFlavour(term) ? FLAVOUR_WEIGHT : 1) *
       (leads ? HEAD_NOUN_WEIGHT[language] : 1);
     return { category: term.category, weight };
   });

@@ -12,7 +12,9 @@ export const ENGLISH_FRESH: Vocabulary = {
       melon-slice pomegranate-seed cauliflower-rice leaf-salad mixed-salad rocket-salad
       green-salad garden-salad side-salad house-salad crispy-salad italian-salad bistro-salad
       french-salad crunchy-salad watercress-salad babyleaf-salad iceberg-salad sweet-pepper
-      sweet-potato`,
+      sweet-potato apple-snack grape-snack squash-butternut fresh-herb cut-herb growing-herb
+      bean-green casserole-pack vegetable-medley veg-medley root-veg roasting-veg
+      mediterranean-veg berry-medley`,
     brands: `florette albert-bartlett zespri fyffes chiquita tenderstem pink-lady natures-pick
       oaklands redmere rosedene suntrail nightingale-farm`,
     goods: `apple apricot artichoke asparagus aubergine avocado banana beansprout bean-sprout beet
@@ -32,7 +34,9 @@ export const ENGLISH_FRESH: Vocabulary = {
       yam zucchini baby-corn babycorn baby-leaf babyleaf mixed-leaf basil chive coriander cilantro
       dill parsley fresh-mint mint-bunch bunched-mint cut-mint growing-mint rosemary thyme sage
       tarragon salad stir-fry stirfry maris-piper king-edward jersey-royal granny-smith
-      golden-delicious braeburn bramley chantenay portobello portabella piccolo`,
+      golden-delicious braeburn bramley chantenay portobello portabella piccolo coconut clem
+      easypeeler tindora karela dudhi methi eddoe chayote choi enoki porcini kalette microgreen
+      frisee lollo nashi pluot tangelo sweetclem`,
     hints: `loose bunch bunched punnet seedless vine ripe ripen wonky gala cox jazz conference
       charlotte rooster desiree vivaldi anya hass navel jaffa unwaxed floret leaf leaves spear
       produce growing living trimmed pointed sweetheart romano baton citrus root bakers russet
@@ -47,7 +51,9 @@ export const ENGLISH_FRESH: Vocabulary = {
       turkey-breast turkey-crown duck-breast duck-leg pork-loin pork-fillet pork-shoulder pork-rib
       lamb-leg leg-lamb lamb-shoulder lamb-neck rack-lamb diced-beef diced-chicken diced-lamb
       diced-pork back-bacon streaky-bacon bacon-medallion spatchcock poussin kofta grillsteak
-      faggot stewing-beef braising-beef beef-strip chicken-liver lamb-liver bratwurst lorne`,
+      faggot stewing-beef braising-beef beef-strip chicken-liver lamb-liver bratwurst lorne
+      chicken-portion chicken-quarter chicken-crown chicken-strip pork-medallion beef-shin
+      pork-hock lamb-rump beef-fillet turkey-thigh cooking-bacon bacon-bit`,
     brands: `richmond heck naked-bacon finnebrogue gressingham birchwood ashfield ashfields
       boswell woodside willow-farm jolly-hog porky-whites danepak oakham black-farmer`,
     goods: `bacon beef chicken duck goose grouse guinea-fowl kidney lamb liver meat mutton
@@ -82,7 +88,9 @@ export const ENGLISH_FRESH: Vocabulary = {
       salted-butter unsalted-butter block-butter spreadable olive-spread sunflower-spread
       buttery-spread baking-spread baking-block range-egg large-egg medium-egg barn-egg duck-egg
       quail-egg egg-white mousse trifle custard rice-pudding panna-cotta creme-caramel
-      creme-brulee tiramisu dessert fool lassi`,
+      creme-brulee tiramisu dessert fool lassi yogurt-drink yoghurt-drink milk-drink kefir-drink
+      cholesterol-drink oat-barista almond-unsweetened soya-unsweetened protein-pudding
+      cheese-stick cheese-snack burger-slice salad-cheese baking-fat goose-fat jelly-pot`,
     brands: `actimel activia alpro anchor arla babybel benecol bertolli boursin cathedral-city
       cathedral castello clover country-life cowbelle cravendale creamfields dairylea danone
       davidstow elmlea fage flora frijj frubes galbani gu kerrygold lactofree laughing-cow
@@ -97,7 +105,7 @@ export const ENGLISH_FRESH: Vocabulary = {
       monterey-jack mozzarella paneer parmesan parmigiano pecorino provolone raclette reblochon
       ricotta roquefort stilton taleggio wensleydale`,
     hints: `dairy mature mild grated uht pint semi greek spread barista probiotic live soya
-      free-range corner lactose`,
+      free-range corner lactose pudding unsweetened`,
   },
   bakery: {
     heads: `bread loaf loaves baguette bagel bap barm bloomer boule brioche bun cake chapati
@@ -112,7 +120,8 @@ export const ENGLISH_FRESH: Vocabulary = {
       pecan-plait egg-custard pastel-nata sandwich-thin bagel-thin white-wrap wholemeal-wrap
       seeded-wrap plain-wrap mini-wrap wheat-wrap potato-cake belgian-waffle sponge-pudding
       toffee-pudding christmas-pudding pizza-base petit-pain white-baton soda-bread pumpernickel
-      challah`,
+      challah isb-cookie bakery-cookie fresh-cookie iced-finger cream-horn rocky-road millionaire
+      yule-log swiss-roll mini-roll fruit-slice caramel-slice cheese-topped toaster-waffle`,
     brands: `hovis warburtons kingsmill braces roberts-bakery jacksons jasons soreen kipling
       new-york-bakery village-bakery rowan-hill nevills st-pierre pasquier genius bfree mission
       fitzgeralds krispy-kreme mothers-pride burgen vogels`,
@@ -128,7 +137,9 @@ export const ENGLISH_FRESH: Vocabulary = {
       frankfurter kabanos kielbasa saucisson wafer-thin sandwich-filler deli-filler
       sandwich-filling egg-mayonnaise egg-mayo prawn-cocktail cooked-ham smoked-ham roast-ham
       breaded-ham parma-ham serrano-ham wiltshire-ham ham-slice ham-hock chicken-slice
-      turkey-slice beef-slice cooked-chicken cooked-meat ox-tongue haslet baba-ganoush dolma`,
+      turkey-slice beef-slice cooked-chicken cooked-meat ox-tongue haslet baba-ganoush dolma
+      ham-honey ham-trimming roast-chicken-slice chicken-piece chicken-satay chicken-roll
+      corned-beef-slice`,
     brands: `peperami mattessons fridge-raiders dulano bernard-matthews herta sabra unearthed
       eastmans billy-bear`,
     goods: `ham salami chorizo pepperoni prosciutto pancetta pastrami mortadella bresaola coppa
@@ -151,7 +162,11 @@ export const ENGLISH_FRESH: Vocabulary = {
       caesar-wrap falafel-wrap fajita-wrap bean-wrap chicken-pasta tuna-pasta bacon-pasta
       steak-slice steak-bake chicken-bake onion-slice onion-roll egg-cress tuna-sweetcorn
       ham-cheese chicken-bacon ploughmans all-day-breakfast garlic-bread garlic-baguette
-      dough-ball mozzarella-stick slow-cooked pulled-pork rotisserie tofu tempeh seitan`,
+      dough-ball mozzarella-stick slow-cooked pulled-pork rotisserie tofu tempeh seitan prawn-mayo
+      tuna-mayo chicken-mayo tuna-cucumber cheese-ham cheese-pickle egg-bacon chicken-stuffing
+      chicken-sweetcorn chicken-caesar chicken-noodle singapore-noodle chicken-chasseur
+      chicken-casserole beef-casserole sausage-casserole meatball-pasta chilli-rice potato-skin
+      loaded-skin mozzarella-bite halloumi-fries crispy-duck aromatic-duck food-go hot-chicken`,
     brands: `ginsters pukka-pie charlie-bigham bighams rustlers higgidy pizza-express pieminister
       cauldron tofoo itsu wasabi-sushi taiko yo-sushi fray-bentos pork-farms vivera beyond-meat
       wicked-kitchen plant-chef plant-pioneer kirstys`,
@@ -167,7 +182,9 @@ export const ENGLISH_FRESH: Vocabulary = {
       croquette rosti onion-ring roast-potato yorkshire-pudding yorkshire-pud yorkshires nugget
       dipper goujon popcorn-chicken chicken-finger scampi garden-pea petit-pois petits-pois
       battered-cod battered-haddock battered-fish breaded-cod breaded-haddock steam-veg steamfresh
-      soft-scoop frozen-yogurt potato-smile crispy-pancake`,
+      soft-scoop frozen-yogurt potato-smile crispy-pancake b-j chip-steak-cut mini-milk
+      fruit-split rocket-lolly potato-lattice chicken-dipper chicken-grill beef-grill mixed-veg
+      mixed-vegetable summer-berries smoothie-mix raspberry-ripple mint-choc-chip`,
     brands: `birds-eye birdseye mccain aunt-bessies bessies goodfellas chicago-town ristorante
       youngs ben-jerrys haagen-dazs haagen carte-dor magnum cornetto solero twister calippo
       viennetta kellys mackies halo-top little-moons jude judes linda-mccartney findus

@@ -61,7 +61,9 @@ export const ENGLISH_HOME: Vocabulary = {
       loperamide decongestant nasal cough cough-syrup cold-flu lozenge throat painkiller
       pain-relief plaster bandage antiseptic ointment eye-drop thermometer vitamin multivitamin
       supplement cod-liver-oil fish-oil omega magnesium zinc glucosamine folic caplet medicine
-      petroleum-jelly toiletry toiletries femcare haircare skincare suncare oralcare healthcare`,
+      petroleum-jelly toiletry toiletries femcare haircare skincare suncare oralcare healthcare
+      t-brush hair-band hair-clip hair-tie lip-care bath-sponge body-puff hand-lotion shave-gel
+      cold-sore test-kit first-aid`,
     brands: `nivea dove sure lynx radox sanex imperial-leather original-source palmolive carex
       baylis pears-soap vaseline aveeno cerave cetaphil neutrogena olay garnier loreal elvive
       pantene tresemme head-shoulders herbal-essences aussie alberto batiste john-frieda
@@ -71,7 +73,7 @@ export const ENGLISH_HOME: Vocabulary = {
       carefree tena durex nurofen panadol anadin lemsip beechams benylin covonia strepsils lockets
       halls soothers vicks olbas sudafed piriton piriteze gaviscon rennie imodium senokot voltarol
       deep-heat savlon germolene elastoplast compeed optrex berocca centrum seven-seas vitabiotics
-      rimmel maybelline max-factor carmex lacura cien alka-seltzer oreal`,
+      rimmel maybelline max-factor carmex lacura cien alka-seltzer oreal h-s`,
     goods: `lotion balm scrub hair skin face body lip bath pad relief`,
     hints: `gel beauty health pharmacy sensitive men aloe tablet capsule whitening simple hand eye
       foot`,

@@ -23,7 +23,11 @@ export const ENGLISH_PANTRY: Vocabulary = {
       pineapple-slice pineapple-ring mandarin-segment grapefruit-segment gherkin cornichon
       pickled-onion silverskin sauerkraut kimchi caper roasted-pepper artichoke-heart bamboo-shoot
       water-chestnut coconut-milk coconut-cream pitted-olive black-olive stuffed-olive pie-filling
-      ratatouille pease-pudding fish-paste pickled-egg cream-tomato cream-chicken cream-mushroom`,
+      ratatouille pease-pudding fish-paste pickled-egg cream-tomato cream-chicken cream-mushroom
+      tuna-sunflower tuna-spring tuna-olive tuna-oil tuna-water sardine-tomato sardine-sunflower
+      sardine-olive sardine-oil mackerel-tomato mackerel-olive mackerel-sunflower pilchard-tomato
+      anchovy-olive bean-tomato-sauce spaghetti-tomato-sauce pink-salmon red-salmon chilli-bean
+      taco-bean`,
     brands: `john-west baxters campbells spam green-giant del-monte mutti cirio covent-garden
       cup-soup corale sweet-harvest nixe mrs-elswood fragata ye-olde-oak`,
     goods: `tuna sardine pilchard anchovy sild sweetcorn sweet-corn bean jalapeno`,
@@ -38,7 +42,8 @@ export const ENGLISH_PANTRY: Vocabulary = {
       herbes-provence bay-leaf bay-leaves five-spice ras-hanout cumin-seed fennel-seed
       mustard-seed coriander-seed cooking-spray fajita-kit taco-kit meal-kit dinner-kit recipe-mix
       casserole-mix tahini sriracha aioli horseradish tartare hollandaise worcestershire balsamic
-      glaze mirin tamari crouton cooking-mix spice-mix`,
+      glaze mirin tamari crouton cooking-mix spice-mix lemon-juice lime-juice dried-basil
+      dried-parsley dried-thyme dried-rosemary dried-sage dried-dill dried-coriander dried-chilli`,
     brands: `hellmanns colmans bisto oxo knorr kallo schwartz dolmio loyd-grossman homepride
       pataks sharwoods blue-dragon amoy kikkoman lee-kum-kee nandos tabasco lea-perrins sarsons
       saxa maldon filippo-berio frylight crisp-dry sacla old-paso paxo hp-sauce daddies encona
@@ -62,7 +67,9 @@ export const ENGLISH_PANTRY: Vocabulary = {
       brownie-mix pancake-mix batter-mix bread-mix crumble-mix custard-powder milk-powder
       ground-almond flaked-almond desiccated glace-cherry mixed-peel breadcrumb panko puff-pastry
       shortcrust filo pastry-case meringue-nest chia-seed flaxseed linseed sesame-seed poppy-seed
-      clear-honey runny-honey set-honey manuka`,
+      clear-honey runny-honey set-honey manuka honey-nut choco-pillow choco-pop choco-rice malties
+      wheaties wheats cluster multigrain-hoop instant-oat overnight-oat dried-milk cake-decoration
+      cake-topper writing-icing choc-chips chocolate-chips`,
     brands: `kelloggs weetabix oatibix shreddies cheerios shredded-wheat special-k coco-pops
       rice-krispies krispies frosties crunchy-nut all-bran krave alpen jordans dorset-cereals
       quaker oat-so-simple ready-brek scotts flahavans curiously cookie-crisp golden-nuggets
@@ -87,7 +94,12 @@ export const ENGLISH_PANTRY: Vocabulary = {
       humbug sherbet lollipop liquorice licorice allsorts marshmallow mallow nougat praline
       turkish-delight imperial mints brittle dolly-mixture midget-gem cheese-puff cheese-ball
       cheese-straw cheese-onion salt-vinegar ready-salted mini-cheddar mixed-nut salted-peanut
-      roasted-peanut dry-roasted pumpkin-seed sunflower-seed mixed-seed dried-fruit fruit-nut`,
+      roasted-peanut dry-roasted pumpkin-seed sunflower-seed mixed-seed dried-fruit fruit-nut
+      cheese-curl party-ring strawberry-lace pink-wafer nice-biscuit extra-peppermint
+      extra-spearmint bubblegum fruit-gum fruit-chew fruit-roll yoyo prawn-cracker cheese-savoury
+      water-biscuit melba-toast snack-mix nut-mix chocolate-button chocolate-coin chocolate-eclair
+      chocolate-bunny chocolate-finger potato-chip corn-chip hummus-chip veggie-straw
+      salted-stick`,
     brands: `walkers pringles doritos mccoys hula-hoops quavers wotsits monster-munch skips
       nik-naks space-raiders discos frazzles chipsticks pom-bear kettle-chips tyrrells seabrook
       sensations popchips sunbites snack-jacks butterkist propercorn cheetos takis twiglets kp
@@ -102,7 +114,8 @@ export const ENGLISH_PANTRY: Vocabulary = {
       werthers polo trebor mentos tic-tac wrigleys airwaves chupa-chups fruittella chewits
       percy-pig nakd trek nature-valley grenade eat-natural fibre-one nutri-grain snackrite
       snaktastic belmont dairyfine moser-roth choceur fin-carre tower-gate sondey alesto
-      mister-choc`,
+      mister-choc m-ms kettle-chip boost picnic-bar chomp topic-bar ripple roses-tub club-orange
+      club-mint breakaway timeout viscount cheddars quaver`,
     goods: `chocolate nut peanut cashew almond pistachio walnut pecan hazelnut macadamia
       brazil-nut pine-nut raisin date medjool prune toffee fudge caramel truffle mint snack bar
       bourbon`,
@@ -113,13 +126,14 @@ export const ENGLISH_PANTRY: Vocabulary = {
     heads: `juice smoothie squash cordial lemonade limeade cherryade orangeade cola soda tonic
       water drink beverage nectar kombucha presse seltzer ginger-beer ginger-ale root-beer
       bitter-lemon dandelion-burdock iced-tea ice-tea energy-drink isotonic ginger-shot high-juice
-      mixer crush slush`,
+      mixer crush slush apple-blackcurrant orange-mango orange-pineapple summer-fruit`,
     brands: `coca-cola coke pepsi fanta sprite dr-pepper tango lilt irn-bru vimto ribena robinsons
       fruit-shoot capri-sun oasis lucozade powerade gatorade red-bull redbull monster relentless
       rockstar red-thunder schweppes fever-tree fentimans appletiser shloer rubicon tropicana
       innocent copella ocean-spray cawston belvoir bottlegreen san-pellegrino pellegrino perrier
       evian volvic buxton highland-spring harrogate strathmore smartwater vita-coco orangina barr
-      tizer mountain-dew sunny-d britvic lipton freeway naturis tymbark`,
+      tizer mountain-dew sunny-d britvic lipton freeway naturis tymbark prime-hydration
+      naked-smoothie get-more ka-sparkling emerge boost-energy vive sun-quench`,
     goods: `sparkling energy elderflower`,
     hints: `still diet zero mineral concentrate pressed pop`,
   },
@@ -127,13 +141,14 @@ export const ENGLISH_PANTRY: Vocabulary = {
     heads: `coffee tea teabag tea-bag coffee-bean coffee-pod coffee-capsule espresso lungo
       ristretto americano cappuccino latte macchiato mocha flat-white cortado chai matcha rooibos
       redbush earl-grey english-breakfast darjeeling assam ceylon oolong infusion hot-chocolate
-      drinking-chocolate malt-drink whitener`,
+      drinking-chocolate malt-drink whitener red-label gold-label gold-roast rich-roast
+      french-blend italian-blend`,
     brands: `nescafe kenco douwe-egberts egberts lavazza illy carte-noire taylors tassimo
       nespresso dolce-gusto azera gold-blend cafedirect costa starbucks maxwell-house mellow-birds
       coffee-mate pg-tips tetley typhoo twinings yorkshire-tea yorkshire-gold clipper pukka
       teapigs barrys horlicks ovaltine alcafe bellarom diplomat`,
-    goods: `decaf decaff decaffeinated arabica camomile chamomile peppermint`,
-    hints: `colombian instant blend herbal options`,
+    goods: `decaf decaff decaffeinated arabica camomile chamomile`,
+    hints: `colombian instant blend herbal options peppermint`,
   },
   alcohol: {
     heads: `wine beer lager ale ipa stout porter pilsner pils cider perry shandy gin vodka whisky

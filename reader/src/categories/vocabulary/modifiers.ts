@@ -35,8 +35,9 @@ export const MODIFIERS: readonly Modifier[] = [
     to: 'frozen',
   },
   {
-    en: 'tinned canned tin brine pickled',
-    es: 'lata llauna conserva escabeche escabetx almibar almivar aceite oli tarro frasco bote vinagre encurtido',
+    en: 'tinned canned tin brine pickled juice syrup sauce oil',
+    es: `lata llauna conserva escabeche escabetx almibar almivar jugo aceite oli tarro frasco bote
+      vinagre encurtido`,
     from: ['fruit_veg', 'fish'],
     to: 'tins_jars',
   },

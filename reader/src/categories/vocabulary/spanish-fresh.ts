@@ -4,7 +4,8 @@ export const SPANISH_FRESH: Vocabulary = {
   fruit_veg: {
     heads: `judia-verde judia-plana judia-redonda judia-perona judia-bobby esparrago-verde
       esparrago-triguero ajo-tierno brote-tierno hoja-roble piel-sapo cuatro-estaciones
-      col-bruselas maiz-mazorca fruta-pasion fruteria verduleria`,
+      col-bruselas maiz-mazorca fruta-pasion fruteria verduleria mezcla-gourmet ensalada-gourmet
+      preparado-verdura corazon-lechuga corazon-cogollo corazon-romana sopa-juliana verdura-caldo`,
     brands: `florette zespri bonnysa marlene pink-lady primaflor verdifresh`,
     goods: `acelga achicoria aguacate ajete ajo albahaca albaricoque alcachofa apio arandano
       banana batata berenjena berro berza bimi boletus boniato borraja breva brocoli broculi brote
@@ -17,7 +18,8 @@ export const SPANISH_FRESH: Vocabulary = {
       nabo naranja nectarina niscalo nispero papa papaya paraguaya paraguayo patata pepino pera
       perejil persimon picota pimiento pina pitahaya platano platerina pomelo portobello puerro
       rabanito rabano remolacha repollo romanesco rucula sandia seta shiitake tirabeque tomate
-      triguero uva verdura yuca zanahoria cherry`,
+      triguero uva verdura yuca zanahoria cherry pimiento-italiano calcot ajoporro bubango
+      pamplina acedera alfalfa tomatito cebollon physalis kumquat endrina`,
     hints: `granel malla manojo golden fuji gala reineta granny conferencia ercolina blanquilla
       canario raf rama romana batavia galia cantalupo padron lamuyo moscatel hass huerta temporada
       juliana florete`,
@@ -35,7 +37,9 @@ export const SPANISH_FRESH: Vocabulary = {
       magro manita molleja morcilla morcillo morro muslito muslo oreja ossobuco paletilla panceta
       papada pato pavo pechuga perdiz picada picanton pinchito pincho pollo presa rabo rinon
       salchicha secreto solomillo ternasco ternera tocino torrezno trasero vacuno bacon beicon
-      brocheta criollo`,
+      brocheta criollo hueso redondo-ternera contra espaldilla chuletita abanico pluma-iberica
+      lagrima-pollo tira-pollo salchicha-fresca chorizo-fresco chorizo-oreado chorizo-criollo
+      blanquet figatell ragout escalopines villagodio t-bone picana zorza raxo`,
     hints: `filete adobado guisar estofado plancha duroc angus corral campero deshuesado marinado
       moruno halal vaca`,
   },
@@ -43,7 +47,10 @@ export const SPANISH_FRESH: Vocabulary = {
     heads: `pez-espada lomo-salmon lomo-bacalao lomo-merluza lomo-atun lomo-bonito filete-atun
       atun-fresco atun-rojo miga-bacalao salmon-ahumado bacalao-ahumado palito-mar palito-cangrejo
       buey-mar sardina-fresca mejillon-fresco mejillon-vivo pescaderia escalopin-salmon
-      burger-salmon burger-merluza preparado-paella`,
+      burger-salmon burger-merluza preparado-paella cola-rape cola-gambon cola-gamba
+      cola-langostino cola-merluza lomo-emperador lomo-dorada lomo-lubina carne-mejillon
+      preparado-marisco salpicon-marisco delicia-mar muslito-surimi tubo-pota tubo-calamar
+      filete-gallo medallon-merluza`,
     brands: `krissia aguinaga`,
     goods: `abadejo acedia almeja anguila angula angurina bacaladilla bacalao besugo bigaro
       bogavante boqueron breca cabracho calamar canailla cangrejo carabinero cazon centollo
@@ -58,7 +65,10 @@ export const SPANISH_FRESH: Vocabulary = {
     heads: `bebida-avena bebida-soja bebida-almendra bebida-arroz bebida-coco bebida-espelta
       bebida-avellana bebida-vegetal bebida-lactea arroz-leche crema-catalana crema-queso
       tocino-cielo copa-chocolate clara-huevo rulo-cabra tarta-queso torta-casar grana-padano
-      l-casei panna-cotta dulce-leche`,
+      l-casei panna-cotta dulce-leche soja-natural soja-calcio soja-chocolate soja-vainilla
+      avena-calcio almendra-zero liquido-fresa liquido-natural liquido-pina liquido-coco
+      barra-queso tabla-queso perla-mozzarella rallado-pizza especial-fundir crema-bombon
+      mousse-chocolate petit-fresa cuidacol lcasei`,
     brands: `danone activia actimel danacol danet danonino danup densia oikos vitalinea asturiana
       puleva pascual kaiku lauki celta feiraco larsa covap ato llet-nostra fageda pastoret clesa
       dhul lechera yoplait fage alpro yosoy vivesoy cacaolat okey president philadelphia kiri
@@ -71,7 +81,7 @@ export const SPANISH_FRESH: Vocabulary = {
       ricotta roncal roquefort semicurado skyr tetilla tiramisu tranchete yogur yogurt
       semidesnatada desnatada`,
     hints: `semi entera lactosa cabra oveja rallado fundir untar cuna calcio uht proteina tierno
-      cremoso copa`,
+      cremoso copa soja anejo beber edulcorado azucarado`,
   },
   bakery: {
     heads: `tortilla-trigo tortilla-maiz tortilla-integral tortilla-mexicana tortilla-durum
@@ -85,13 +95,17 @@ export const SPANISH_FRESH: Vocabulary = {
       molde mollete muffin napolitana palmera palmerita pan panecillo panettone pastel pastelito
       payes pepito pestino picatoste pico piquito pistola pita pulga pulguita quesada regana rosca
       rosco roscon rosquilla rosquilleta sobao tarta tartaleta torrija torta tostada valenciana
-      viena wrap bunuelo`,
+      viena wrap bunuelo trenza caracola lazo-hojaldre coca-azucar empanadico valencianas
+      hojaldrina mantecada sobaos chapatita rustico pulguitas bastones rebanada panecito crouton
+      piquitos barra-pan barrita-pan mini-barra`,
     hints: `rustica horno masa-madre centeno integral multicereal hojaldrada`,
   },
   deli: {
     heads: `lomo-embuchado lomo-curado lomo-iberico lomo-cebo lomo-sajonia cana-lomo cabecero-lomo
       pechuga-pavo cabeza-jabali queso-cerdo longaniza-seca longaniza-pascua crema-sobrasada
-      crema-york boqueron-vinagre charcuteria`,
+      crema-york boqueron-vinagre charcuteria cocido-extra pavo-loncha pavo-fina lomo-pavo
+      pechuga-braseada tabla-iberico surtido-iberico viruta-jamon salchicha-frankfurt
+      salchicha-viena salchicha-cocida longaniza-aperitivo`,
     brands: `campofrio elpozo pozo navidul revilla argal noel boadas espuna oscar-mayer piara apis
       incarlopsa`,
     goods: `aceituna bratwurst catalana cecina chicharron chopped chorizo embutido espetec fiambre
@@ -115,7 +129,8 @@ export const SPANISH_FRESH: Vocabulary = {
   frozen: {
     heads: `arroz-tres-delicias arroz-delicias patata-prefrita patata-gajo varita-merluza
       palito-merluza aro-cebolla calamar-romana anilla-romana bombon-almendrado bombon-helado
-      tarta-helada sandwich-nata`,
+      tarta-helada sandwich-nata mini-bombon almendrado patata-corte verdura-asada
+      parrillada-verdura espinaca-porcion cebolla-troceada ajo-troceado figurita-merluza`,
     brands: `findus frudesa pescanova cocinera maheso fripozo mccain frigo magnum cornetto calippo
       haagen-dazs carte-dor maxibon pirulo kalise menorquina ristorante gelatelli sirena carte-or`,
     goods: `churro cono croqueta cubito cucurucho granizado guisante helado hielo menestra nugget

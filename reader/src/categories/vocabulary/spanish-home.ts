@@ -9,8 +9,9 @@ export const SPANISH_HOME: Vocabulary = {
       percarbonato plumero quitagrasas quitamanchas recogedor salfuman sosa suavizante
       vitroceramica agua-destilada agua-plancha agua-fuerte vinagre-limpieza alcohol-limpieza
       jabon-marsella jabon-ropa jabon-lavadora gel-wc disco-wc colgador-wc pastilla-wc
-      gel-lavavajillas sal-lavavajillas fibra-verde toallita-atrapacolor guante-goma
-      guante-fregar`,
+      gel-lavavajillas sal-lavavajillas fibra-verde toallita-atrapacolor guante-goma guante-fregar
+      lavavajillas-maquina detergente-liquido recambio-fregona limpia-cristal quita-grasa
+      borrador-magico capsula-ropa toallita-limpiadora spray-ambientador mikado-ambientador`,
     brands: `ariel skip wipp dixan colon norit micolor perlan mimosin vernel lenor fairy mistol
       finish somat calgon neutrex don-limpio cillit viakal sanytol asevi tenn volvone cristasol
       pronto pato-wc bref harpic vanish kalia vileda scotch-brite spontex ballerina swiffer
@@ -29,7 +30,8 @@ export const SPANISH_HOME: Vocabulary = {
       cerilla colador cubierto cuchara cucharilla cuchillo encendedor fiambrera film fosforo
       hermetico higienico jarra lena mantel mechero menaje mondadientes olla pajita palillo percha
       pila pinza sabana sarten servilleta taper tendedero tenedor toalla tupper vela almohada
-      cojin manta pegamento enchufe linterna`,
+      cojin manta pegamento enchufe linterna bolsa-hielo bolsa-asa bolsa-conservacion plato-carton
+      plato-llano plato-hondo plato-postre vaso-carton`,
     brands: `scottex colhogar foxy renova kleenex albal handy-bag duracell energizer varta brita
       tefal pyrex luminarc`,
     goods: `panuelo papel rollo vaso taza`,
@@ -48,7 +50,11 @@ export const SPANISH_HOME: Vocabulary = {
       crema-noche crema-hidratante contorno-ojo protector-solar pasta-diente pasta-dental
       cepillo-dental cepillo-diente hilo-dental seda-dental gel-ducha gel-bano gel-intimo
       jabon-mano sal-bano limpiador-facial disco-desmaquillante banda-cera cera-depilatoria
-      mascara-pestana sombra-ojo lima-una jalea-real eau-toilette eau-parfum`,
+      mascara-pestana sombra-ojo lima-una jalea-real eau-toilette eau-parfum pasta-encia
+      pasta-blanqueadora aceite-argan aceite-almendra aceite-capilar crema-rizo crema-afeitar
+      cera-pelo gel-fijador gel-hidroalcoholico toallita-intima toallita-desmaquillante
+      protege-slip protector-labial goma-pelo interdental irrigador perfilador iluminador
+      delineador antimanchas corporal capilar`,
     brands: `nivea dove sanex rexona axe byly lactovit moussel heno-pravia natural-honey
       instituto-espanol pantene elvive fructis garnier loreal tresemme syoss llongueras giorgi
       nelly colgate sensodyne oral-b signal licor-polo binaca parodontax listerine lacer gillette

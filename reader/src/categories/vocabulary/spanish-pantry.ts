@@ -14,7 +14,10 @@ export const SPANISH_PANTRY: Vocabulary = {
     heads: `tomate-frito tomate-triturado tomate-troceado tomate-pelado tomate-entero
       tomate-concentrado tomate-tamizado tomate-seco pimiento-piquillo pimiento-asado
       pimiento-morron esparrago-blanco yema-esparrago corazon-alcachofa maiz-dulce judia-blanca
-      judia-pinta leche-coco cocido-madrileno macedonia-fruta`,
+      judia-pinta leche-coco cocido-madrileno macedonia-fruta rellena-anchoa aceituna-rellena
+      aceituna-negra manzanilla-hueso filete-anchoa filete-caballa tomate-natural-triturado
+      esparrago-corto esparrago-grueso esparrago-mediano champinon-entero remolacha-rallada
+      zanahoria-rallada brote-soja calamar-tinta calamar-salsa`,
     brands: `calvo isabel rianxeira albo cuca miau escuris dani litoral orlando solis hida cidacos
       bonduelle gigante-verde espanola fragata serpis jolca rioverde aneto`,
     goods: `alcaparra altramuz alubia anchoa atun banderilla berberecho bonito caballa caldo
@@ -26,7 +29,8 @@ export const SPANISH_PANTRY: Vocabulary = {
   oils_sauces: {
     heads: `nuez-moscada hierba-provenzal fina-hierba pastilla-caldo caldo-pastilla
       crema-balsamica crema-vinagre ajo-perejil ali-oli virgen-extra oliva-virgen oliva-suave
-      oliva-intenso tinta-calamar cebolla-frita`,
+      oliva-intenso tinta-calamar cebolla-frita aceite-oliva aceite-girasol picada-ajo ajo-molido
+      ajo-granulado cebolla-polvo perejil-hoja limon-exprimido salsa-soja`,
     brands: `carbonell koipe koipesol coosur hojiblanca ybarra masia calve ligeresa musa hellmanns
       prima chovi avecrem starlux carmencita ducros tabasco kikkoman kania olisone`,
     goods: `aceite aderezo alino alioli allioli aove azafran bechamel canela cardamomo cayena
@@ -53,7 +57,10 @@ export const SPANISH_PANTRY: Vocabulary = {
     heads: `patata-frita patata-ondulada patata-lisa patata-paja patata-campesina patata-chip
       patata-churreria patata-jamon papa-frita fruto-seco maiz-frito maiz-tostado maiz-palomita
       triangulo-maiz tira-maiz cono-maiz pasta-te huevo-sorpresa huevo-chocolate uva-pasa
-      ciruela-pasa higo-seco`,
+      ciruela-pasa higo-seco patata-clasica patata-crujiente patata-extracrujiente patata-light
+      patata-sal patata-vinagreta patata-receta cocktail-tostado cocktail-fruto negro-cacao
+      tableta-chocolate palito-pipa palito-queso pan-pipa bola-queso bolita-queso rueda-patata
+      barrita-cereal barrita-muesli sandwich-chocolate caramelo-goma surtido-galleta nuez-brasil`,
     brands: `lays ruffles pringles doritos cheetos matutano fritos bocabits pandilla risi grefusa
       gublins facundo frit-ravich vicente-vidal borges gullon cuetara fontaneda artiach marbu
       chiquilin dinosaurus tosta-rica tostarica principe oreo filipinos chips-ahoy campurrianas
@@ -66,11 +73,14 @@ export const SPANISH_PANTRY: Vocabulary = {
       datil digestive galleta galletita garrapinada golosina gominola gragea gusanito kiko
       macadamia mantecado maria marshmallow mazapan nacho neula nube nuez orejon palomita pasa
       peladilla pinon pipa piruleta pistacho polvoron praline regaliz snack tortita trufa turron
-      wafer ganchito gomita chucheria pelotazos torreznillo pajitas cortecita picoteo`,
+      wafer ganchito gomita chucheria pelotazos torreznillo pajitas cortecita picoteo cocktail
+      ondulada extrafino bocadito canutillo pastas nevadito marquesa rosco-vino cacahuate mani`,
     hints: `tableta choco surtido palito bolita nestle stick salado crujiente`,
   },
   drinks: {
-    heads: `te-frio te-limon te-melocoton ice-tea ginger-ale fruta-leche`,
+    heads: `te-frio te-limon te-melocoton ice-tea ginger-ale fruta-leche zumo-naranja zumo-pina
+      zumo-manzana zumo-melocoton zumo-uva zumo-tomate agua-mineral bebida-energetica
+      bebida-isotonica naranja-exprimida`,
     brands: `coca-cola cocacola pepsi fanta kas sprite seven-up schweppes nordic royal-bliss
       aquarius aquabona nestea fuze trina sunny radical casera powerade gatorade red-bull redbull
       monster burn bezoya font-vella fontvella lanjaron solan-cabras solan veri viladrau
@@ -89,7 +99,8 @@ export const SPANISH_PANTRY: Vocabulary = {
     hints: `capsula soluble arabica colombia torrefacto molido monodosis`,
   },
   alcohol: {
-    heads: `tinto-verano ribera-duero rias-baixas pedro-ximenez crema-orujo crema-whisky`,
+    heads: `tinto-verano ribera-duero rias-baixas pedro-ximenez crema-orujo crema-whisky
+      vino-blanco vino-tinto vino-rosado`,
     brands: `mahou cruzcampo estrella-galicia estrella-damm estrella damm voll-damm san-miguel
       alhambra amstel heineken ambar aguila moritz turia keler xibeca coronita corona desperados
       franziskaner paulaner leffe guinness budweiser buckler skol steinburg argus perlenbacher
