@@ -4,6 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RewardsHost } from '@/components/achievements/RewardsHost';
+import { ScanWatcher } from '@/components/scan/ScanWatcher';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useTheme } from '@/hooks/useTheme';
 import { identifyUser } from '@/services/crashReports';
@@ -17,6 +18,7 @@ import { WelcomeScreen } from '../account/WelcomeScreen';
 import { AchievementsScreen } from '../achievements/AchievementsScreen';
 import { ProductScreen } from '../compare/ProductScreen';
 import { NotificationsScreen } from '../notifications/NotificationsScreen';
+import { PhotoScreen } from '../receipt/PhotoScreen';
 import { ReceiptScreen } from '../receipt/ReceiptScreen';
 import { ReviewScreen } from '../review/ReviewScreen';
 import { ScanScreen } from '../scan/ScanScreen';
@@ -67,6 +69,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
               <Stack.Screen name="Scan" component={ScanScreen} />
               <Stack.Screen name="Review" component={ReviewScreen} />
               <Stack.Screen name="Receipt" component={ReceiptScreen} />
+              <Stack.Screen name="Photo" component={PhotoScreen} />
               <Stack.Screen name="Product" component={ProductScreen} />
               <Stack.Screen name="Achievements" component={AchievementsScreen} />
               <Stack.Screen name="Notifications" component={NotificationsScreen} />
@@ -87,6 +90,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
           </Stack.Group>
         </Stack.Navigator>
         <RewardsHost />
+        {userId && <ScanWatcher />}
       </SafeAreaProvider>
     </NavigationContainer>
   );

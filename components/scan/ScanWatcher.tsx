@@ -17,9 +17,9 @@ export function ScanWatcher() {
   useEffect(() => {
     // Several files come from the library, where they still are. One may be the camera's only copy.
     recoverPhotos()
-      .then(
-        (files) => files.length === 1 && withPrepared(files, (ready) => dispatch(queueScan(ready))),
-      )
+      .then(async (files) => {
+        if (files.length === 1) await withPrepared(files, (ready) => dispatch(queueScan(ready)));
+      })
       .catch(reportError);
   }, [dispatch]);
 

@@ -1,38 +1,30 @@
-import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Illustration } from '@/components/art/Illustration';
-import {
-  Button,
-  EmptyState,
-  Inline,
-  ListGroup,
-  ListRow,
-  Stack,
-  showErrorToast,
-} from '@/components/ui';
+import { Button, EmptyState, Inline, ListGroup, ListRow, Stack } from '@/components/ui';
 import { layout, radius } from '@/constants/scales';
-import { useRequest } from '@/hooks/useRequest';
+import { openSystemSettings } from '@/services/systemSettings';
 
 import { FramingGuide } from './FramingGuide';
 import type { Capture } from './useCapture';
 
 export function CameraDenied() {
   const { t } = useTranslation();
-  const settings = useRequest(openSettings, showErrorToast);
   return (
     <EmptyState
       art={<Illustration icon="camera-off-outline" />}
       title={t('scan.denied.title')}
       hint={t('scan.denied.hint')}
     >
-      <Button
-        variant="tinted"
-        icon="cog-outline"
-        label={t('scan.denied.settings')}
-        onPress={settings.send}
-      />
+      {openSystemSettings && (
+        <Button
+          variant="tinted"
+          icon="cog-outline"
+          label={t('scan.denied.settings')}
+          onPress={openSystemSettings}
+        />
+      )}
     </EmptyState>
   );
 }

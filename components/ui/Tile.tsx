@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Tone } from '@/constants/theme';
 
@@ -14,10 +14,11 @@ interface TileProps {
   label: string;
   value: string;
   onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One figure with its name. Two stand side by side in an `Inline` with `align="stretch"`. */
-export function Tile({ icon, tone, label, value, onPress }: TileProps) {
+export function Tile({ icon, tone, label, value, onPress, style }: TileProps) {
   const content = (
     <>
       <IconBox icon={icon} tone={tone} />
@@ -28,14 +29,21 @@ export function Tile({ icon, tone, label, value, onPress }: TileProps) {
     </>
   );
   return onPress ? (
-    <TouchableCard large label={`${label}: ${value}`} onPress={onPress} style={styles.tile}>
+    <TouchableCard
+      large
+      label={`${label}: ${value}`}
+      onPress={onPress}
+      style={[styles.tile, style]}
+    >
       {content}
     </TouchableCard>
   ) : (
-    <Card large style={styles.tile}>
+    <Card large style={[styles.tile, style]}>
       {content}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexShrink: 1, flexBasis: 0, justifyContent: 'space-between' },
+});
