@@ -2,5 +2,5 @@ export * from './edits';
 export * from './identify';
 export * from './suggest';
 export { addTo, listOf } from './lexicon/dictionary';
-export { isLexiconWord, isTillAbbreviation } from './lexicon';
+export { expansionOf, isLexiconWord } from './lexicon';
 export * from './shortening';

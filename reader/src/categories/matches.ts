@@ -14,7 +14,7 @@ export interface Match {
 /** The rest of its phrase vouches for a stump, however short. */
 const STUMP_IN_PHRASE = 0.85;
 const INITIAL_IN_PHRASE = 0.6;
-/** Some tills put the noun first, as in `TOMATOES CHOPPED`. */
+/** Some English tills put the noun first, as in `TOMATOES CHOPPED`. */
 const REVERSED = 0.6;
 /** A phrase that is at least this sure silences the words inside it. */
 const SURE_PHRASE = 0.7;
@@ -42,11 +42,16 @@ function matchAround(at: number, word: string, words: readonly string[], tokens:
   return { start, end: start + words.length, sureness };
 }
 
-function matchTerm(term: Term, at: number, word: string, tokens: readonly Token[]): Match {
+function matchPhrase(
+  term: Term,
+  at: number,
+  word: string,
+  tokens: readonly Token[],
+  { language }: Glossary,
+): Match {
   const inOrder = matchAround(at, word, term.words, tokens);
-  if (inOrder.sureness > 0 || term.words.length !== 2 || term.tier === 'brands') {
-    return { term, ...inOrder };
-  }
+  const reversible = language === 'en' && term.words.length === 2 && term.tier !== 'brands';
+  if (inOrder.sureness > 0 || !reversible) return { term, ...inOrder };
   const reversed = matchAround(at, word, term.words.toReversed(), tokens);
   return { term, ...reversed, sureness: reversed.sureness === 1 ? REVERSED : 0 };
 }
@@ -69,7 +74,7 @@ export function findMatches(tokens: readonly Token[], glossary: Glossary): Match
         const match =
           term.words.length === 1
             ? { term, start: at, end: at + 1, sureness }
-            : matchTerm(term, at, word, tokens);
+            : matchPhrase(term, at, word, tokens, glossary);
         if (match.sureness > (found.get(term)?.sureness ?? 0)) found.set(term, match);
       }
     }

@@ -1,4 +1,4 @@
-import { isTillAbbreviation } from '@capazo/core/products';
+import { expansionOf } from '@capazo/core/products';
 import { foldText } from '@capazo/core/text';
 
 import type { Cell, Glyph } from '../rows/types';
@@ -29,7 +29,7 @@ const SIZE =
   /(?<![\p{L}\d])[\dO][\dO.,]*(?=\s?(?:K?GR?S?|[MC]?L|%)(?![\p{L}\d]))|\b\d[\dO]*O[\dO]*\b/giu;
 
 const isUsed = (text: string, language: Language): boolean =>
-  isWord(text, language) || isTillAbbreviation(text, language);
+  isWord(text, language) || expansionOf(text, language) !== undefined;
 
 const isKnown = (text: string): boolean =>
   LANGUAGES.some((language) => isUsed(text, language)) ||

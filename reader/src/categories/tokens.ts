@@ -1,4 +1,4 @@
-import { isLexiconWord, isShortFor, isTillAbbreviation } from '@capazo/core/products';
+import { expansionOf, isLexiconWord, isShortFor } from '@capazo/core/products';
 import { distance } from 'fastest-levenshtein';
 
 import { glossaryOf, otherGlossaries, type Glossary, type Language } from './glossary';
@@ -15,9 +15,7 @@ export interface Token {
   aside: boolean;
 }
 
-const PARTICLES = new Set(
-  'and of the for n on au aux du de del d el la los las y e i a'.split(' '),
-);
+const PARTICLES = new Set('and of the for n au aux du de del d el la los las y e i a'.split(' '));
 const BEGINS_ASIDE = new Set('with in con en al amb sabor sin sense para'.split(' '));
 
 const SURENESS = { vowelless: 0.8, misread: 0.7, cut: 0.9, shortened: 0.5 };
@@ -79,10 +77,7 @@ function tokensFor(text: string, aside: boolean, language: Language): Token[] {
     const readings = new Map(forms.flatMap((word) => (word ? [[word, 1] as const] : [])));
     return [{ text, readings, whole: true, aside }];
   }
-  // The product's tidy name, which is weighed as well, has these in full.
-  if (isTillAbbreviation(text, language))
-    return [{ text, readings: new Map(), whole: false, aside }];
-  const parts = splitIntoWords(text, language);
+  const parts = expansionOf(text, language) ?? splitIntoWords(text, language);
   if (parts) return parts.flatMap((part) => tokensFor(part, aside, language));
 
   const readings = new Map(guessesFor(text, glossary, language));

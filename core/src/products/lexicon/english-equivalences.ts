@@ -11,28 +11,29 @@ const PRODUCE = {
     orange: jaffa navel sweet; easy peeler, clementine, satsuma, mandarin, tangerine:
     easy peeler sweet jaffa seedless; lemon: unwaxed; lime: unwaxed; grapefruit; grape: seedless;
     red grape: seedless; green grape, white grape: seedless; black grape: seedless; mixed grape:
-    seedless; strawberry: sweet; raspberry; blueberry; blackberry; cherry; plum; peach; nectarine;
-    apricot; kiwi, kiwi fruit; mango; pineapple; pomegranate; watermelon; melon; honeydew melon,
-    honeydew, yellow melon; galia melon; cantaloupe melon, cantaloupe; avocado: hass; tomato,
-    salad tomato: round; vine tomato: on; cherry tomato; baby plum tomato; cucumber;
-    half cucumber, cucumber portion; celery: stick head; iceberg lettuce, iceberg; gem lettuce,
-    little gem: little; romaine lettuce, romaine: heart; rocket, rocket salad: wild; spinach:
-    baby leaf young; watercress; mixed salad, mixed leaf: leaf; spring onion, salad onion; radish:
-    red; onion: brown cooking; red onion; shallot: echalion; garlic: bulb; ginger: root; leek:
-    trimmed; carrot; parsnip; swede; turnip; beetroot; cooked beetroot; potato: white all rounder;
-    baking potato, jacket potato; sweet potato; baby potato, new potato, salad potato:
-    new baby miniature; Maris Piper potato, Maris Piper; king edward potato, king edward;
-    red potato; broccoli: crown head; cauliflower: head; tenderstem broccoli, tenderstem; cabbage;
-    savoy cabbage; red cabbage; white cabbage; sweetheart cabbage, pointed cabbage; kale:
-    curly sliced; sprout: Brussels; courgette; aubergine; butternut squash, butternut; pepper:
-    mixed sweet bell; red pepper: bell; green pepper: bell; yellow pepper: bell; red chilli;
-    green chilli; mushroom: closed cup white; chestnut mushroom; button mushroom: baby;
-    green bean, fine bean: fine trimmed; mangetout; sugar snap: pea; asparagus: spear bundle;
-    corn cob, sweetcorn cob: on; baby corn; beansprout; coriander: cut; basil: cut; parsley:
-    cut flat leaf curly; dill: cut; chive: cut; rosemary: cut; thyme: cut; chilli; pak choi;
-    spring green; plum tomato; beef tomato; passion fruit; fig; pumpkin; celeriac; fennel;
-    runner bean; flat mushroom: white; sliced mushroom; charlotte potato; chantenay carrot;
-    carrot baton; stir fry: vegetable mix; sweet pointed pepper, romano pepper; fruit salad`,
+    seedless; strawberry: sweet; raspberry; blueberry; blackberry; cherry; plum; peach;
+    nectarine; apricot; kiwi, kiwi fruit; mango; pineapple; pomegranate; watermelon; melon;
+    honeydew melon, honeydew, yellow melon; galia melon; cantaloupe melon, cantaloupe; avocado:
+    hass; tomato, salad tomato: round; vine tomato: on; cherry tomato; baby plum tomato;
+    cucumber; half cucumber, cucumber portion; celery: stick head; iceberg lettuce, iceberg;
+    gem lettuce, little gem: little; romaine lettuce, romaine: heart; rocket, rocket salad: wild;
+    spinach: baby leaf young; watercress; mixed salad, mixed leaf: leaf; spring onion,
+    salad onion; radish: red; onion: brown cooking; red onion; shallot: echalion; garlic: bulb;
+    ginger: root; leek: trimmed; carrot; parsnip; swede; turnip; beetroot; cooked beetroot;
+    potato: white all rounder; baking potato, jacket potato; sweet potato; baby potato,
+    new potato, salad potato: new baby miniature; Maris Piper potato, Maris Piper;
+    king edward potato, king edward; red potato; broccoli: crown head; cauliflower: head;
+    tenderstem broccoli, tenderstem; cabbage; savoy cabbage; red cabbage; white cabbage;
+    sweetheart cabbage, pointed cabbage; kale: curly sliced; sprout: Brussels; courgette;
+    aubergine; butternut squash, butternut; pepper: mixed sweet bell; red pepper: bell;
+    green pepper: bell; yellow pepper: bell; red chilli; green chilli; mushroom:
+    closed cup white; chestnut mushroom; button mushroom: baby; green bean, fine bean:
+    fine trimmed; mangetout; sugar snap: pea; asparagus: spear bundle; corn cob, sweetcorn cob:
+    on; baby corn; beansprout; coriander: cut; basil: cut; parsley: cut flat leaf curly; dill:
+    cut; chive: cut; rosemary: cut; thyme: cut; chilli; pak choi; spring green; plum tomato;
+    beef tomato; passion fruit; fig; pumpkin; celeriac; fennel; runner bean; flat mushroom:
+    white; sliced mushroom; charlotte potato; chantenay carrot; carrot baton; stir fry:
+    vegetable mix; sweet pointed pepper, romano pepper; fruit salad`,
 };
 
 const MEAT_AND_FISH = {
@@ -105,16 +106,17 @@ const GROCERIES = {
     tablet caplet capsule; milk; cheddar: white block; medium cheddar: white block;
     grated cheddar, grated cheese; red Leicester; brie: French; cheese slice; grated mozzarella;
     margarine, sunflower spread; olive spread; spreadable butter, spreadable: salted slightly;
-    condensed milk: sweetened; evaporated milk; brown bread: medium thick sliced; farmhouse bread:
-    white soft; ciabatta: bread roll; muffin: white toasting; couscous: plain; red lentil:
-    split dried; black bean: water; cannellini bean: water; sweetcorn: water; peach slice: juice;
-    gherkin: pickled whole; green olive: pitted; black olive: pitted; mustard; dijon mustard;
-    wholegrain mustard; salad cream; BBQ sauce; sweet chilli sauce: dipping; rapeseed oil: pure;
-    balsamic vinegar: modena; sea salt; bread flour, strong flour: strong white; cornflour;
-    baking powder; brown sugar: soft light; golden syrup; maple syrup: pure; raisin: seedless;
-    sultana; almond: whole; mixed nut; ice cube; AA battery: alkaline; AAA battery: alkaline;
-    sponge scourer; antibacterial wipe: surface; antibacterial spray: cleaner; laundry liquid:
-    detergent; food bag; freezer bag; sandwich bag; toothpaste; mouthwash`,
+    condensed milk: sweetened; evaporated milk; brown bread: medium thick sliced;
+    farmhouse bread: white soft; ciabatta: bread roll; muffin: white toasting; couscous: plain;
+    red lentil: split dried; black bean: water; cannellini bean: water; sweetcorn: water;
+    peach slice: juice; gherkin: pickled whole; green olive: pitted; black olive: pitted;
+    mustard; dijon mustard; wholegrain mustard; salad cream; BBQ sauce; sweet chilli sauce:
+    dipping; rapeseed oil: pure; balsamic vinegar: modena; sea salt; bread flour, strong flour:
+    strong white; cornflour; baking powder; brown sugar: soft light; golden syrup; maple syrup:
+    pure; raisin: seedless; sultana; almond: whole; mixed nut; ice cube; AA battery: alkaline;
+    AAA battery: alkaline; sponge scourer; antibacterial wipe: surface; antibacterial spray:
+    cleaner; laundry liquid: detergent; food bag; freezer bag; sandwich bag; toothpaste;
+    mouthwash`,
 };
 
 const TREATS = {
@@ -123,13 +125,13 @@ const TREATS = {
   staples: `digestive: biscuit; rich tea: biscuit; custard cream: biscuit; bourbon cream,
     bourbon biscuit: biscuit; shortbread: finger all butter; milk chocolate: bar; dark chocolate,
     plain chocolate: bar; white chocolate: bar; ready salted crisp, ready salted;
-    salt vinegar crisp; cheese onion crisp; jaffa cake; ginger nut: biscuit; malted milk: biscuit;
-    chocolate digestive: milk biscuit; chocolate chip cookie; cream cracker; rice cake: plain;
-    salted popcorn; sweet popcorn; cola; diet cola; chewing gum; custard: ready serve to;
-    rice pudding: creamed; strawberry yogurt; mince pie; scone: plain; fruit scone, sultana scone;
-    pancake: scotch; teacake; flapjack; brownie: chocolate; apple pie: bramley; lasagne: beef;
-    cottage pie; macaroni cheese; quiche lorraine; tomato soup: cream; chicken soup: cream;
-    mushroom soup: cream; pasta sauce, bolognese sauce: tomato pasta`,
+    salt vinegar crisp; cheese onion crisp; jaffa cake; ginger nut: biscuit; malted milk:
+    biscuit; chocolate digestive: milk biscuit; chocolate chip cookie; cream cracker; rice cake:
+    plain; salted popcorn; sweet popcorn; cola; diet cola; chewing gum; custard: ready serve to;
+    rice pudding: creamed; strawberry yogurt; mince pie; scone: plain; fruit scone,
+    sultana scone; pancake: scotch; teacake; flapjack; brownie: chocolate; apple pie: bramley;
+    lasagne: beef; cottage pie; macaroni cheese; quiche lorraine; tomato soup: cream;
+    chicken soup: cream; mushroom soup: cream; pasta sauce, bolognese sauce: tomato pasta`,
 };
 
 export const ENGLISH_EQUIVALENCES: Equivalences = {
@@ -146,22 +148,22 @@ export const ENGLISH_EQUIVALENCES: Equivalences = {
     three cheese: 3 cheese; three bean: 3 bean; five spice: 5 spice`,
 
   implied: `milk cream egg chicken beef pork lamb turkey salmon cod mince mozzarella: fresh;
-    cheddar mozzarella feta brie camembert halloumi parmesan stilton edam gouda emmental Leicester
-    mascarpone ricotta: cheese; mince: fat; sugar coffee tea chocolate wine: Fairtrade; cola
-    Coca-Cola Pepsi Fanta Sprite lemonade lager beer ale cider water wine: can; bacon: rasher;
-    Weetabix Shreddies Cheerios cornflake granola muesli: cereal; Pepsi: cola; merlot malbec
-    shiraz rioja chardonnay sauvignon pinot prosecco: wine; lager ale: beer; KitKat Aero Smarties
-    Milkybar Yorkie Rolo Shreddies Cheerios Nescafé Nesquik: Nestlé;
+    cheddar mozzarella feta brie camembert halloumi parmesan stilton edam gouda emmental
+    Leicester mascarpone ricotta: cheese; mince: fat; sugar coffee tea chocolate wine: Fairtrade;
+    cola Coca-Cola Pepsi Fanta Sprite lemonade lager beer ale cider water wine: can; bacon:
+    rasher; Weetabix Shreddies Cheerios cornflake granola muesli: cereal; Pepsi: cola; merlot
+    malbec shiraz rioja chardonnay sauvignon pinot prosecco: wine; lager ale: beer; KitKat Aero
+    Smarties Milkybar Yorkie Rolo Shreddies Cheerios Nescafé Nesquik: Nestlé;
     Twirl Wispa Crunchie Heroes dairy: Cadbury; Hobnobs jaffa: McVitie's; Activia Actimel:
     Danone yogurt; KitKat Twix Snickers Mars Twirl Wispa Crunchie Maltesers Galaxy Toblerone Aero
     Bounty: chocolate milk bar; Andrex Cushelle: toilet roll tissue complete clean white; Plenty:
     kitchen roll; Kleenex: tissue; Walkers Pringles McCoy's Tyrrells Seabrook Quavers Wotsits:
     crisp snack; Doritos: tortilla chip crisp; Hovis Warburtons Kingsmill: bread sliced;
-    Lurpak Anchor Kerrygold: butter; Philadelphia Babybel Dairylea Boursin: cheese soft; Duracell:
-    battery power alkaline; Colgate Sensodyne Aquafresh: toothpaste; Listerine: mouthwash;
-    Pampers: nappy; Domestos: bleach thick; Lenor Comfort: fabric conditioner;
-    Tetley Typhoo Twinings: tea bag; Nescafé Kenco: coffee instant; Oreo Hobnobs Biscoff: biscuit;
-    Biscoff: Lotus; Nutella: chocolate hazelnut spread; Evian Volvic Buxton:
+    Lurpak Anchor Kerrygold: butter; Philadelphia Babybel Dairylea Boursin: cheese soft;
+    Duracell: battery power alkaline; Colgate Sensodyne Aquafresh: toothpaste; Listerine:
+    mouthwash; Pampers: nappy; Domestos: bleach thick; Lenor Comfort: fabric conditioner;
+    Tetley Typhoo Twinings: tea bag; Nescafé Kenco: coffee instant; Oreo Hobnobs Biscoff:
+    biscuit; Biscoff: Lotus; Nutella: chocolate hazelnut spread; Evian Volvic Buxton:
     water still mineral natural; Tropicana: juice; Monster Lucozade: energy drink; Budweiser
     Carling Carlsberg Corona Foster's Heineken Peroni Stella Moretti Madri: lager beer can;
     Strongbow Magners Thatchers Kopparberg: cider can; Whiskas Felix Sheba: cat food; ketchup:

@@ -13,52 +13,53 @@ export const ENGLISH: Vocabulary = {
   nouns: `ale almond aloe anchovy anise aniseed apple apricot argan artichoke asparagus aubergine
     avocado bacon banana barley basil bean beansprout beef beer beet beetroot berry biscuit
     blackberry blackcurrant blossom blueberry bran brandy bread broccoli brownie bulgur butter
-    buttermilk butterscotch cabbage cake camomile caper caramel cardamom carrot cashew cauliflower
-    celeriac celery cereal cheese cherry chestnut chia chicken chickpea chicory chilli chip
-    chipotle chive chocolate chorizo cider cinnamon clam clementine clove cockle cocoa coconut cod
-    coffee cola cookie coriander corn courgette crab cranberry cream cress cucumber cumin currant
-    curry custard damson date dill duck edamame egg elderflower eucalyptus fennel fig fish flax
-    fruit fudge gammon garlic gherkin gin ginger goose gooseberry grape grapefruit gravy guava
-    haddock hake ham harissa hazelnut herb herring hoisin honey honeycomb horseradish ice
-    jackfruit jalapeno kale katsu kipper kiwi lamb lavender leek lemon lemongrass lentil lettuce
-    lime linseed liquorice liver lobster lychee macadamia mackerel mandarin mangetout mango maple
-    marshmallow marzipan matcha mayonnaise meat melon meringue milk mint miso mocha mushroom
-    mussel mustard nectarine noodle nougat nut nutmeg oat oil olive onion orange oregano oyster
-    papaya paprika parsley parsnip passion pasta pastrami pea peach peanut pear pecan pepper
-    peppercorn peppermint pepperoni pesto pickle pilchard pineapple pistachio plaice plum pollock
-    pomegranate poppy pork potato praline prawn prune pudding pumpkin radish raisin raspberry
-    redcurrant rhubarb rice rocket rosemary rum rye saffron sage salad salami salmon salt sardine
-    satay satsuma sauce scallop seabass seed sesame shallot soda soya spearmint spelt spice
-    spinach sprout squid sriracha strawberry sugar sultana sunflower swede sweetcorn syrup
-    tangerine tarragon tea teriyaki thyme toffee tofu tomato tonic treacle trout truffle tuna
-    turkey turmeric turnip vanilla veal vegetable venison vinegar vodka walnut wasabi water
-    watercress watermelon wheat whisky wine yeast`,
+    buttermilk butterscotch cabbage cake camomile caper caramel cardamom carrot cashew
+    cauliflower celeriac celery cereal cheese cherry chestnut chia chicken chickpea chicory
+    chilli chip chipotle chive chocolate chorizo cider cinnamon clam clementine clove cockle
+    cocoa coconut cod coffee cola cookie coriander corn courgette crab cranberry cream cress
+    cucumber cumin currant curry custard damson date dill duck edamame egg elderflower eucalyptus
+    fennel fig fish flax fruit fudge gammon garlic gherkin gin ginger goose gooseberry grape
+    grapefruit gravy guava haddock hake ham harissa hazelnut herb herring hoisin honey honeycomb
+    horseradish ice jackfruit jalapeno kale katsu kipper kiwi lamb lavender leek lemon lemongrass
+    lentil lettuce lime linseed liquorice liver lobster lychee macadamia mackerel mandarin
+    mangetout mango maple marshmallow marzipan matcha mayonnaise meat melon meringue milk mint
+    miso mocha mushroom mussel mustard nectarine noodle nougat nut nutmeg oat oil olive onion
+    orange oregano oyster papaya paprika parsley parsnip passion pasta pastrami pea peach peanut
+    pear pecan pepper peppercorn peppermint pepperoni pesto pickle pilchard pineapple pistachio
+    plaice plum pollock pomegranate poppy pork potato praline prawn prune pudding pumpkin radish
+    raisin raspberry redcurrant rhubarb rice rocket rosemary rum rye saffron sage salad salami
+    salmon salt sardine satay satsuma sauce scallop seabass seed sesame shallot soda soya
+    spearmint spelt spice spinach sprout squid sriracha strawberry sugar sultana sunflower swede
+    sweetcorn syrup tangerine tarragon tea teriyaki thyme toffee tofu tomato tonic treacle trout
+    truffle tuna turkey turmeric turnip vanilla veal vegetable venison vinegar vodka walnut
+    wasabi water watercress watermelon wheat whisky wine yeast`,
 
-  forms: `antiperspirant bag bagel baguette bake ball balm bap bar base baton batter battery bhaji
-    biryani bite bleach bloomer bowl breadcrumb breadstick breast brie brioche brisket broth brush
-    bud bulb bun burger burrito button camembert candle cannelloni cappuccino capsule card casing
-    casserole cava champagne cheddar cheesecake chew chipolata chop chunk chutney ciabatta cleaner
-    cleanser clingfilm cloth coating coleslaw compote conditioner cone cordial cornflake couscous
-    cracker crisp crispbread croissant crouton crumble crumpet cube cupcake cutlet deodorant
-    dessert detergent digestive dip dipper disinfectant dough doughnut dressing drink drop
-    drumstick dumpling dye eclair edam emmental enchilada escalope espresso essence extract fajita
-    falafel farfalle feta filler fillet filling finger fishcake flake flan flapjack flatbread
-    floret floss flour flower focaccia foil food frankfurter fritter fry fusilli gateau gel glaze
-    glove gnocchi gouda goujon granola granule guacamole gum gyoza halloumi handwash hotpot hummus
-    ibuprofen icecream jalfrezi jam jelly joint juice kebab kefir ketchup kiev kit kombucha lager
-    lardon lasagne latte leaf leg lemonade liner linguine liquid loaf loin lolly lotion lozenge
-    macaroni madras margarine marinade marmalade mascarpone mash meatball melt milkshake mince
-    mincemeat mixer moisturiser mousse mouthwash mozzarella muesli muffin naan nacho napkin nappy
-    nugget oatcake omelette pad paella pancake pancetta paneer panini paper paracetamol parcel
-    parmesan passata paste pastry pasty pate patty peeler penne pie pitta pizza plaster platter
-    pod polish popcorn poppadom porridge pot pouch powder pretzel profiterole prosciutto prosecco
-    puree quiche quinoa rasher ravioli razor relish remover rib ricotta rigatoni ring risotto roll
-    roulade rub sack salsa samosa sandwich sausage scampi scone scourer scrub seasoning serum
-    shake shampoo sheet shortbread shoulder skewer skyr slice smoothie snack soap softener sorbet
-    souffle soup spaghetti sponge spray spread sprinkle squash steak stew stick stilton stock
-    strudel stuffing sundae sushi sweetener swirl tablet taco tagliatelle tampon tart teacake
-    thigh tiramisu tissue toothbrush toothpaste topping tortelloni tortilla towel trifle turnover
-    twist tzatziki wafer waffle wash wedge wing wipe wrap yogurt`,
+  forms: `antiperspirant bag bagel baguette bake ball balm bap bar base baton batter battery
+    bhaji biryani bite bleach bloomer bowl breadcrumb breadstick breast brie brioche brisket
+    broth brush bud bulb bun burger burrito button camembert candle cannelloni cappuccino capsule
+    card casing casserole cava champagne cheddar cheesecake chew chipolata chop chunk chutney
+    ciabatta cleaner cleanser clingfilm cloth coating coleslaw compote conditioner cone cordial
+    cornflake couscous cracker crisp crispbread croissant crouton crumble crumpet cube cupcake
+    cutlet deodorant dessert detergent digestive dip dipper disinfectant dough doughnut dressing
+    drink drop drumstick dumpling dye eclair edam emmental enchilada escalope espresso essence
+    extract fajita falafel farfalle feta filler fillet filling finger fishcake flake flan
+    flapjack flatbread floret floss flour flower focaccia foil food frankfurter fritter fry
+    fusilli gateau gel glaze glove gnocchi gouda goujon granola granule guacamole gum gyoza
+    halloumi handwash hotpot hummus ibuprofen icecream jalfrezi jam jelly joint juice kebab kefir
+    ketchup kiev kit kombucha lager lardon lasagne latte leaf leg lemonade liner linguine liquid
+    loaf loin lolly lotion lozenge macaroni madras margarine marinade marmalade mascarpone mash
+    meatball melt milkshake mince mincemeat mixer moisturiser mousse mouthwash mozzarella muesli
+    muffin naan nacho napkin nappy nugget oatcake omelette pad paella pancake pancetta paneer
+    panini paper paracetamol parcel parmesan passata paste pastry pasty pate patty peeler penne
+    pie pitta pizza plaster platter pod polish popcorn poppadom porridge pot pouch powder pretzel
+    profiterole prosciutto prosecco puree quiche quinoa rasher ravioli razor relish remover rib
+    ricotta rigatoni ring risotto roll roulade rub sack salsa samosa sandwich sausage scampi
+    scone scourer scrub seasoning serum shake shampoo sheet shortbread shoulder skewer skyr slice
+    smoothie snack soap softener sorbet souffle soup spaghetti sponge spray spread sprinkle
+    squash steak stew stick stilton stock strudel stuffing sundae sushi sweetener swirl tablet
+    taco tagliatelle tampon tart teacake thigh tiramisu tissue toothbrush toothpaste topping
+    tortelloni tortilla towel trifle turnover twist tzatziki wafer waffle wash wedge wing wipe
+    wrap yogurt`,
 
   qualifiers: `added adult advanced aged air alcohol all aluminium American anti antibacterial
     arborio assorted baby back baked baking balsamic balti band barista barn basmati basted bath
@@ -75,30 +76,31 @@ export const ENGLISH: Vocabulary = {
     dressed dried dry dusted Earl Easter easy evaporated extra extreme fabric face facial
     Fairtrade fancy farmhouse fat filled filtered fine fizzy flaked flame flat floral fluffy
     forest four fraiche frais free freezer French fresh freshener fried fromage frosted frozen
-    fruity full gala garden garlicky gem gentle giant glace glazed gluten goat gold golden gourmet
-    grain granary grand granny granulated grated Greek green Grey grigio grill grilled ground hair
-    half hand hard hash healthy heavy herby high honeydew hot hunter iceberg iced icing Indian
-    instant Italian jacket jaffa jar jasmine jazz jerk Jersey jumbo kid kidney king kitchen korma
-    lactose lady large laundry lean Leicester lemony life light lightly Lincolnshire little long
-    low luxury malbec malt malted margherita marinated Maris masala mashed mat mature max meal
-    meaty Mediterranean medium melting merlot Mexican microwave midget mild milky mineral mini
-    minted minty mix mixed moist Moroccan multigrain natural new night no non nutty organic oven
-    pale pan Parma party past pedal peeled pen peppered peri petit pickled pilau pin pine pink
-    pinot Piper piri pitted plain plan plant plus poached pointed pois port portion pounder power
-    press pressed print protein puff pulled pump pure purple quarter quick quilted rainbow raising
-    range rapeseed raw ready real red reduced refill refried refuse ribeye rich rioja ripe ripen
-    roast roasted roasting rolled romaine rose rotisserie round royal rump runner rustic salted
-    salty sand saucy sauvignon savoury savoy scented scotch scrambled sea season seasoned seeded
-    seedless self semi sensitive serrano share sharing shaved shell shiraz short shortcrust shower
-    shredded silverskin single sirloin sizzling skimmed skinless skinny sliced slow small smart
-    smashed Smith smoked smoky smooth soft sour sourdough soured southern sparkling spiced spicy
-    spreadable spring squeezy stamp star steam steamed stewed stewing sticky still stir stone
-    stonebaked straight straw streaky string strip strong stuffed sugared summer sun sunblush
-    sundried super sweet sweetened sweetheart swing table tandoori tangy tape tempura tender
-    tenderstem Thai thick thin three tiger tikka tin toasted toastie toilet topped tray trimmed
-    triple tropical twin UHT ultra unsalted unsmoked unsweetened unwaxed up vegan vegetarian vine
-    vintage virgin vitamin washed washing whipping white whole wholegrain wholemeal wholewheat
-    wild Wiltshire wonky wool wrapped yellow Yorkshire zero zesty`,
+    fruity full gala garden garlicky gem gentle giant glace glazed gluten goat gold golden
+    gourmet grain granary grand granny granulated grated Greek green Grey grigio grill grilled
+    ground hair half hand hard hash healthy heavy herby high honeydew hot hunter iceberg iced
+    icing Indian instant Italian jacket jaffa jar jasmine jazz jerk Jersey jumbo kid kidney king
+    kitchen korma lactose lady large laundry lean Leicester lemony life light lightly
+    Lincolnshire little long low luxury malbec malt malted margherita marinated Maris masala
+    mashed mat mature max meal meaty Mediterranean medium melting merlot Mexican microwave midget
+    mild milky mineral mini minted minty mix mixed moist Moroccan multigrain natural new night no
+    non nutty organic oven pale pan Parma party past pedal peeled pen peppered peri petit pickled
+    pilau pin pine pink pinot Piper piri pitted plain plan plant plus poached pointed pois port
+    portion pounder power press pressed print protein puff pulled pump pure purple quarter quick
+    quilted rainbow raising range rapeseed raw ready real red reduced refill refried refuse
+    ribeye rich rioja ripe ripen roast roasted roasting rolled romaine rose rotisserie round
+    royal rump runner rustic salted salty sand saucy sauvignon savoury savoy scented scotch
+    scrambled sea season seasoned seeded seedless self semi sensitive serrano share sharing
+    shaved shell shiraz short shortcrust shower shredded silverskin single sirloin sizzling
+    skimmed skinless skinny sliced slow small smart smashed Smith smoked smoky smooth soft sour
+    sourdough soured southern sparkling spiced spicy spreadable spring squeezy stamp star steam
+    steamed stewed stewing sticky still stir stone stonebaked straight straw streaky string strip
+    strong stuffed sugared summer sun sunblush sundried super sweet sweetened sweetheart swing
+    table tandoori tangy tape tempura tender tenderstem Thai thick thin three tiger tikka tin
+    toasted toastie toilet topped tray trimmed triple tropical twin UHT ultra unsalted unsmoked
+    unsweetened unwaxed up vegan vegetarian vine vintage virgin vitamin washed washing whipping
+    white whole wholegrain wholemeal wholewheat wild Wiltshire wonky wool wrapped yellow
+    Yorkshire zero zesty`,
 
   fillers: `and approx bottle British carton classic de ea each English family flavour flavoured
     for in Irish kg loose lse multipack n of original pack packet per pk pmp pp prepack prepacked
@@ -107,58 +109,60 @@ export const ENGLISH: Vocabulary = {
   variants: `hummus: houmous; yogurt: yoghurt; whisky: whiskey; soya: soy; pitta: pita; chilli:
     chili; mince: minced; tortelloni: tortellini; tin: tinned, canned`,
 
-  abbreviations: `semi skimmed: s skim, s skimmed, s skmd, s skm, s sk, sskim, semi skim, semi sk,
-    ss, s s, semi skm, smi skm, sem skim; skimmed: skim, skm, skmd; whole: whl, whle; wholemeal:
-    w meal, wmeal, wml, w ml, whml, whole meal, wm; wholegrain: w grain, wgrain, whole grain;
-    wholewheat: w wheat, whole wheat; free range: f range, f r, fr range, frange, f rng, f rnge,
-    fr rng; free range eggs: fr eggs, fr egg; Fairtrade: f t, ft, f trade, ftrade, fair trade;
-    self raising: s r, sr, s raising, s raise; gluten free: gf, g f, g free; low fat: lf, l f,
-    l fat; fat free: f free; reduced fat: rf, r fat, red fat; no added sugar: nas, n a s;
-    sugar free: sf, s free; extra virgin: ex virgin, e v, xv, ex vir, x virgin;
+  abbreviations: `semi skimmed: s skim, s skimmed, s skmd, s skm, s sk, sskim, semi skim,
+    semi sk, ss, s s, semi skm, smi skm, sem skim; skimmed: skim, skm, skmd; whole: whl, whle;
+    wholemeal: w meal, wmeal, wml, w ml, whml, whole meal, wm; wholegrain: w grain, wgrain,
+    whole grain; wholewheat: w wheat, whole wheat; free range: f range, f r, fr range, frange,
+    f rng, f rnge, fr rng; free range eggs: fr eggs, fr egg; Fairtrade: f t, ft, f trade, ftrade,
+    fair trade; self raising: s r, sr, s raising, s raise; gluten free: gf, g f, g free; low fat:
+    lf, l f, l fat; fat free: f free; reduced fat: rf, r fat, red fat; no added sugar: nas,
+    n a s; sugar free: sf, s free; extra virgin: ex virgin, e v, xv, ex vir, x virgin;
     extra virgin olive oil: evoo, ev olive oil; extra: ex, xtra, ext; extra large: xl, x large;
     large: lrg, lge, lg; medium: med, md; small: sml; organic: org, orgnc, duchy organic, duchy,
     so organic; with: w/; ready salted: r salted, rdy salted, r s, rs; salt & vinegar: s and v,
     s v; cheese & onion: c and o; sweet & sour: s and s; chicken: chkn, ckn, chick, chic, chk,
     chix, chckn, chck, chkin; chickpeas: chick peas, chick pea, c peas; breast: brst, brs;
-    fillets: flts, fil, fill, fils, fllts; fillet: flt; sausages: saus, sausa, ssg, ssgs; quarter:
-    qtr, qrtr; burgers: burg, brgr; beef: bf; boneless: b less, bnls; skinless: sknls; seedless:
-    s less, sdls, sless; smoked: smkd, smk; unsmoked: unsmkd, unsmk, u smkd, unsm; streaky: strky;
-    roast: rst; cooked: ckd; salmon: salm; tomato: tom, tomatoe; tomatoes: toms; potato: potatoe;
-    Piper potatoes: piper pots, piper pot; baby potatoes: baby pots; new potatoes: new pots;
-    baking potatoes: baking pots, bkg pots, bakers; sweet potato: sweet pot, swt pot, s potato;
-    white potatoes: white pots; salad potatoes: salad pots; mushrooms: mush, mushrm, m rooms,
-    mshrms, mushs; mushroom: m room, mroom; broccoli: broc, brocc, brocolli; cauliflower: cauli;
-    cucumber: cuc, cucu, cuke; strawberries: strawbs, s berries; strawberry: strawb, strwb,
-    s berry, sberry, strw; raspberries: rasps, raspbs; raspberry: rasp, r berry; blueberries:
-    bluebs; blackcurrant: b currant, blkcrnt, bcurrant, b curr; pineapple: p apple, papple;
-    avocado: avo; vegetable: veg; vegetarian: veggie; sweetcorn: s corn, sweet corn;
-    spring onions: s onions, spr onions, spr onion; butternut: b nut; peanut: p nut, pnut;
-    lettuce: lett; cabbage: cabb; onion: oni, onin; orange: orng, ornge; apple: app, apl; lemon:
-    lem; garlic: garl, grlc; spinach: spin; banana: ban; chocolate: choc, chc, choco; chocolates:
-    chocs; cheese: chs, chse, chee; cheddar: ched, chedd, chdr, chd; mature cheddar: mat cheddar,
-    mat ched, mat chedd; mozzarella: mozz, mozzerella, mozarella; parmesan: parm; yogurt: yog,
-    ygt, yogh, ygrt; yogurts: yogs; cream: crm, crem; double: dbl, dble; single: sgl, sngl;
-    butter: btr, bttr, butt; milk: mlk, mk; natural: nat, ntrl; Greek: grk; margarine: marg;
-    spreadable: sprdbl; mayonnaise: mayo; ketchup: ketch; sauce: sce, sau; vinegar: vin;
-    spaghetti: spag; bolognese: bol, bolog; tagliatelle: tag; biscuits: bisc, biscs, bisk, bics;
-    digestives: digs; doughnuts: dnuts, donuts, d nuts; doughnut: donut; bread: brd; white: wht,
-    whi, wh; brown: brn, brwn; black: blk; green: grn; yellow: ylw; sweet: swt; sliced: slcd, sli,
-    slc; chopped: chpd, chppd; grated: grtd; frozen: frz, frzn, froz; fresh: frsh; original: orig;
-    flavour: flav, flv; assorted: asstd, asst; mixed: mxd; light: lite, lighter, lght; juice: jce,
-    jc; orange juice: oj; sparkling: spkl, spk, sprk, spklg; water: wtr; coffee: cof, coff;
-    ground: grnd, grd; instant: inst; decaf: decaff, decaffeinated; tea bags: t bags, tbags,
-    teabags, teabag, t bag; sauvignon: sauv; vanilla: van, vnl, vnla; BBQ: barbecue, barbeque;
-    stonebaked: sb, stone baked; sandwich: sw, swich, s wich, sandw; hummus: humous, hoummous;
-    aluminium: alum, alu; liquid: liq, lqd; washing up: w up, wash up, wup; washing up liquid:
-    wul; antibacterial: antibac, anti bac, antibc, anti bacterial; tablets: tabs; capsules: caps;
-    conditioner: cond; deodorant: deo, deod; antiperspirant: apd, anti perspirant; toothpaste:
-    t paste, tpaste; toothbrush: t brush; toilet tissue: t tissue; toilet roll: t roll;
-    dishwasher: d wash, dishwash, dw; handwash: hw, hand wash; kitchen: kitch, ktchn; fabric: fab;
-    British: brit, brt, btsh; Scottish: scot; traditional: trad; ripe and ready: r and r, rte;
-    Coca-Cola: coke; McVitie's: mcv, mcvit; Warburtons: warb, warbs; Cadbury: cad, cadb, cadburys;
+    fillets: flts, fil, fill, fils, fllts; fillet: flt; sausages: saus, sausa, ssg, ssgs;
+    quarter: qtr, qrtr; burgers: burg, brgr; beef: bf; boneless: b less, bnls; skinless: sknls;
+    seedless: s less, sdls, sless; smoked: smkd, smk; unsmoked: unsmkd, unsmk, u smkd, unsm;
+    streaky: strky; roast: rst; cooked: ckd; salmon: salm; tomato: tom, tomatoe; tomatoes: toms;
+    potato: potatoe; Piper potatoes: piper pots, piper pot; baby potatoes: baby pots;
+    new potatoes: new pots; baking potatoes: baking pots, bkg pots, bakers; sweet potato:
+    sweet pot, swt pot, s potato; white potatoes: white pots; salad potatoes: salad pots;
+    mushrooms: mush, mushrm, m rooms, mshrms, mushs; mushroom: m room, mroom; broccoli: broc,
+    brocc, brocolli; cauliflower: cauli; cucumber: cuc, cucu, cuke; strawberries: strawbs,
+    s berries; strawberry: strawb, strwb, s berry, sberry, strw; raspberries: rasps, raspbs;
+    raspberry: rasp, r berry; blueberries: bluebs; blackcurrant: b currant, blkcrnt, bcurrant,
+    b curr; pineapple: p apple, papple; avocado: avo; vegetable: veg; vegetarian: veggie;
+    sweetcorn: s corn, sweet corn; spring onions: s onions, spr onions, spr onion; butternut:
+    b nut; peanut: p nut, pnut; lettuce: lett; cabbage: cabb; onion: oni, onin; orange: orng,
+    ornge; apple: app, apl; lemon: lem; garlic: garl, grlc; spinach: spin; banana: ban;
+    chocolate: choc, chc, choco; chocolates: chocs; cheese: chs, chse, chee; cheddar: ched,
+    chedd, chdr, chd; mature cheddar: mat cheddar, mat ched, mat chedd; mozzarella: mozz,
+    mozzerella, mozarella; parmesan: parm; yogurt: yog, ygt, yogh, ygrt; yogurts: yogs; cream:
+    crm, crem; double: dbl, dble; single: sgl, sngl; butter: btr, bttr, butt; milk: mlk, mk;
+    natural: nat, ntrl; Greek: grk; margarine: marg; spreadable: sprdbl; mayonnaise: mayo;
+    ketchup: ketch; sauce: sce, sau; vinegar: vin; spaghetti: spag; bolognese: bol, bolog;
+    tagliatelle: tag; biscuits: bisc, biscs, bisk, bics; digestives: digs; doughnuts: dnuts,
+    donuts, d nuts; doughnut: donut; bread: brd; white: wht, whi, wh; brown: brn, brwn; black:
+    blk; green: grn; yellow: ylw; sweet: swt; sliced: slcd, sli, slc; chopped: chpd, chppd;
+    grated: grtd; frozen: frz, frzn, froz; fresh: frsh; original: orig; flavour: flav, flv;
+    assorted: asstd, asst; mixed: mxd; light: lite, lighter, lght; juice: jce, jc; orange juice:
+    oj; sparkling: spkl, spk, sprk, spklg; water: wtr; coffee: cof, coff; ground: grnd, grd;
+    instant: inst; decaf: decaff, decaffeinated; tea bags: t bags, tbags, teabags, teabag, t bag;
+    sauvignon: sauv; vanilla: van, vnl, vnla; BBQ: barbecue, barbeque; stonebaked: sb,
+    stone baked; sandwich: sw, swich, s wich, sandw; hummus: humous, hoummous; aluminium: alum,
+    alu; liquid: liq, lqd; washing up: w up, wash up, wup; washing up liquid: wul; antibacterial:
+    antibac, anti bac, antibc, anti bacterial; tablets: tabs; capsules: caps; conditioner: cond;
+    deodorant: deo, deod; antiperspirant: apd, anti perspirant; toothpaste: t paste, tpaste;
+    toothbrush: t brush; toilet tissue: t tissue; toilet roll: t roll; dishwasher: d wash,
+    dishwash, dw; handwash: hw, hand wash; kitchen: kitch, ktchn; fabric: fab; British: brit,
+    brt, btsh; Scottish: scot; traditional: trad; ripe and ready: r and r, rte; Coca-Cola: coke;
+    McVitie's: mcv, mcvit; Warburtons: warb, warbs; Cadbury: cad, cadb, cadburys;
     Cadbury dairy milk: cdm; Hellmann's: hell, hellmans; Kellogg's: kell; Heinz: hz; Napolina:
     nap; Philadelphia: philly, phil; KitKat: kit kat; Kingsmill: k mill; beans: beanz; M&M's:
     m and ms; 7UP: 7 up; Birds Eye: b eye, birdseye; Aberdeen Angus mince: aa mince;
-    peanut butter: p butter, pb; bacon: bcn, bac; pork: prk; lamb: lmb; zero: zro; Yorkshire: yrk,
-    yorks; regular: reg; sausage: ssage; easy cook: easyck, e cook, ez cook; iceberg: icebg, iceb`,
+    peanut butter: p butter, pb; bacon: bcn, bac; pork: prk; lamb: lmb; zero: zro; Yorkshire:
+    yrk, yorks; regular: reg; sausage: ssage; easy cook: easyck, e cook, ez cook; iceberg: icebg,
+    iceb`,
 };

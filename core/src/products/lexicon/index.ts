@@ -118,5 +118,8 @@ const meaningsOf = (spelling: string, language: Language) =>
 export const isLexiconWord = (spelling: string, language: Language): boolean =>
   meaningsOf(spelling, language)?.every((word) => !word.expanded) ?? false;
 
-export const isTillAbbreviation = (spelling: string, language: Language): boolean =>
-  meaningsOf(spelling, language)?.some((word) => word.expanded) ?? false;
+/** The folded words for which a till's abbreviation stands. */
+export function expansionOf(spelling: string, language: Language): string[] | undefined {
+  const words = meaningsOf(spelling, language);
+  return words?.some((word) => word.expanded) ? words.map(({ key }) => key) : undefined;
+}

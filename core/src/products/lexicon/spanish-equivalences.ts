@@ -10,23 +10,24 @@ const PRODUCE = {
     mesa postre navel; naranja zumo; mandarina, clementina: hoja; limón; lima; pomelo; fresa;
     arándano; frambuesa; mora; cereza; ciruela; ciruela roja; melocotón; melocotón rojo;
     melocotón amarillo; nectarina; paraguayo; albaricoque; uva blanca, uva verde: sin semilla;
-    uva negra, uva roja: sin semilla; kiwi: verde Zespri; kiwi amarillo, kiwi gold: Zespri; melón:
-    piel sapo; melón galia; sandía: negra rayada sin semilla; piña; mango; papaya; aguacate: hass;
-    granada; caqui: persimon; higo; tomate, tomate ensalada; tomate pera; tomate rama;
-    tomate cherry, cherry: redondo; tomate rosa; tomate canario; tomate raf; tomate kumato,
-    tomate negro; pepino: español corto; pepino holandés; calabacín: verde; calabacín blanco;
-    berenjena: negra morada; berenjena rayada; calabaza; pimiento rojo: California;
-    pimiento verde; pimiento italiano, pimiento freír: verde; pimiento amarillo; pimiento Padrón;
-    pimiento tricolor; cebolla: seca amarilla; cebolla dulce; cebolla morada, cebolla roja;
-    cebolla blanca; cebolleta, cebolla tierna; ajo: seco morado blanco cabeza; ajo tierno; puerro;
-    apio: verde; zanahoria; patata: nueva blanca; patata roja; patata guarnición; patata freír;
-    boniato, batata; brócoli; coliflor; repollo, col: liso; lechuga; lechuga iceberg, iceberg;
-    lechuga romana; cogollo: lechuga; escarola; endibia; canónigo; rúcula; espinaca: baby hoja;
-    acelga; alcachofa; judía verde, judía tierna, judía plana: plana; espárrago verde,
-    espárrago triguero: verde; champiñón: blanco; champiñón laminado: limpio; jengibre: raíz;
-    perejil; cilantro; rábano, rabanito; remolacha cocida; chirimoya; níspero; coco; castaña;
-    nabo; chirivía; hinojo; col lombarda, lombarda; lechuga roble: hoja; brote tierno: ensalada;
-    ensalada mezcla, mezclum; seta; hierbabuena; albahaca; haba; maíz mazorca, mazorca`,
+    uva negra, uva roja: sin semilla; kiwi: verde Zespri; kiwi amarillo, kiwi gold: Zespri;
+    melón: piel sapo; melón galia; sandía: negra rayada sin semilla; piña; mango; papaya;
+    aguacate: hass; granada; caqui: persimon; higo; tomate, tomate ensalada; tomate pera;
+    tomate rama; tomate cherry, cherry: redondo; tomate rosa; tomate canario; tomate raf;
+    tomate kumato, tomate negro; pepino: español corto; pepino holandés; calabacín: verde;
+    calabacín blanco; berenjena: negra morada; berenjena rayada; calabaza; pimiento rojo:
+    California; pimiento verde; pimiento italiano, pimiento freír: verde; pimiento amarillo;
+    pimiento Padrón; pimiento tricolor; cebolla: seca amarilla; cebolla dulce; cebolla morada,
+    cebolla roja; cebolla blanca; cebolleta, cebolla tierna; ajo: seco morado blanco cabeza;
+    ajo tierno; puerro; apio: verde; zanahoria; patata: nueva blanca; patata roja;
+    patata guarnición; patata freír; boniato, batata; brócoli; coliflor; repollo, col: liso;
+    lechuga; lechuga iceberg, iceberg; lechuga romana; cogollo: lechuga; escarola; endibia;
+    canónigo; rúcula; espinaca: baby hoja; acelga; alcachofa; judía verde, judía tierna,
+    judía plana: plana; espárrago verde, espárrago triguero: verde; champiñón: blanco;
+    champiñón laminado: limpio; jengibre: raíz; perejil; cilantro; rábano, rabanito;
+    remolacha cocida; chirimoya; níspero; coco; castaña; nabo; chirivía; hinojo; col lombarda,
+    lombarda; lechuga roble: hoja; brote tierno: ensalada; ensalada mezcla, mezclum; seta;
+    hierbabuena; albahaca; haba; maíz mazorca, mazorca`,
 };
 
 const MEAT_AND_FISH = {
@@ -43,8 +44,8 @@ const MEAT_AND_FISH = {
     burger ternera: meat m; burger mixta, burger vacuno cerdo: meat m; burger pollo: meat m;
     jamón cocido: loncha fina sándwich; jamón serrano, jamón curado: loncha fina; paleta cebo:
     ibérica loncha 50%; jamón cebo: ibérico loncha 50%; bacon: loncha ahumado; chorizo: loncha;
-    salchichón: loncha; mortadela: loncha; fuet, espetec: espetec; salchicha frankfurt, frankfurt;
-    longaniza: cerdo; butifarra: cerdo; salmón: filete lomo noruego; salmón ahumado:
+    salchichón: loncha; mortadela: loncha; fuet, espetec: espetec; salchicha frankfurt,
+    frankfurt; longaniza: cerdo; butifarra: cerdo; salmón: filete lomo noruego; salmón ahumado:
     loncha noruego; filete merluza; miga bacalao, bacalao desmigado; dorada; lubina; mejillón;
     langostino cocido; gamba pelada; surimi, palito cangrejo, palito mar: palito`,
 };
@@ -79,34 +80,34 @@ const GROCERIES = {
     alubia cocida: bote; lenteja pardina; maíz dulce: lata grano; atún claro; atún oliva:
     claro aceite lata; atún girasol: claro aceite lata; atún natural: claro lata;
     mejillón escabeche; sardinilla: aceite oliva girasol; sardina aceite: oliva girasol;
-    caballa aceite, caballa oliva: filete oliva girasol; bonito aceite, bonito oliva: norte oliva;
-    berberecho: natural; anchoa: filete aceite oliva; aceituna anchoa, aceituna rellena,
-    oliva anchoa: rellena; aceituna negra; aceituna sin hueso: verde manzanilla; pepinillo:
-    vinagre; pimiento piquillo, piquillo: entero; espárrago blanco; caldo pollo: casero;
-    caldo verdura; caldo pescado; gazpacho: fresco; salmorejo: fresco; hummus: garbanzo;
-    guacamole: fresco; tortilla patata; nuez: pelada natural; almendra natural, almendra cruda;
-    pistacho: tostado; agua, agua sin gas: mineral natural; agua gas: mineral; zumo naranja:
-    refrigerado exprimido natural fresco 100%; zumo piña; zumo manzana; zumo melocotón; tónica;
-    cerveza: rubia; cerveza sin alcohol, cerveza sin; vino tinto, vino negro; vino blanco;
-    café molido: natural; café molido mezcla; café molido descafeinado; café soluble: natural;
-    café grano: natural; hielo: cubito bolsa; guisante: fino; papel higiénico, higiénico:
-    doble rollo capa; papel cocina, rollo cocina, papel hogar, rollo hogar: rollo doble;
-    papel aluminio, aluminio: rollo; papel horno: vegetal; film: transparente papel; servilleta:
-    papel blanca; pañuelo: papel; bolsa basura, saco basura:
+    caballa aceite, caballa oliva: filete oliva girasol; bonito aceite, bonito oliva:
+    norte oliva; berberecho: natural; anchoa: filete aceite oliva; aceituna anchoa,
+    aceituna rellena, oliva anchoa: rellena; aceituna negra; aceituna sin hueso:
+    verde manzanilla; pepinillo: vinagre; pimiento piquillo, piquillo: entero; espárrago blanco;
+    caldo pollo: casero; caldo verdura; caldo pescado; gazpacho: fresco; salmorejo: fresco;
+    hummus: garbanzo; guacamole: fresco; tortilla patata; nuez: pelada natural; almendra natural,
+    almendra cruda; pistacho: tostado; agua, agua sin gas: mineral natural; agua gas: mineral;
+    zumo naranja: refrigerado exprimido natural fresco 100%; zumo piña; zumo manzana;
+    zumo melocotón; tónica; cerveza: rubia; cerveza sin alcohol, cerveza sin; vino tinto,
+    vino negro; vino blanco; café molido: natural; café molido mezcla; café molido descafeinado;
+    café soluble: natural; café grano: natural; hielo: cubito bolsa; guisante: fino;
+    papel higiénico, higiénico: doble rollo capa; papel cocina, rollo cocina, papel hogar,
+    rollo hogar: rollo doble; papel aluminio, aluminio: rollo; papel horno: vegetal; film:
+    transparente papel; servilleta: papel blanca; pañuelo: papel; bolsa basura, saco basura:
     autocierre cierre fácil asa azul negra resistente; bolsa:
     plástico compra reciclada camiseta asa reutilizable; bolsa papel; bolsa rafia; lejía: normal;
     lavavajillas mano; detergente líquido; gel ducha, gel baño; toallita bebé, toallita infantil:
-    húmeda; leche fresca; queso azul; queso viejo: mezcla; queso batido: fresco; quesito: porción;
-    requesón; mozzarella rallada; pan integral: barra; pan pueblo; pan centeno; pico: pan;
-    hojaldre: masa; masa pizza, base pizza; levadura; penne: pasta rigate; fusilli: pasta; fideuá:
-    pasta fideo; cuscús; quinoa; garbanzo: seco; lenteja: seca; alubia pinta; alubia roja;
-    tomate entero: pelado lata; tomate troceado: lata; tomate concentrado: doble;
+    húmeda; leche fresca; queso azul; queso viejo: mezcla; queso batido: fresco; quesito:
+    porción; requesón; mozzarella rallada; pan integral: barra; pan pueblo; pan centeno; pico:
+    pan; hojaldre: masa; masa pizza, base pizza; levadura; penne: pasta rigate; fusilli: pasta;
+    fideuá: pasta fideo; cuscús; quinoa; garbanzo: seco; lenteja: seca; alubia pinta;
+    alubia roja; tomate entero: pelado lata; tomate troceado: lata; tomate concentrado: doble;
     atún claro aceite; caldo carne; caldo cocido; crema verdura; crema calabaza; mostaza; alioli;
     vinagre balsámico, vinagre Módena: Módena; ajo polvo, ajo granulado, ajo molido; comino:
-    molido; laurel: hoja; dátil; pasa: uva sultana; vino rosado; cava: brut; té verde; manzanilla:
-    infusión; suavizante: concentrado; friegasuelos; limpiacristales; amoniaco; bayeta; estropajo;
-    lavavajillas máquina; jabón mano: líquido; bastoncillo: algodón; pila AA: alcalina; pila AAA:
-    alcalina`,
+    molido; laurel: hoja; dátil; pasa: uva sultana; vino rosado; cava: brut; té verde;
+    manzanilla: infusión; suavizante: concentrado; friegasuelos; limpiacristales; amoniaco;
+    bayeta; estropajo; lavavajillas máquina; jabón mano: líquido; bastoncillo: algodón; pila AA:
+    alcalina; pila AAA: alcalina`,
 };
 
 const TREATS = {
@@ -127,18 +128,18 @@ export const SPANISH_EQUIVALENCES: Equivalences = {
     cuatro estaciones: 4 estaciones; cinco semilla: 5 semilla; cinco cereal: 5 cereal;
     ocho cereal: 8 cereal; tres chocolate: 3 chocolate; cocido: precocido`,
 
-  implied: `leche: UHT vaca; huevo pollo cerdo ternera pavo vacuno conejo cordero: fresco; cerveza
-    cola Coca-Cola Pepsi Fanta Aquarius Nestea Mahou refresco tónica vino: lata botellín;
+  implied: `leche: UHT vaca; huevo pollo cerdo ternera pavo vacuno conejo cordero: fresco;
+    cerveza cola Coca-Cola Pepsi Fanta Aquarius Nestea Mahou refresco tónica vino: lata botellín;
     mozzarella emmental gouda edam brie cheddar feta parmesano mascarpone Philadelphia: queso;
     Coca-Cola Fanta Pepsi cola Aquarius Kas: refresco; zero: azúcar;
-    Mahou Cruzcampo Heineken Amstel Damm: cerveza; jamón chorizo salchichón fuet mermelada: extra;
-    Asturiana Puleva Pascual: leche central lechera;
+    Mahou Cruzcampo Heineken Amstel Damm: cerveza; jamón chorizo salchichón fuet mermelada:
+    extra; Asturiana Puleva Pascual: leche central lechera;
     Activia Actimel Danet Danacol Danonino Oikos Vitalinea: Danone yogur; KitKat Nescafé Nesquik:
-    Nestlé; Nescafé Marcilla Bonka Saimaza: café; ColaCao Nesquik: cacao soluble; Nocilla Nutella:
-    crema cacao; Bezoya Lanjarón Solán: agua mineral; Dodot: pañal; Colgate Sensodyne: dentífrico;
-    Fairy Mistol: lavavajillas; Ariel Skip Wipp: detergente; Mimosín: suavizante;
-    Lay's Ruffles Pringles: patata frita; Bimbo: pan molde; SOS Brillante: arroz; Tulipán:
-    margarina; burger: meat`,
+    Nestlé; Nescafé Marcilla Bonka Saimaza: café; ColaCao Nesquik: cacao soluble;
+    Nocilla Nutella: crema cacao; Bezoya Lanjarón Solán: agua mineral; Dodot: pañal;
+    Colgate Sensodyne: dentífrico; Fairy Mistol: lavavajillas; Ariel Skip Wipp: detergente;
+    Mimosín: suavizante; Lay's Ruffles Pringles: patata frita; Bimbo: pan molde; SOS Brillante:
+    arroz; Tulipán: margarina; burger: meat`,
 
   stapleGroups: [PRODUCE, MEAT_AND_FISH, GROCERIES],
 };

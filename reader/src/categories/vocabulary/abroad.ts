@@ -39,7 +39,8 @@ export const ABROAD: Vocabulary = {
     goods: `riz coquillette nudeln reis spatzle riso rijst`,
   },
   tins_jars: {
-    goods: `thon soupe lentille suppe bohnen thunfisch tonno pelati fagioli ceci atum feijao soep`,
+    goods: `thon soupe lentille suppe bohnen thunfisch tonno pelati fagioli ceci atum feijao
+      soep`,
   },
   oils_sauces: {
     goods: `huile vinaigre moutarde sel poivre essig senf salz pfeffer olio aceto sugo azeite

@@ -60,7 +60,8 @@ export const CATALAN: Vocabulary = {
   },
   oils_sauces: {
     heads: `nou-moscada`,
-    goods: `canyella comi farigola llorer maionesa mostassa oli orenga pebre quetxup romani safra`,
+    goods: `canyella comi farigola llorer maionesa mostassa oli orenga pebre quetxup romani
+      safra`,
   },
   breakfast_baking: {
     heads: `pa-ratllat crema-cacau pasta-full`,
@@ -82,8 +83,8 @@ export const CATALAN: Vocabulary = {
     goods: `cervesa vi vins ratafia rom`,
   },
   cleaning: {
-    heads: `amoniac baieta desgreixador detergent escombra fregall fregaterres lleixiu llevataques
-      neteja netejador netejavidres rentaplats rentavaixelles suavitzant`,
+    heads: `amoniac baieta desgreixador detergent escombra fregall fregaterres lleixiu
+      llevataques neteja netejador netejavidres rentaplats rentavaixelles suavitzant`,
     goods: `guant drap`,
     hints: `roba`,
   },

@@ -2,41 +2,42 @@ import type { Vocabulary } from './types';
 
 export const ENGLISH_FRESH: Vocabulary = {
   fruit_veg: {
-    heads: `easy-peeler fruit-salad fruit-pot fruit-platter fruit-medley stir-fry-veg veg-stir-fry
-      vegetable-stir-fry mushroom-stir-fry salad-bag salad-bowl stew-pack casserole-veg soup-mix
-      corn-cob sweetcorn-cob cobette salad-tomato salad-potato salad-onion salad-cress beef-tomato
-      baking-potato jacket-potato cooking-apple cooking-onion sugar-snap sugarsnap water-melon
-      honeydew-melon oyster-mushroom chestnut-mushroom button-mushroom cup-mushroom lambs-lettuce
-      butterhead butternut-squash garlic-bulb carrot-baton carrot-stick celery-stick celery-heart
-      romaine-heart mango-chunk pineapple-chunk melon-finger pineapple-finger mango-finger
-      melon-slice pomegranate-seed cauliflower-rice leaf-salad mixed-salad rocket-salad
-      green-salad garden-salad side-salad house-salad crispy-salad italian-salad bistro-salad
-      french-salad crunchy-salad watercress-salad babyleaf-salad iceberg-salad sweet-pepper
-      sweet-potato apple-snack grape-snack squash-butternut fresh-herb cut-herb growing-herb
-      bean-green casserole-pack vegetable-medley veg-medley root-veg roasting-veg
-      mediterranean-veg berry-medley`,
+    heads: `easy-peeler fruit-salad fruit-pot fruit-platter fruit-medley stir-fry-veg
+      veg-stir-fry vegetable-stir-fry mushroom-stir-fry salad-bag salad-bowl stew-pack
+      casserole-veg soup-mix corn-cob sweetcorn-cob cobette salad-tomato salad-potato salad-onion
+      salad-cress beef-tomato baking-potato jacket-potato cooking-apple cooking-onion sugar-snap
+      sugarsnap water-melon honeydew-melon oyster-mushroom chestnut-mushroom button-mushroom
+      cup-mushroom lambs-lettuce butterhead butternut-squash garlic-bulb carrot-baton
+      carrot-stick celery-stick celery-heart romaine-heart mango-chunk pineapple-chunk
+      melon-finger pineapple-finger mango-finger melon-slice pomegranate-seed cauliflower-rice
+      leaf-salad mixed-salad rocket-salad green-salad garden-salad side-salad house-salad
+      crispy-salad italian-salad bistro-salad french-salad crunchy-salad watercress-salad
+      babyleaf-salad iceberg-salad sweet-pepper sweet-potato apple-snack grape-snack
+      squash-butternut fresh-herb cut-herb growing-herb bean-green casserole-pack
+      vegetable-medley veg-medley root-veg roasting-veg mediterranean-veg berry-medley
+      corn-on-cob`,
     brands: `florette albert-bartlett zespri fyffes chiquita tenderstem pink-lady natures-pick
       oaklands redmere rosedene suntrail nightingale-farm`,
-    goods: `apple apricot artichoke asparagus aubergine avocado banana beansprout bean-sprout beet
-      beetroot berry blackberry blackcurrant blueberry broad-bean broccoli broccolini brussel
-      brussels-sprout butternut cabbage cantaloupe capsicum carrot cassava cauliflower cavolo-nero
-      celeriac celery chard cherry chicory chilli chili clementine collard courgette courgetti
-      cress cucumber daikon damson dragon-fruit dwarf-bean edamame eggplant endive fennel fig
-      fine-bean french-bean fruit galia garlic ginger root-ginger gooseberry grape grapefruit
-      green-bean greengage greens guava honeydew iceberg jackfruit kale kiwi kiwifruit kohlrabi
-      kumquat leek lemon lemongrass lettuce lime little-gem lychee mandarin mange-tout mangetout
-      mango marrow melon mooli mushroom nectarine okra onion orange pak-choi bok-choy papaya
-      parsnip passion-fruit passionfruit peach pear pea-shoot pepper persimmon physalis pineapple
-      plantain plum pomegranate pomelo potato pumpkin quince radicchio radish raspberry redcurrant
-      rhubarb rocket arugula romaine romanesco runner-bean samphire satsuma savoy scallion
-      scotch-bonnet shallot sharon-fruit shiitake spinach spring-green spring-onion sprout spud
-      strawberry stringless-bean swede tangerine tomato turnip veg vegetable watercress watermelon
-      yam zucchini baby-corn babycorn baby-leaf babyleaf mixed-leaf basil chive coriander cilantro
-      dill parsley fresh-mint mint-bunch bunched-mint cut-mint growing-mint rosemary thyme sage
-      tarragon salad stir-fry stirfry maris-piper king-edward jersey-royal granny-smith
-      golden-delicious braeburn bramley chantenay portobello portabella piccolo coconut clem
-      easypeeler tindora karela dudhi methi eddoe chayote choi enoki porcini kalette microgreen
-      frisee lollo nashi pluot tangelo sweetclem`,
+    goods: `apple apricot artichoke asparagus aubergine avocado banana beansprout bean-sprout
+      beet beetroot berry blackberry blackcurrant blueberry broad-bean broccoli broccolini
+      brussel brussels-sprout butternut cabbage cantaloupe capsicum carrot cassava cauliflower
+      cavolo-nero celeriac celery chard cherry chicory chilli chili clementine collard courgette
+      courgetti cress cucumber daikon damson dragon-fruit dwarf-bean edamame eggplant endive
+      fennel fig fine-bean french-bean fruit galia garlic ginger root-ginger gooseberry grape
+      grapefruit green-bean greengage greens guava honeydew iceberg jackfruit kale kiwi kiwifruit
+      kohlrabi kumquat leek lemon lemongrass lettuce lime little-gem lychee mandarin mange-tout
+      mangetout mango marrow melon mooli mushroom nectarine okra onion orange pak-choi bok-choy
+      papaya parsnip passion-fruit passionfruit peach pear pea-shoot pepper persimmon physalis
+      pineapple plantain plum pomegranate pomelo potato pumpkin quince radicchio radish raspberry
+      redcurrant rhubarb rocket arugula romaine romanesco runner-bean samphire satsuma savoy
+      scallion scotch-bonnet shallot sharon-fruit shiitake spinach spring-green spring-onion
+      sprout spud strawberry stringless-bean swede tangerine tomato turnip veg vegetable
+      watercress watermelon yam zucchini baby-corn babycorn baby-leaf babyleaf mixed-leaf basil
+      chive coriander cilantro dill parsley fresh-mint mint-bunch bunched-mint cut-mint
+      growing-mint rosemary thyme sage tarragon salad stir-fry stirfry maris-piper king-edward
+      jersey-royal granny-smith golden-delicious braeburn bramley chantenay portobello portabella
+      piccolo coconut clem easypeeler tindora karela dudhi methi eddoe chayote choi enoki porcini
+      kalette microgreen frisee lollo nashi pluot tangelo sweetclem`,
     hints: `loose bunch bunched punnet seedless vine ripe ripen wonky gala cox jazz conference
       charlotte rooster desiree vivaldi anya hass navel jaffa unwaxed floret leaf leaves spear
       produce growing living trimmed pointed sweetheart romano baton citrus root bakers russet
@@ -48,17 +49,17 @@ export const ENGLISH_FRESH: Vocabulary = {
       rasher lardon quarter-pounder pounder escalope cutlet spare-rib sparerib shank oxtail offal
       giblet haggis black-pudding white-pudding pig-blanket sausage-meat sausagemeat pork-belly
       belly-slice whole-chicken chicken-breast chicken-fillet chicken-wing chicken-leg
-      turkey-breast turkey-crown duck-breast duck-leg pork-loin pork-fillet pork-shoulder pork-rib
-      lamb-leg leg-lamb lamb-shoulder lamb-neck rack-lamb diced-beef diced-chicken diced-lamb
-      diced-pork back-bacon streaky-bacon bacon-medallion spatchcock poussin kofta grillsteak
-      faggot stewing-beef braising-beef beef-strip chicken-liver lamb-liver bratwurst lorne
-      chicken-portion chicken-quarter chicken-crown chicken-strip pork-medallion beef-shin
+      turkey-breast turkey-crown duck-breast duck-leg pork-loin pork-fillet pork-shoulder
+      pork-rib lamb-leg leg-lamb lamb-shoulder lamb-neck rack-lamb diced-beef diced-chicken
+      diced-lamb diced-pork back-bacon streaky-bacon bacon-medallion spatchcock poussin kofta
+      grillsteak faggot stewing-beef braising-beef beef-strip chicken-liver lamb-liver bratwurst
+      lorne chicken-portion chicken-quarter chicken-crown chicken-strip pork-medallion beef-shin
       pork-hock lamb-rump beef-fillet turkey-thigh cooking-bacon bacon-bit`,
     brands: `richmond heck naked-bacon finnebrogue gressingham birchwood ashfield ashfields
       boswell woodside willow-farm jolly-hog porky-whites danepak oakham black-farmer`,
     goods: `bacon beef chicken duck goose grouse guinea-fowl kidney lamb liver meat mutton
-      partridge pheasant pigeon pork poultry quail rabbit rib tripe turkey veal venison wing kebab
-      skewer streaky`,
+      partridge pheasant pigeon pork poultry quail rabbit rib tripe turkey veal venison wing
+      kebab skewer streaky`,
     hints: `breast fillet leg loin shoulder diced minced lean boneless skinless angus aberdeen
       hereford wagyu cumberland lincolnshire unsmoked butcher butchery halal corn-fed medallion
       roast roasting casserole sizzler grill outdoor bred`,
@@ -66,14 +67,14 @@ export const ENGLISH_FRESH: Vocabulary = {
   fish: {
     heads: `fishcake fish-cake salmon-fillet cod-fillet cod-loin haddock-fillet tuna-steak
       salmon-steak swordfish-steak smoked-salmon smoked-mackerel smoked-haddock mackerel-fillet
-      fish-pie-mix seafood-stick crab-stick crabstick king-prawn tiger-prawn lemon-sole dover-sole
-      rollmop kipper gravadlax gravlax fish-fillet`,
+      fish-pie-mix seafood-stick crab-stick crabstick king-prawn tiger-prawn lemon-sole
+      dover-sole rollmop kipper gravadlax gravlax fish-fillet`,
     brands: `saucy-fish fishmonger lighthouse-bay mowi`,
     goods: `basa bass bream calamari caviar clam cockle cod coley crab crayfish eel fish haddock
-      hake halibut herring hoki lobster langoustine mackerel monkfish mullet mussel octopus oyster
-      plaice pollock pollack prawn roe salmon scallop seabass sea-bass seabream sea-bream seafood
-      shrimp skate snapper sole sprat squid swordfish tilapia trout turbot whelk whitebait
-      whiting`,
+      hake halibut herring hoki lobster langoustine mackerel monkfish mullet mussel octopus
+      oyster plaice pollock pollack prawn roe salmon scallop seabass sea-bass seabream sea-bream
+      seafood shrimp skate snapper sole sprat squid swordfish tilapia trout turbot whelk
+      whitebait whiting`,
     hints: `atlantic pacific alaskan sockeye coldwater msc`,
   },
   dairy: {
@@ -100,10 +101,10 @@ export const ENGLISH_FRESH: Vocabulary = {
       yoplait yop happy-egg clarence-court burford-brown koko rude-health plenish nordpak danpak
       applewood port-salut saint-agur biotiful liberte collective woodcote merevale`,
     goods: `milk butter cheese egg cream sour-cream brie burrata caerphilly camembert cambozola
-      cheddar cheshire comte double-gloucester dolcelatte edam emmental emmentaler feta gorgonzola
-      gouda grana-padano gruyere halloumi havarti jarlsberg leicester maasdam manchego mascarpone
-      monterey-jack mozzarella paneer parmesan parmigiano pecorino provolone raclette reblochon
-      ricotta roquefort stilton taleggio wensleydale`,
+      cheddar cheshire comte double-gloucester dolcelatte edam emmental emmentaler feta
+      gorgonzola gouda grana-padano gruyere halloumi havarti jarlsberg leicester maasdam manchego
+      mascarpone monterey-jack mozzarella paneer parmesan parmigiano pecorino provolone raclette
+      reblochon ricotta roquefort stilton taleggio wensleydale`,
     hints: `dairy mature mild grated uht pint semi greek spread barista probiotic live soya
       free-range corner lactose pudding unsweetened`,
   },
@@ -151,44 +152,45 @@ export const ENGLISH_FRESH: Vocabulary = {
       jalfrezi madras vindaloo bhuna balti dopiaza rogan-josh tikka-masala chow-mein pad-thai
       katsu-curry chicken-curry beef-curry lamb-curry thai-curry green-curry vegetable-curry
       chicken-tikka butter-chicken hunters-chicken sweet-sour-chicken fried-rice chilli-carne
-      cottage-pie shepherds-pie fish-pie pie pasty quiche frittata omelette hotpot stew stroganoff
-      bourguignon goulash tagine casserole-meal jambalaya enchilada burrito quesadilla
+      cottage-pie shepherds-pie fish-pie pie pasty quiche frittata omelette hotpot stew
+      stroganoff bourguignon goulash tagine casserole-meal jambalaya enchilada burrito quesadilla
       macaroni-cheese mac-cheese cauliflower-cheese pasta-bake spaghetti-bolognese
-      spaghetti-carbonara sausage-mash toad-hole roast-dinner ready-meal meal-deal sandwich sarnie
-      sub blt sushi bento maki nigiri onigiri poke gyoza dumpling dim-sum bao spring-roll
+      spaghetti-carbonara sausage-mash toad-hole roast-dinner ready-meal meal-deal sandwich
+      sarnie sub blt sushi bento maki nigiri onigiri poke gyoza dumpling dim-sum bao spring-roll
       prawn-toast samosa bhaji pakora falafel arancini kiev kyiv schnitzel wellington dauphinoise
       gratin mash mashed-potato saag-aloo bombay-potato dhal daal pasta-salad chicken-salad
       caesar-salad tuna-salad couscous-salad noodle-salad grain-salad chicken-wrap duck-wrap
       caesar-wrap falafel-wrap fajita-wrap bean-wrap chicken-pasta tuna-pasta bacon-pasta
       steak-slice steak-bake chicken-bake onion-slice onion-roll egg-cress tuna-sweetcorn
       ham-cheese chicken-bacon ploughmans all-day-breakfast garlic-bread garlic-baguette
-      dough-ball mozzarella-stick slow-cooked pulled-pork rotisserie tofu tempeh seitan prawn-mayo
-      tuna-mayo chicken-mayo tuna-cucumber cheese-ham cheese-pickle egg-bacon chicken-stuffing
-      chicken-sweetcorn chicken-caesar chicken-noodle singapore-noodle chicken-chasseur
-      chicken-casserole beef-casserole sausage-casserole meatball-pasta chilli-rice potato-skin
-      loaded-skin mozzarella-bite halloumi-fries crispy-duck aromatic-duck food-go hot-chicken`,
+      dough-ball mozzarella-stick slow-cooked pulled-pork rotisserie tofu tempeh seitan
+      prawn-mayo tuna-mayo chicken-mayo tuna-cucumber cheese-ham cheese-pickle egg-bacon
+      chicken-stuffing chicken-sweetcorn chicken-caesar chicken-noodle singapore-noodle
+      chicken-chasseur chicken-casserole beef-casserole sausage-casserole meatball-pasta
+      chilli-rice potato-skin loaded-skin mozzarella-bite halloumi-fries crispy-duck
+      aromatic-duck food-go hot-chicken`,
     brands: `ginsters pukka-pie charlie-bigham bighams rustlers higgidy pizza-express pieminister
       cauldron tofoo itsu wasabi-sushi taiko yo-sushi fray-bentos pork-farms vivera beyond-meat
       wicked-kitchen plant-chef plant-pioneer kirstys`,
-    goods: `curry tikka masala carbonara bolognese margherita fajita shawarma gyros katsu teriyaki
-      meat-feast meal dinner quorn carne`,
+    goods: `curry tikka masala carbonara bolognese margherita fajita shawarma gyros katsu
+      teriyaki meat-feast meal dinner quorn carne`,
     hints: `stonebaked microwave microwaveable takeaway ready lunch triple bake hot-food vegan
       meat-free`,
   },
   frozen: {
-    heads: `ice-cream icecream gelato sorbet lolly ice-lolly ice-pop choc-ice ice-cube crushed-ice
-      sundae arctic-roll fish-finger fishfinger cod-finger oven-chip home-chip straight-cut
-      crinkle-cut-chip chunky-chip steak-cut-chip fries french-fry wedges hash-brown potato-waffle
-      croquette rosti onion-ring roast-potato yorkshire-pudding yorkshire-pud yorkshires nugget
-      dipper goujon popcorn-chicken chicken-finger scampi garden-pea petit-pois petits-pois
-      battered-cod battered-haddock battered-fish breaded-cod breaded-haddock steam-veg steamfresh
-      soft-scoop frozen-yogurt potato-smile crispy-pancake b-j chip-steak-cut mini-milk
-      fruit-split rocket-lolly potato-lattice chicken-dipper chicken-grill beef-grill mixed-veg
-      mixed-vegetable summer-berries smoothie-mix raspberry-ripple mint-choc-chip`,
+    heads: `ice-cream icecream gelato sorbet lolly ice-lolly ice-pop choc-ice ice-cube
+      crushed-ice sundae arctic-roll fish-finger fishfinger cod-finger oven-chip home-chip
+      straight-cut crinkle-cut-chip chunky-chip steak-cut-chip fries french-fry wedges hash-brown
+      potato-waffle croquette rosti onion-ring roast-potato yorkshire-pudding yorkshire-pud
+      yorkshires nugget dipper goujon popcorn-chicken chicken-finger scampi garden-pea petit-pois
+      petits-pois battered-cod battered-haddock battered-fish breaded-cod breaded-haddock
+      steam-veg steamfresh soft-scoop frozen-yogurt potato-smile crispy-pancake chip-steak-cut
+      mini-milk fruit-split rocket-lolly potato-lattice chicken-dipper chicken-grill beef-grill
+      mixed-veg mixed-vegetable summer-berries smoothie-mix raspberry-ripple mint-choc-chip`,
     brands: `birds-eye birdseye mccain aunt-bessies bessies goodfellas chicago-town ristorante
       youngs ben-jerrys haagen-dazs haagen carte-dor magnum cornetto solero twister calippo
       viennetta kellys mackies halo-top little-moons jude judes linda-mccartney findus
-      four-seasons gianni giannis gelatelli strong-roots swedish-glace carte-or`,
+      four-seasons gianni giannis gelatelli strong-roots swedish-glace carte-or b-j`,
     goods: `pea chip cone ice neapolitan`,
     hints: `battered breaded scoop oven walls`,
   },

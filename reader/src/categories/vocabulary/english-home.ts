@@ -6,8 +6,8 @@ export const ENGLISH_HOME: Vocabulary = {
       softener fabric-conditioner washing-up washing-liquid washing-powder washing-gel
       washing-capsule washing-pod dishwasher dishwash dish-soap rinse-aid dishwasher-salt
       stain-remover colour-catcher scent-booster dryer-sheet non-bio bio-powder bio-liquid
-      bio-capsule polish scourer scouring sponge-cloth dishcloth duster mop broom dustpan squeegee
-      rubber-glove household-glove microfibre air-freshener freshener aircare air-care
+      bio-capsule polish scourer scouring sponge-cloth dishcloth duster mop broom dustpan
+      squeegee rubber-glove household-glove microfibre air-freshener freshener aircare air-care
       toilet-block rim-block toilet-gel toilet-duck unblocker surface-wipe floor-wipe
       antibacterial-wipe antibacterial-spray kitchen-spray bathroom-spray surface-spray
       multi-surface multipurpose multi-purpose all-purpose-cloth soda-crystal ironing-water
@@ -27,15 +27,16 @@ export const ENGLISH_HOME: Vocabulary = {
       caddy-liner food-bag freezer-bag sandwich-bag roasting-bag carrier carrier-bag bag-life
       bag-charge paper-bag shopping-bag reusable-bag jute-bag tote battery light-bulb lightbulb
       led-bulb candle tealight tea-light diffuser wax-melt incense matches firelighter charcoal
-      briquette kindling coal cocktail-stick toothpick paper-plate paper-cup cake-case muffin-case
-      cupcake-case cake-tin loaf-tin baking-tray muffin-tray oven-tray roasting-tin frying-pan
-      saucepan wok colander sieve grater whisk spatula ladle tongs tin-opener corkscrew
-      chopping-board cutlery knife knives fork spoon teaspoon plate mug tumbler wine-glass jug
-      flask water-bottle water-filter coffee-filter lunch-box lunchbox container tupperware
-      tea-towel oven-glove apron tablecloth placemat coaster towel duvet pillow pillowcase bedding
-      fitted-sheet blanket cushion curtain doormat bath-mat hanger peg airer ironing-board bucket
-      basket storage vase photo-frame torch extension-lead fuse plug glue superglue sellotape
-      scissors twine toaster kettle blender air-fryer insecticide fly-spray shoe-polish`,
+      briquette kindling coal cocktail-stick toothpick paper-plate paper-cup cake-case
+      muffin-case cupcake-case cake-tin loaf-tin baking-tray muffin-tray oven-tray roasting-tin
+      frying-pan saucepan wok colander sieve grater whisk spatula ladle tongs tin-opener
+      corkscrew chopping-board cutlery knife knives fork spoon teaspoon plate mug tumbler
+      wine-glass jug flask water-bottle water-filter coffee-filter lunch-box lunchbox container
+      tupperware tea-towel oven-glove apron tablecloth placemat coaster towel duvet pillow
+      pillowcase bedding fitted-sheet blanket cushion curtain doormat bath-mat hanger peg airer
+      ironing-board bucket basket storage vase photo-frame torch extension-lead fuse plug glue
+      superglue sellotape scissors twine toaster kettle blender air-fryer insecticide fly-spray
+      shoe-polish`,
     brands: `andrex cushelle nicky regina plenty kleenex bacofoil duracell energizer eveready
       panasonic brita pyrex tefal sistema addis yankee korbond saxon floralys`,
     goods: `bag bin bulb bowl dish tray pan glass lighter liner sack tape hook straw glove brush
@@ -52,13 +53,13 @@ export const ENGLISH_HOME: Vocabulary = {
       toothpaste toothbrush mouthwash floss flosser interdental denture dental razor blade shave
       shaving moisturiser moisturising cleanser cleansing toner serum micellar micellar-water
       face-wash face-cream face-mask face-wipe facial face-cloth flannel day-cream night-cream
-      eye-cream foot-cream sun-cream suncream sunscreen sun-lotion sun-spray aftersun spf lip-balm
-      lipstick lip-gloss mascara eyeliner eyeshadow foundation concealer blusher bronzer makeup
-      make-up nail nail-polish tweezers cosmetic cotton-wool cotton-bud cotton-pad cotton-ball
-      tampon sanitary sanitary-towel ultra-towel night-towel maxi-towel pantyliner panty-liner
-      incontinence condom lubricant pregnancy-test paracetamol ibuprofen aspirin codeine
-      antihistamine cetirizine loratadine hayfever allergy antacid indigestion heartburn laxative
-      loperamide decongestant nasal cough cough-syrup cold-flu lozenge throat painkiller
+      eye-cream foot-cream sun-cream suncream sunscreen sun-lotion sun-spray aftersun spf
+      lip-balm lipstick lip-gloss mascara eyeliner eyeshadow foundation concealer blusher bronzer
+      makeup make-up nail nail-polish tweezers cosmetic cotton-wool cotton-bud cotton-pad
+      cotton-ball tampon sanitary sanitary-towel ultra-towel night-towel maxi-towel pantyliner
+      panty-liner incontinence condom lubricant pregnancy-test paracetamol ibuprofen aspirin
+      codeine antihistamine cetirizine loratadine hayfever allergy antacid indigestion heartburn
+      laxative loperamide decongestant nasal cough cough-syrup cold-flu lozenge throat painkiller
       pain-relief plaster bandage antiseptic ointment eye-drop thermometer vitamin multivitamin
       supplement cod-liver-oil fish-oil omega magnesium zinc glucosamine folic caplet medicine
       petroleum-jelly toiletry toiletries femcare haircare skincare suncare oralcare healthcare
@@ -70,23 +71,23 @@ export const ENGLISH_HOME: Vocabulary = {
       schwarzkopf wella clairol vosene silvikrin elnett mitchum right-guard soft-gentle impulse
       colgate sensodyne aquafresh oral-b macleans arm-hammer corsodyl listerine dentek tepe
       fixodent steradent gillette venus wilkinson veet always bodyform tampax lil-lets lillets
-      carefree tena durex nurofen panadol anadin lemsip beechams benylin covonia strepsils lockets
-      halls soothers vicks olbas sudafed piriton piriteze gaviscon rennie imodium senokot voltarol
-      deep-heat savlon germolene elastoplast compeed optrex berocca centrum seven-seas vitabiotics
-      rimmel maybelline max-factor carmex lacura cien alka-seltzer oreal h-s`,
+      carefree tena durex nurofen panadol anadin lemsip beechams benylin covonia strepsils
+      lockets halls soothers vicks olbas sudafed piriton piriteze gaviscon rennie imodium senokot
+      voltarol deep-heat savlon germolene elastoplast compeed optrex berocca centrum seven-seas
+      vitabiotics rimmel maybelline max-factor carmex lacura cien alka-seltzer oreal h-s`,
     goods: `lotion balm scrub hair skin face body lip bath pad relief`,
-    hints: `gel beauty health pharmacy sensitive men aloe tablet capsule whitening simple hand eye
-      foot`,
+    hints: `gel beauty health pharmacy sensitive men aloe tablet capsule whitening simple hand
+      eye foot`,
   },
   baby: {
     heads: `nappy nappies diaper nappy-sack nappy-bag nappy-cream nappy-pants baby-wipe baby-food
       baby-milk baby-rice baby-porridge baby-bath baby-shampoo baby-oil baby-lotion baby-powder
-      baby-wash baby-bottle baby-snack baby-pouch baby-dry infant infant-milk follow-on growing-up
-      formula toddler newborn soother dummy teat teether teething bib rusk pull-up swim-pants
-      breast-pad steriliser sterilising weaning muslin`,
+      baby-wash baby-bottle baby-snack baby-pouch baby-dry infant infant-milk follow-on
+      growing-up formula toddler newborn soother dummy teat teether teething bib rusk pull-up
+      swim-pants breast-pad steriliser sterilising weaning muslin`,
     brands: `pampers huggies aptamil cow-gate sma kendamil hipp ellas ellas-kitchen organix
-      kiddylicious piccolo-baby farleys little-angels little-ones fred-flo mamia lupilu waterwipes
-      tommee-tippee sudocrem bepanthen metanium calpol infacol childs-farm`,
+      kiddylicious piccolo-baby farleys little-angels little-ones fred-flo mamia lupilu
+      waterwipes tommee-tippee sudocrem bepanthen metanium calpol infacol childs-farm`,
     hints: `baby johnsons`,
   },
   pets: {
@@ -94,8 +95,8 @@ export const ENGLISH_HOME: Vocabulary = {
       suet-ball mealworm fish-food rabbit-food hamster guinea-pig poop-bag poo-bag flea wormer
       catnip rawhide gravy-bone dental-stick`,
     brands: `whiskas felix sheba gourmet-perle gourmet-gold go-cat purina iams dreamies catsan
-      kitekat applaws webbox pedigree bakers-complete cesar winalot chappie harringtons wagg bonio
-      markies schmackos dentastix jumbone lilys-kitchen forthglade vitacat earls coshida`,
+      kitekat applaws webbox pedigree bakers-complete cesar winalot chappie harringtons wagg
+      bonio markies schmackos dentastix jumbone lilys-kitchen forthglade vitacat earls coshida`,
     hints: `pouch`,
   },
   other: {

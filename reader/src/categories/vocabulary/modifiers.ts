@@ -36,8 +36,8 @@ export const MODIFIERS: readonly Modifier[] = [
   },
   {
     en: 'tinned canned tin brine pickled juice syrup sauce oil',
-    es: `lata llauna conserva escabeche escabetx almibar almivar jugo aceite oli tarro frasco bote
-      vinagre encurtido`,
+    es: `lata llauna conserva escabeche escabetx almibar almivar jugo aceite oli tarro frasco
+      bote vinagre encurtido`,
     from: ['fruit_veg', 'fish'],
     to: 'tins_jars',
   },

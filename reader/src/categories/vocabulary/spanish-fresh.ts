@@ -5,24 +5,25 @@ export const SPANISH_FRESH: Vocabulary = {
     heads: `judia-verde judia-plana judia-redonda judia-perona judia-bobby esparrago-verde
       esparrago-triguero ajo-tierno brote-tierno hoja-roble piel-sapo cuatro-estaciones
       col-bruselas maiz-mazorca fruta-pasion fruteria verduleria mezcla-gourmet ensalada-gourmet
-      preparado-verdura corazon-lechuga corazon-cogollo corazon-romana sopa-juliana verdura-caldo`,
+      preparado-verdura corazon-lechuga corazon-cogollo corazon-romana sopa-juliana
+      verdura-caldo`,
     brands: `florette zespri bonnysa marlene pink-lady primaflor verdifresh`,
     goods: `acelga achicoria aguacate ajete ajo albahaca albaricoque alcachofa apio arandano
-      banana batata berenjena berro berza bimi boletus boniato borraja breva brocoli broculi brote
-      calabacin calabaza canonigo caqui kaki carambola cardo castana cebolla cebolleta cebollino
-      cereza champinon chalota chirimoya chirivia cilantro ciruela clementina clemenvilla coco
-      cogollo col coliflor colinabo endibia endivia eneldo ensalada escarola esparrago espinaca
-      frambuesa fresa freson fruta germinado girgola granada grelo grosella guayaba haba
-      hierbabuena higo hinojo hortaliza iceberg jengibre judia kale kiwi kumato lechuga lichi lima
-      limon lombarda mandarina mango manzana maracuya mazorca melocoton melon menta mezclum mora
-      nabo naranja nectarina niscalo nispero papa papaya paraguaya paraguayo patata pepino pera
-      perejil persimon picota pimiento pina pitahaya platano platerina pomelo portobello puerro
-      rabanito rabano remolacha repollo romanesco rucula sandia seta shiitake tirabeque tomate
-      triguero uva verdura yuca zanahoria cherry pimiento-italiano calcot ajoporro bubango
-      pamplina acedera alfalfa tomatito cebollon physalis kumquat endrina`,
+      banana batata berenjena berro berza bimi boletus boniato borraja breva brocoli broculi
+      brote calabacin calabaza canonigo caqui kaki carambola cardo castana cebolla cebolleta
+      cebollino cereza champinon chalota chirimoya chirivia cilantro ciruela clementina
+      clemenvilla coco cogollo col coliflor colinabo endibia endivia eneldo ensalada escarola
+      esparrago espinaca frambuesa fresa freson fruta germinado girgola granada grelo grosella
+      guayaba haba hierbabuena higo hinojo hortaliza iceberg jengibre judia kale kiwi kumato
+      lechuga lichi lima limon lombarda mandarina mango manzana maracuya mazorca melocoton melon
+      menta mezclum mora nabo naranja nectarina niscalo nispero papa papaya paraguaya paraguayo
+      patata pepino pera perejil persimon picota pimiento pina pitahaya platano platerina pomelo
+      portobello puerro rabanito rabano remolacha repollo romanesco rucula sandia seta shiitake
+      tirabeque tomate triguero uva verdura yuca zanahoria cherry pimiento-italiano calcot
+      ajoporro bubango pamplina acedera alfalfa tomatito cebollon physalis kumquat endrina`,
     hints: `granel malla manojo golden fuji gala reineta granny conferencia ercolina blanquilla
-      canario raf rama romana batavia galia cantalupo padron lamuyo moscatel hass huerta temporada
-      juliana florete`,
+      canario raf rama romana batavia galia cantalupo padron lamuyo moscatel hass huerta
+      temporada juliana florete`,
   },
   meat: {
     heads: `carne-picada picada-mixta picada-vacuno picada-cerdo burger-meat cinta-lomo
@@ -45,12 +46,12 @@ export const SPANISH_FRESH: Vocabulary = {
   },
   fish: {
     heads: `pez-espada lomo-salmon lomo-bacalao lomo-merluza lomo-atun lomo-bonito filete-atun
-      atun-fresco atun-rojo miga-bacalao salmon-ahumado bacalao-ahumado palito-mar palito-cangrejo
-      buey-mar sardina-fresca mejillon-fresco mejillon-vivo pescaderia escalopin-salmon
-      burger-salmon burger-merluza preparado-paella cola-rape cola-gambon cola-gamba
-      cola-langostino cola-merluza lomo-emperador lomo-dorada lomo-lubina carne-mejillon
-      preparado-marisco salpicon-marisco delicia-mar muslito-surimi tubo-pota tubo-calamar
-      filete-gallo medallon-merluza`,
+      atun-fresco atun-rojo miga-bacalao salmon-ahumado bacalao-ahumado palito-mar
+      palito-cangrejo buey-mar sardina-fresca mejillon-fresco mejillon-vivo pescaderia
+      escalopin-salmon burger-salmon burger-merluza preparado-paella cola-rape cola-gambon
+      cola-gamba cola-langostino cola-merluza lomo-emperador lomo-dorada lomo-lubina
+      carne-mejillon preparado-marisco salpicon-marisco delicia-mar muslito-surimi tubo-pota
+      tubo-calamar filete-gallo medallon-merluza`,
     brands: `krissia aguinaga`,
     goods: `abadejo acedia almeja anguila angula angurina bacaladilla bacalao besugo bigaro
       bogavante boqueron breca cabracho calamar canailla cangrejo carabinero cazon centollo
@@ -93,33 +94,33 @@ export const SPANISH_FRESH: Vocabulary = {
       bollito bollo brioche brownie candeal chapata chapatina coca colin croissant cruasan crepe
       donut ensaimada fajita farton flauta focaccia gofre hogaza hojaldrito magdalena medianoche
       molde mollete muffin napolitana palmera palmerita pan panecillo panettone pastel pastelito
-      payes pepito pestino picatoste pico piquito pistola pita pulga pulguita quesada regana rosca
-      rosco roscon rosquilla rosquilleta sobao tarta tartaleta torrija torta tostada valenciana
-      viena wrap bunuelo trenza caracola lazo-hojaldre coca-azucar empanadico valencianas
-      hojaldrina mantecada sobaos chapatita rustico pulguitas bastones rebanada panecito crouton
-      piquitos barra-pan barrita-pan mini-barra`,
+      payes pepito pestino picatoste pico piquito pistola pita pulga pulguita quesada regana
+      rosca rosco roscon rosquilla rosquilleta sobao tarta tartaleta torrija torta tostada
+      valenciana viena wrap bunuelo trenza caracola lazo-hojaldre coca-azucar empanadico
+      valencianas hojaldrina mantecada sobaos chapatita rustico pulguitas bastones rebanada
+      panecito crouton piquitos barra-pan barrita-pan mini-barra`,
     hints: `rustica horno masa-madre centeno integral multicereal hojaldrada`,
   },
   deli: {
-    heads: `lomo-embuchado lomo-curado lomo-iberico lomo-cebo lomo-sajonia cana-lomo cabecero-lomo
-      pechuga-pavo cabeza-jabali queso-cerdo longaniza-seca longaniza-pascua crema-sobrasada
-      crema-york boqueron-vinagre charcuteria cocido-extra pavo-loncha pavo-fina lomo-pavo
-      pechuga-braseada tabla-iberico surtido-iberico viruta-jamon salchicha-frankfurt
+    heads: `lomo-embuchado lomo-curado lomo-iberico lomo-cebo lomo-sajonia cana-lomo
+      cabecero-lomo pechuga-pavo cabeza-jabali queso-cerdo longaniza-seca longaniza-pascua
+      crema-sobrasada crema-york boqueron-vinagre charcuteria cocido-extra pavo-loncha pavo-fina
+      lomo-pavo pechuga-braseada tabla-iberico surtido-iberico viruta-jamon salchicha-frankfurt
       salchicha-viena salchicha-cocida longaniza-aperitivo`,
-    brands: `campofrio elpozo pozo navidul revilla argal noel boadas espuna oscar-mayer piara apis
-      incarlopsa`,
-    goods: `aceituna bratwurst catalana cecina chicharron chopped chorizo embutido espetec fiambre
-      foie frankfurt fuet guacamole hummus jamon lacon lomito morcon mortadela oliva paleta
-      pastrami pate pepperoni salami salchichon sobrasada york`,
+    brands: `campofrio elpozo pozo navidul revilla argal noel boadas espuna oscar-mayer piara
+      apis incarlopsa`,
+    goods: `aceituna bratwurst catalana cecina chicharron chopped chorizo embutido espetec
+      fiambre foie frankfurt fuet guacamole hummus jamon lacon lomito morcon mortadela oliva
+      paleta pastrami pate pepperoni salami salchichon sobrasada york`,
     hints: `iberico serrano bellota cebo loncha loncheado taquito taco sarta curado realvalle`,
   },
   ready_meals: {
     heads: `tortilla-patata tortilla-cebolla tortilla-espanola tortilla-fresca pollo-asado
-      pollo-curry ensalada-cesar ensalada-pasta ensalada-rusa ensalada-cangrejo ensalada-americana
-      arroz-negro arroz-banda macarron-bolonesa crema-calabaza crema-calabacin crema-verdura
-      crema-seta crema-champinon crema-esparrago crema-marisco crema-puerro rollito-primavera
-      plato-preparado listo-comer costilla-barbacoa patata-brava patata-alioli san-jacobo
-      cordon-bleu`,
+      pollo-curry ensalada-cesar ensalada-pasta ensalada-rusa ensalada-cangrejo
+      ensalada-americana arroz-negro arroz-banda macarron-bolonesa crema-calabaza crema-calabacin
+      crema-verdura crema-seta crema-champinon crema-esparrago crema-marisco crema-puerro
+      rollito-primavera plato-preparado listo-comer costilla-barbacoa patata-brava patata-alioli
+      san-jacobo cordon-bleu`,
     brands: `tarradellas buitoni alvalle carretilla palacios heura`,
     goods: `ajoblanco burrito calzone canelon empanada empanadilla ensaladilla falafel gazpacho
       gyoza kebab lasana maki migas moussaka musaka paella pizza poke quiche risotto roti
@@ -131,8 +132,9 @@ export const SPANISH_FRESH: Vocabulary = {
       palito-merluza aro-cebolla calamar-romana anilla-romana bombon-almendrado bombon-helado
       tarta-helada sandwich-nata mini-bombon almendrado patata-corte verdura-asada
       parrillada-verdura espinaca-porcion cebolla-troceada ajo-troceado figurita-merluza`,
-    brands: `findus frudesa pescanova cocinera maheso fripozo mccain frigo magnum cornetto calippo
-      haagen-dazs carte-dor maxibon pirulo kalise menorquina ristorante gelatelli sirena carte-or`,
+    brands: `findus frudesa pescanova cocinera maheso fripozo mccain frigo magnum cornetto
+      calippo haagen-dazs carte-dor maxibon pirulo kalise menorquina ristorante gelatelli sirena
+      carte-or`,
     goods: `churro cono croqueta cubito cucurucho granizado guisante helado hielo menestra nugget
       polo porra salteado sorbete varita finger`,
     hints: `rebozado empanado prefrito`,

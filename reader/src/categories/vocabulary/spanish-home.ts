@@ -9,9 +9,10 @@ export const SPANISH_HOME: Vocabulary = {
       percarbonato plumero quitagrasas quitamanchas recogedor salfuman sosa suavizante
       vitroceramica agua-destilada agua-plancha agua-fuerte vinagre-limpieza alcohol-limpieza
       jabon-marsella jabon-ropa jabon-lavadora gel-wc disco-wc colgador-wc pastilla-wc
-      gel-lavavajillas sal-lavavajillas fibra-verde toallita-atrapacolor guante-goma guante-fregar
-      lavavajillas-maquina detergente-liquido recambio-fregona limpia-cristal quita-grasa
-      borrador-magico capsula-ropa toallita-limpiadora spray-ambientador mikado-ambientador`,
+      gel-lavavajillas sal-lavavajillas fibra-verde toallita-atrapacolor guante-goma
+      guante-fregar lavavajillas-maquina detergente-liquido recambio-fregona limpia-cristal
+      quita-grasa borrador-magico capsula-ropa toallita-limpiadora spray-ambientador
+      mikado-ambientador`,
     brands: `ariel skip wipp dixan colon norit micolor perlan mimosin vernel lenor fairy mistol
       finish somat calgon neutrex don-limpio cillit viakal sanytol asevi tenn volvone cristasol
       pronto pato-wc bref harpic vanish kalia vileda scotch-brite spontex ballerina swiffer
@@ -23,15 +24,15 @@ export const SPANISH_HOME: Vocabulary = {
   },
   household: {
     heads: `papel-higienico papel-cocina papel-aluminio papel-horno papel-vegetal papel-film
-      papel-hogar papel-humedo rollo-cocina rollo-hogar bolsa-basura saco-basura bolsa-congelacion
-      bolsa-plastico bolsa-papel bolsa-rafia bolsa-compra bolsa-reciclada bolsa-reutilizable
-      bolsa-camiseta bolsa-zip bolsa-bocadillo bolsa-isotermica filtro-cafe molde-aluminio
-      pastilla-encendido aluminio barreno basura bombilla cacerola cafetera carbon cazo cazuela
-      cerilla colador cubierto cuchara cucharilla cuchillo encendedor fiambrera film fosforo
-      hermetico higienico jarra lena mantel mechero menaje mondadientes olla pajita palillo percha
-      pila pinza sabana sarten servilleta taper tendedero tenedor toalla tupper vela almohada
-      cojin manta pegamento enchufe linterna bolsa-hielo bolsa-asa bolsa-conservacion plato-carton
-      plato-llano plato-hondo plato-postre vaso-carton`,
+      papel-hogar papel-humedo rollo-cocina rollo-hogar bolsa-basura saco-basura
+      bolsa-congelacion bolsa-plastico bolsa-papel bolsa-rafia bolsa-compra bolsa-reciclada
+      bolsa-reutilizable bolsa-camiseta bolsa-zip bolsa-bocadillo bolsa-isotermica filtro-cafe
+      molde-aluminio pastilla-encendido aluminio barreno basura bombilla cacerola cafetera carbon
+      cazo cazuela cerilla colador cubierto cuchara cucharilla cuchillo encendedor fiambrera film
+      fosforo hermetico higienico jarra lena mantel mechero menaje mondadientes olla pajita
+      palillo percha pila pinza sabana sarten servilleta taper tendedero tenedor toalla tupper
+      vela almohada cojin manta pegamento enchufe linterna bolsa-hielo bolsa-asa
+      bolsa-conservacion plato-carton plato-llano plato-hondo plato-postre vaso-carton`,
     brands: `scottex colhogar foxy renova kleenex albal handy-bag duracell energizer varta brita
       tefal pyrex luminarc`,
     goods: `panuelo papel rollo vaso taza`,
@@ -58,8 +59,8 @@ export const SPANISH_HOME: Vocabulary = {
     brands: `nivea dove sanex rexona axe byly lactovit moussel heno-pravia natural-honey
       instituto-espanol pantene elvive fructis garnier loreal tresemme syoss llongueras giorgi
       nelly colgate sensodyne oral-b signal licor-polo binaca parodontax listerine lacer gillette
-      wilkinson venus veet evax ausonia tampax tena indasec durex control hansaplast compeed isdin
-      ecran deliplus cien bodyplus kyrey oreal`,
+      wilkinson venus veet evax ausonia tampax tena indasec durex control hansaplast compeed
+      isdin ecran deliplus cien bodyplus kyrey oreal`,
     goods: `algodon balsamo cepillo colageno deo esponja espuma gel jabon magnesio melatonina
       vitamina alcohol`,
     hints: `crema corporal facial capilar dental bucal cabello pelo piel labio una dermo aloe
@@ -68,8 +69,8 @@ export const SPANISH_HOME: Vocabulary = {
   baby: {
     heads: `panal potito papilla tarrito biberon chupete tetina babero leche-continuacion
       leche-crecimiento leche-inicio leche-infantil toallita-infantil bolsita-fruta crema-panal`,
-    brands: `dodot chelino huggies hero-baby nutriben blevit blemil almiron nidina nativa naturnes
-      smileat nenuco denenes mustela suavinex lupilu`,
+    brands: `dodot chelino huggies hero-baby nutriben blevit blemil almiron nidina nativa
+      naturnes smileat nenuco denenes mustela suavinex lupilu`,
     goods: `toallita`,
     hints: `infantil junior talla peque`,
   },

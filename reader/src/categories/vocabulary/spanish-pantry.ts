@@ -18,8 +18,8 @@ export const SPANISH_PANTRY: Vocabulary = {
       aceituna-negra manzanilla-hueso filete-anchoa filete-caballa tomate-natural-triturado
       esparrago-corto esparrago-grueso esparrago-mediano champinon-entero remolacha-rallada
       zanahoria-rallada brote-soja calamar-tinta calamar-salsa`,
-    brands: `calvo isabel rianxeira albo cuca miau escuris dani litoral orlando solis hida cidacos
-      bonduelle gigante-verde espanola fragata serpis jolca rioverde aneto`,
+    brands: `calvo isabel rianxeira albo cuca miau escuris dani litoral orlando solis hida
+      cidacos bonduelle gigante-verde espanola fragata serpis jolca rioverde aneto`,
     goods: `alcaparra altramuz alubia anchoa atun banderilla berberecho bonito caballa caldo
       cebollita conserva consome encurtido fabada fabe frijol fritada garbanzo guindilla
       habichuela judion legumbre lenteja maiz melva navaja palmito pepinillo piparra piquillo
@@ -31,12 +31,12 @@ export const SPANISH_PANTRY: Vocabulary = {
       crema-balsamica crema-vinagre ajo-perejil ali-oli virgen-extra oliva-virgen oliva-suave
       oliva-intenso tinta-calamar cebolla-frita aceite-oliva aceite-girasol picada-ajo ajo-molido
       ajo-granulado cebolla-polvo perejil-hoja limon-exprimido salsa-soja`,
-    brands: `carbonell koipe koipesol coosur hojiblanca ybarra masia calve ligeresa musa hellmanns
-      prima chovi avecrem starlux carmencita ducros tabasco kikkoman kania olisone`,
+    brands: `carbonell koipe koipesol coosur hojiblanca ybarra masia calve ligeresa musa
+      hellmanns prima chovi avecrem starlux carmencita ducros tabasco kikkoman kania olisone`,
     goods: `aceite aderezo alino alioli allioli aove azafran bechamel canela cardamomo cayena
       chimichurri clavo colorante comino condimento curcuma curry especia estragon ketchup laurel
-      mahonesa mayonesa mojo mostaza nora oregano pesto pimenton pimienta romero romesco sal salsa
-      sazonador tahini tomillo vinagre vinagreta`,
+      mahonesa mayonesa mojo mostaza nora oregano pesto pimenton pimienta romero romesco sal
+      salsa sazonador tahini tomillo vinagre vinagreta`,
     hints: `girasol modena balsamico molinillo bocabajo virgen knorr heinz`,
   },
   breakfast_baking: {
@@ -65,9 +65,9 @@ export const SPANISH_PANTRY: Vocabulary = {
       gublins facundo frit-ravich vicente-vidal borges gullon cuetara fontaneda artiach marbu
       chiquilin dinosaurus tosta-rica tostarica principe oreo filipinos chips-ahoy campurrianas
       belvita lotus mikado tuc milka valor lindt lindor suchard kinder ferrero raffaello kitkat
-      kit-kat twix snickers toblerone lacasa lacasitos conguitos huesitos tirma almendro delaviuda
-      haribo fini chupa-chups sugus trident orbit smint halls ricola mentos werthers bicentury
-      sondey alesto fin-carre snack-day`,
+      kit-kat twix snickers toblerone lacasa lacasitos conguitos huesitos tirma almendro
+      delaviuda haribo fini chupa-chups sugus trident orbit smint halls ricola mentos werthers
+      bicentury sondey alesto fin-carre snack-day`,
     goods: `alfajor almendra anacardo aperitivo avellana barquillo barrita bombon cacahuete
       caramelo chicle chip chocolate chocolatina chuche coctel cookie corteza cracker crocanti
       datil digestive galleta galletita garrapinada golosina gominola gragea gusanito kiko
@@ -104,12 +104,12 @@ export const SPANISH_PANTRY: Vocabulary = {
     brands: `mahou cruzcampo estrella-galicia estrella-damm estrella damm voll-damm san-miguel
       alhambra amstel heineken ambar aguila moritz turia keler xibeca coronita corona desperados
       franziskaner paulaner leffe guinness budweiser buckler skol steinburg argus perlenbacher
-      aurum freixenet codorniu juve-camps jaume-serra gaitero faustino campo-viejo marques-caceres
-      marques-riscal protos cune coto beronia ramon-bilbao vina-albali pata-negra sangre-toro
-      barbadillo tio-pepe croft martini cinzano aperol campari larios beefeater seagrams tanqueray
-      bombay puerto-indias brugal barcelo cacique negrita bacardi havana arehucas ballantines dyc
-      johnnie-walker cutty-sark jack-daniels absolut smirnoff eristoff baileys ruavieja soberano
-      veterano magno terry jagermeister`,
+      aurum freixenet codorniu juve-camps jaume-serra gaitero faustino campo-viejo
+      marques-caceres marques-riscal protos cune coto beronia ramon-bilbao vina-albali pata-negra
+      sangre-toro barbadillo tio-pepe croft martini cinzano aperol campari larios beefeater
+      seagrams tanqueray bombay puerto-indias brugal barcelo cacique negrita bacardi havana
+      arehucas ballantines dyc johnnie-walker cutty-sark jack-daniels absolut smirnoff eristoff
+      baileys ruavieja soberano veterano magno terry jagermeister`,
     goods: `aguardiente albarino amontillado anis brandy brut cabernet cava cerveza champan
       champagne chardonnay conac crianza espumoso frizzante garnacha gin ginebra godello jerez
       lager lambrusco licor mencia merlot mistela mojito monastrell oloroso oporto orujo pacharan
