@@ -22,11 +22,16 @@ async function post(url: string, body: unknown, token = ''): Promise<unknown> {
   return response.json();
 }
 
-export async function createAccount(serverUrl: string, locale: Locale = 'en'): Promise<Account> {
-  const login = {
-    email: `shopper-${randomUUID().slice(0, 6)}@example.com`,
-    password: randomUUID(),
-  };
+const randomLogin = (): Login => ({
+  email: `shopper-${randomUUID().slice(0, 6)}@example.com`,
+  password: randomUUID(),
+});
+
+export async function createAccount(
+  serverUrl: string,
+  locale: Locale = 'en',
+  login = randomLogin(),
+): Promise<Account> {
   const reply = await post(`${serverUrl}/auth/register`, {
     ...login,
     locale,

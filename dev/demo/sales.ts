@@ -5,7 +5,7 @@ import { addDays, type Day, type WallClock } from '@capazo/core/time';
 import { groceryBasket, otherBasket } from './baskets';
 import { Dice } from './dice';
 import { SPAIN } from './markets/es';
-import type { Grocer, Market, OtherShop } from './markets/types';
+import type { Market, Shop } from './markets/types';
 import { UK } from './markets/uk';
 import { stockShelves, type Shelves } from './shelves';
 
@@ -25,7 +25,7 @@ export interface HistoryOptions {
 export interface Sale {
   id: string;
   market: Market;
-  shop: Grocer | OtherShop;
+  shop: Shop;
   kind: ReceiptKind;
   purchasedAt: WallClock;
   lines: ExtractedLine[];

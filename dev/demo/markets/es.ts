@@ -127,7 +127,7 @@ export const SPAIN: Market = {
       ['Fuet', 'FUET', '170g', 1.95, 1],
     ],
     ready_meals: [
-      ['Gazpacho', 'GAZPACHO', '1L', 1.9, 2],
+      ['Gazpacho', 'GAZPACHO SUAVE', '1L', 1.9, 2],
       ['Tortilla de patata', 'TORTILLA PATATA', '600g', 2.8, 1],
     ],
     frozen: [

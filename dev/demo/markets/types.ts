@@ -6,6 +6,8 @@ export interface Shop {
   chainKey: string | null;
   /** The rows at the top of its receipts. */
   letterhead: readonly string[];
+  /** How it prints a loyalty saving, if it gives any. */
+  loyalty?: string;
 }
 
 export interface Grocer extends Shop {
@@ -15,8 +17,6 @@ export interface Grocer extends Shop {
   dearness: number;
   /** The last digits on which its prices end. */
   endings: readonly number[];
-  /** How it prints a loyalty saving, if it gives any. */
-  loyalty?: string;
   tillName: (names: { name: string; short: string; pack: string }) => string;
 }
 

@@ -120,7 +120,7 @@ export const UK: Market = {
     bakery: [
       ['Wholemeal Bread', 'W/MEAL BREAD', '800g', 1.25, 7],
       ['Sourdough Loaf', 'SOURDOUGH LOAF', '400g', 2.2, 2],
-      ['Croissants', 'CROISSANTS', 'x4', 1.9, 2],
+      ['Croissants', 'FRENCH CROISSANTS', 'x4', 1.9, 2],
       ['Crumpets', 'CRUMPETS', 'x6', 0.65, 1],
     ],
     deli: [
