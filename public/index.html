@@ -24,6 +24,7 @@
       }
       #root {
         display: flex;
+        overflow: clip;
       }
       #root:empty {
         background: url('/icons/icon-192.png') center / 96px no-repeat;
