@@ -44,7 +44,7 @@ export class Accounts {
     if (this.byEmail.get(details.email)?.deleted === false) throw new Refusal('email_taken');
     const [id, now, ledger] = [randomUUID(), this.now(), new Ledger()];
     const currency = details.currency ?? defaultCurrency(details.locale);
-    const defaults = { id, theme: 'system', notifyEnabled: false, createdAt: now, updatedAt: now };
+    const defaults = { id, theme: 'system', notifyEnabled: true, createdAt: now, updatedAt: now };
     ledger.write('users', userSchema.parse({ ...defaults, ...details, currency }));
     const scans = new Scans(ledger, this.now);
     this.byEmail.set(details.email, { id, password, deleted: false, ledger, scans });

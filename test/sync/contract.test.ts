@@ -59,7 +59,12 @@ describe.each([
   describe('accounts', () => {
     test('registers once and signs in, whatever the case of the address', async () => {
       const { login, user } = await signUp();
-      expect(user).toMatchObject({ email: login.email, locale: 'es', currency: 'EUR' });
+      expect(user).toMatchObject({
+        email: login.email,
+        locale: 'es',
+        currency: 'EUR',
+        notifyEnabled: true,
+      });
       const again = await visitor.login({ ...login, email: ` ${login.email.toUpperCase()} ` });
       expect(again.user).toEqual(user);
       await refusal(visitor.register(registration(login)), 409, 'email_taken');

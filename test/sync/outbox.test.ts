@@ -98,6 +98,17 @@ describe('conflicts', () => {
     expect(phone.state.receipts[id].total).toBe(300);
   });
 
+  test('an edit made while an older version is being pulled is kept', async () => {
+    const id = await shared(100);
+    await tablet.edit(id, 200);
+    await tablet.sync();
+    server.clock.pass(MINUTE);
+    phone.once('GET /sync', (send) => phone.edit(id, 300).then(send));
+    await phone.sync();
+    await tablet.sync();
+    expect(tablet.state.receipts[id].total).toBe(300);
+  });
+
   test('a device adopts the stamp that the server gave its edit', async () => {
     phone.skew = 5 * HOUR;
     const id = await phone.typeIn(100);

@@ -137,6 +137,17 @@ test.each([
   expect(finished).toEqual([]);
 });
 
+test('a result never replaces what was typed, even under an earlier stamp', async () => {
+  const id = await phone.scan({ total: 240 });
+  server.clock.pass(MINUTE);
+  phone.once('POST /receipts', FAULTS.lostReply);
+  await expect(phone.sync()).rejects.toThrow('unreachable');
+  phone.skew = -DAY;
+  phone.once('GET /sync', (send) => phone.edit(id, 777).then(send));
+  await phone.sync();
+  expect((await Device.signedIn(server, phone.login)).state.receipts[id].total).toBe(777);
+});
+
 test('a queued receipt that is typed in keeps its photo and costs no scan', async () => {
   const id = await phone.scan({ total: 240 });
   await phone.edit(id, 777);
