@@ -1,79 +1,92 @@
-import { LIMITS } from '@capazo/core/entities';
+import { LIMITS, type ReceiptKind } from '@capazo/core/entities';
 import { NOT_A_RECEIPT, type ExtractedLine, type Extraction } from '@capazo/core/extraction';
-import { minorToMills, toMinor } from '@capazo/core/money';
+import { toQuantity } from '@capazo/core/money';
 
-import { categorise } from '../categories';
+import { categorise, respell } from '../categories';
 import { InputError } from '../errors';
+import { interpretJoined } from '../join';
+import { doubtfulCells, isDated, isSound, rereadRows } from '../reconcile/reread';
 import type { Row, Sheet } from '../rows/types';
+import { wallClockOf } from './dates';
+import { NAME_REACH } from './items';
+import { kindOf } from './kind';
+import type { Draft } from './lines';
+import { interpret, type Receipt } from './receipt';
+import { isPlainly } from './roles';
+import { storeNameOf } from './store';
+import { isReceipt } from './verdict';
 
-const CHAINS = [
-  ['tesco', 'Tesco', /tesco/i],
-  ['sainsburys', "Sainsbury's", /sainsbury/i],
-  ['mercadona', 'Mercadona', /mercadona/i],
-  ['lidl', 'Lidl', /lidl/i],
-] as const;
-const PRICED = /^(.*?)\s+(-?)\D?(\d{1,5})([.,])(\d\d)(?:\s*[A-Z])?$/;
-const TOTAL = /^(\d+\s*)?(t[o0]tal|balance\s*due)/i;
-const DATE = /([0-2]\d|3[01])[/.-](0\d|1[0-2])[/.-](?:20)?(\d\d)\s*((?:[01]\d|2[0-3]):[0-5]\d)/;
+/** A line takes a few rows at most, so that more rows than this are refused unread. */
+const MOST_ROWS = 5 * LIMITS.linesPerReceipt;
 
-function parse(rows: Row[]): Extraction {
-  const texts = rows.map((row) => row.cells.map((cell) => cell.text).join(' '));
-  const lines: ExtractedLine[] = [];
-  let total = null;
-  let currency = 'GBP';
-  for (const text of texts) {
-    const [, name, minus, whole, point, fraction] = PRICED.exec(text) ?? [];
-    if (name === undefined) continue;
-    const amount = toMinor(Number(`${whole}.${fraction}`));
-    if (point === ',') currency = 'EUR';
-    if (TOTAL.test(name)) {
-      total = amount;
-      break;
-    }
-    const last = lines.at(-1);
-    if (minus && last) {
-      last.discount += amount;
-      last.lineTotal -= amount;
-      continue;
-    }
-    const rawName = name.replace(/^1\s+/, '').slice(0, LIMITS.nameLength);
-    lines.push({
-      rawName,
-      quantity: 1,
-      unit: 'each',
-      unitPrice: minorToMills(amount),
-      discount: 0,
-      lineTotal: amount,
-      reduced: false,
-      uncertain: false,
-      categoryKey: categorise(rawName, { kind: 'grocery' }),
-    });
-  }
-  if (total === null) return NOT_A_RECEIPT;
-  if (lines.length > LIMITS.linesPerReceipt)
-    throw new InputError(
-      'too_many_lines',
-      `A receipt may have at most ${LIMITS.linesPerReceipt} lines.`,
-    );
-  const all = texts.join('\n');
-  const chain = CHAINS.find(([, , mark]) => mark.test(all));
-  const date = DATE.exec(all);
+const tooManyLines = () =>
+  new InputError('too_many_lines', `A receipt may have at most ${LIMITS.linesPerReceipt} lines.`);
+
+function lineOf(
+  draft: Draft,
+  { country: { language }, entries }: Receipt,
+  kind: ReceiptKind,
+): ExtractedLine {
+  const { item, name, quantity, unit, unitPrice, amount, discount, reduced, uncertain } = draft;
+  const { index } = item.entry;
+  const cells = entries
+    .slice(Math.max(0, index - NAME_REACH), index + NAME_REACH + 1)
+    .toSorted((a, b) => Math.abs(a.index - index) - Math.abs(b.index - index))
+    .flatMap(({ row }) => row.cells);
+  const recognised = cells.some((cell) => cell.glyphs);
+  const rawName = (recognised ? respell(name, language, cells) : name).slice(0, LIMITS.nameLength);
+  const isProduct = amount !== 0 || discount === 0;
   return {
-    isReceipt: true,
-    storeName: chain?.[1] ?? texts[0]?.slice(0, LIMITS.nameLength) ?? null,
-    chainKey: chain?.[0] ?? null,
-    purchasedAt: date && `20${date[3]}-${date[2]}-${date[1]}T${date[4]}`,
-    currency,
-    total,
-    kind: chain ? 'grocery' : 'other',
-    lines,
+    rawName,
+    quantity: toQuantity(quantity),
+    unit,
+    unitPrice,
+    discount,
+    lineTotal: amount - discount,
+    reduced,
+    uncertain,
+    categoryKey: isProduct
+      ? categorise(rawName, { kind, language, heading: item.department })
+      : 'other',
   };
 }
 
-export const extract = (sheets: Sheet[]): Promise<Extraction> =>
-  Promise.resolve(sheets.flatMap((sheet) => sheet.rows)).then(parse);
+function extractionOf(receipt: Receipt): Extraction {
+  if (!isReceipt(receipt)) return NOT_A_RECEIPT;
+  const { chain, country, entries, ledger, lines, page, stamp } = receipt;
+  if (lines.length > LIMITS.linesPerReceipt) throw tooManyLines();
+  const kind = kindOf(receipt);
+  return {
+    isReceipt: true,
+    storeName: chain?.name ?? storeNameOf(entries.slice(0, page.headRows.length)),
+    chainKey: chain?.key ?? null,
+    purchasedAt: stamp ? wallClockOf(stamp) : null,
+    currency: country.currency,
+    total: ledger.total?.value ?? null,
+    kind,
+    lines: lines.map((line) => lineOf(line, receipt, kind)),
+  };
+}
 
+/** Reads one receipt from the print of its files, looking again at what does not add up. */
+export async function extract(sheets: Sheet[]): Promise<Extraction> {
+  if (sheets.reduce((sum, { rows }) => sum + rows.length, 0) > MOST_ROWS) throw tooManyLines();
+  const first = interpretJoined(sheets.map(({ rows }) => rows));
+  const worthAnotherLook = sheets.some((sheet) => sheet.reread) && isReceipt(first);
+  const cells = worthAnotherLook ? doubtfulCells(first) : undefined;
+  if (!cells?.size) return extractionOf(first);
+  return extractionOf(
+    interpretJoined(await Promise.all(sheets.map((sheet) => rereadRows(sheet, cells)))),
+  );
+}
+
+/** Whether these top rows say all that matters, so that the rest need not be read. */
 export function isSettled(rows: Row[]): boolean {
-  const { chainKey, purchasedAt, total, lines } = parse(rows);
-  return !!chainKey && !!purchasedAt && total === lines.reduce((sum, l) => sum + l.lineTotal, 0);
+  const receipt = interpret(rows);
+  const { chain, entries, ledger, stamp } = receipt;
+  const totalRow = ledger.total?.item.entry.index ?? Infinity;
+  const paid = entries.some((entry) => entry.index > totalRow && isPlainly(entry, 'tender'));
+  // A date under the total may be the card terminal's, with the till's still to come.
+  const datedByTill = isDated(receipt) && (stamp?.entry.index ?? Infinity) < totalRow;
+  return chain !== undefined && isSound(receipt) && paid && datedByTill;
 }

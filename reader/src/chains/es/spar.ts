@@ -1,0 +1,9 @@
+import type { Chain } from '../types';
+
+export const spar: Chain = {
+  key: 'spar',
+  name: 'Spar',
+  country: 'ES',
+  names: 'spar, eurospar',
+  proofs: 'spar gran canaria',
+};

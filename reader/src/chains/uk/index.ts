@@ -1,0 +1,14 @@
+export { aldi } from './aldi';
+export { amazonFresh } from './amazon-fresh';
+export { asda } from './asda';
+export { boots } from './boots';
+export { coop } from './coop';
+export { iceland } from './iceland';
+export { lidl } from './lidl';
+export { marksSpencer } from './marks-spencer';
+export { morrisons } from './morrisons';
+export { sainsburys } from './sainsburys';
+export { simplyFresh } from './simply-fresh';
+export { spar } from './spar';
+export { tesco } from './tesco';
+export { waitrose } from './waitrose';

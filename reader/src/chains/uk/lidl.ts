@@ -1,0 +1,11 @@
+import type { Chain } from '../types';
+
+export const lidl: Chain = {
+  key: 'lidl',
+  name: 'Lidl',
+  country: 'GB',
+  names: 'lidl',
+  proofs: '275834273, 350396892, lidl.co.uk, lidl great britain',
+  hints: 'lidl plus, lidl vouchers, coupon plus reward',
+  wording: { discount: 'coupon plus*, lidl plus*' },
+};

@@ -1,0 +1,156 @@
+import type { Minor } from '@capazo/core/money';
+
+import { best, median, shareOf } from './lists';
+import { leastConfidence, rightOf, slice, trim, type Print } from './print';
+import { ranked, spellingsOf, type Reading } from './readings';
+
+/** The sum of money that ends a row. */
+export interface Amount {
+  /** The likeliest of its readings, which are all without their sign. */
+  value: Minor;
+  readings: Reading[];
+  negative: boolean;
+  /** It was read with its point and two decimals. */
+  sound: boolean;
+  confidence: number;
+  /** It stands to the left of the other amounts. */
+  astray: boolean;
+  /** A gap sets it apart from its label. */
+  apart: boolean;
+  /** What the row says before it. */
+  label: Print;
+}
+
+/** How one receipt prints its amounts. */
+export interface AmountStyle {
+  /** Where they end, if they line up. */
+  column?: number;
+  /** A currency sign leads them, and so can be taken for a digit. */
+  signed: boolean;
+}
+
+interface Span {
+  start: number;
+  end: number;
+}
+
+/** A third decimal is a tax letter taken for a digit. Dates, rates and sizes are not amounts. */
+const SOUND =
+  /(?<!\d[.,:/]?)(?:\d{1,3}(?:[.,]\d{3}){1,2}|[\dO]{1,6} ?|(?<![\p{L}.,]))[.,] ?[\dO]{2}\d?(?![\d%]|[.,/:-]\d| %|\s*[€eE]?\s*\/\s*\p{L}| ?[kK][gG])/gu;
+const SMUDGED =
+  /(?<=^|\s)-?\S?(?:\d\s*[.,]\s*\d\s*\d|\w{0,3}[.,:;'-]{1,2} ?\w{1,3}|\d{1,3} ?\d\d)(?=\s?[^\d\s]{0,2}$)/;
+const SIGNS_BEFORE = /(?:(?<![-=])-\s?)?(?:(?:[£€$]|GBP|EUR|(?<![\p{L}\d])[fECL](?!\s))\s*-?)?$/u;
+const DASH_IN_TEXT = /\S - $/;
+const MINUS_AFTER = /^\s?€?\s?-(?![-\d])/;
+/** A currency, a tax class and some dirt. */
+const LONGEST_TAIL = 8;
+const COLUMN_WIDTH = 0.06;
+const COLUMN_REACH = 0.1;
+const LARGEST: Minor = 99_999_999;
+
+/** The shapes of a spelt amount, each with the cost of the damage that it supposes. */
+const SHAPES: [shape: RegExp, cost: number][] = [
+  [/^x*(\d+|\d{1,3}(?:\.\d{3})+)\.(\d\d)x*$/, 0],
+  [/^()\.(\d\d)x*$/, 0],
+  [/^x*(\d*)\.(\d\d)\d$/, 0.8],
+  [/^x*(\d+)[.x]{1,2}(\d\d)x*$/, 1.5],
+  [/^x*(\d{0,3})(\d\d)x*$/, 2],
+  [/^x+()\.(\d\d)x*$/, 2],
+  [/^x*(\d+)\.(\d)$/, 2.5],
+];
+
+/** What a till may have printed here, in minor units. */
+export function moneyReadings(print: Print, mayHideSign: boolean): Reading[] {
+  const signAsDigitCost = 3 * (print.places[0]?.glyph?.confidence ?? Infinity) - 1.5;
+  const readings: Reading[] = [];
+  for (const spelling of spellingsOf(print)) {
+    for (const [shape, damage] of SHAPES) {
+      const [, whole, cents] = shape.exec(spelling.value) ?? [];
+      if (whole === undefined || cents === undefined) continue;
+      const digits = whole.replaceAll('.', '') + cents.padEnd(2, '0');
+      const cost = spelling.cost + damage;
+      readings.push({ value: Number(digits), cost });
+      if (mayHideSign && whole.length > 1 && /^\d/.test(spelling.value)) {
+        readings.push({ value: Number(digits.slice(1)), cost: cost + signAsDigitCost });
+      }
+      break;
+    }
+  }
+  return ranked(readings.filter(({ value, cost }) => value <= LARGEST && Number.isFinite(cost)));
+}
+
+const spanOf = (match: RegExpExecArray): Span => ({
+  start: match.index,
+  end: match.index + match[0].length,
+});
+
+const soundSpans = (text: string): Span[] =>
+  [...text.matchAll(SOUND)].filter(([number]) => /\d/.test(number)).map(spanOf);
+
+/** Every well-formed amount of a row, as first read. */
+export const valuesIn = (text: string): Minor[] =>
+  soundSpans(text).map(({ start, end }) =>
+    Number(text.slice(start, end).replaceAll('O', '0').replace(/\D/g, '')),
+  );
+
+const endsRow = (print: Print, { end }: Span) =>
+  print.text.slice(end).replace(/\s/g, '').length <= LONGEST_TAIL;
+
+const edgeOf = (print: Print, { end }: Span) => rightOf(slice(print, end - 1, end));
+
+export function amountStyleOf(prints: readonly Print[]): AmountStyle {
+  const rows = prints
+    .map((print) =>
+      soundSpans(print.text).map((span) => ({
+        edge: edgeOf(print, span),
+        before: print.text.slice(0, span.start),
+      })),
+    )
+    .filter((amounts) => amounts.length > 0);
+  const amounts = rows.flat();
+  const edges = amounts.filter(({ before }) => /\t.{0,4}$/.test(before)).map(({ edge }) => edge);
+  const around = (centre: number) => edges.filter((edge) => Math.abs(edge - centre) < COLUMN_WIDTH);
+  // Unit prices, tax tables and card slips have columns too, but further left.
+  const centres = new Set(edges.map((edge) => Number(edge.toFixed(2))));
+  const column = around(best(centres, (edge) => around(edge).length * edge ** 3) ?? 0);
+  return {
+    column: column.length >= rows.length / 3 ? median(column) : undefined,
+    signed: shareOf(amounts, ({ before }) => /[£$]\s?-?$|\s-?[fECL]$/.test(before)) > 0.1,
+  };
+}
+
+function amountAt(print: Print, span: Span, style: AmountStyle, sound: boolean) {
+  const before = print.text.slice(0, span.start);
+  const signs = SIGNS_BEFORE.exec(before)?.[0] ?? '';
+  const digits = slice(print, span.start, span.end);
+  const readings = moneyReadings(digits, style.signed && !/[^\s-]/.test(signs));
+  if (!readings[0]) return undefined;
+  const label = slice(print, 0, span.start - signs.length);
+  const leadingMinus =
+    /^-/.test(digits.text) || (signs.includes('-') && !DASH_IN_TEXT.test(before));
+  return {
+    value: readings[0].value,
+    readings,
+    negative: leadingMinus || MINUS_AFTER.test(print.text.slice(span.end)),
+    sound,
+    confidence: sound ? leastConfidence(digits) : 0,
+    astray: style.column !== undefined && edgeOf(print, span) < style.column - COLUMN_REACH,
+    apart: /(^|\t)\s*$/.test(label.text),
+    label: trim(label),
+  };
+}
+
+/** Finds the amount of a row: the one in the amounts' column, or else the last. */
+export function amountOf(print: Print, style: AmountStyle): Amount | undefined {
+  const spans = soundSpans(print.text);
+  const inColumn = (span: Span) =>
+    style.column !== undefined && Math.abs(edgeOf(print, span) - style.column) < COLUMN_WIDTH;
+  const span = spans.findLast(inColumn) ?? spans.findLast((one) => endsRow(print, one));
+  const sound = span && amountAt(print, span, style, true);
+  if (sound && !sound.astray) return sound;
+
+  const smudge = SMUDGED.exec(print.text);
+  if (!smudge || !/\d/.test(smudge[0]) || smudge.index < (span?.end ?? 0)) return sound;
+  const recognised = print.places[smudge.index]?.glyph !== undefined;
+  return (recognised && amountAt(print, spanOf(smudge), style, false)) || sound;
+}

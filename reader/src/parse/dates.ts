@@ -1,0 +1,135 @@
+import { daySchema, type Day, type WallClock } from '@capazo/core/time';
+
+import type { Entry } from './entries';
+import { best } from './lists';
+import { mentions, phrases, wordsOf } from './phrases';
+import { leastConfidence, printOf, slice, type Print } from './print';
+
+/** A date on a receipt, with the time beside it. */
+export interface Stamp {
+  day: Day;
+  time?: string;
+  entry: Entry;
+  confidence: number;
+}
+
+/** English, Spanish, Catalan, French, German and Italian, as far as they differ. */
+const MONTHS = [
+  'jan ene gen',
+  'feb fev',
+  'mar',
+  'apr abr avr',
+  'may mai mag',
+  'jun giu juin',
+  'jul lug juil',
+  'aug ago aou',
+  'sep set',
+  'oct okt ott',
+  'nov',
+  'dec dic des dez',
+].map((names) => names.split(' ').map((name) => wordsOf(name).letters));
+
+const YEAR = String.raw`(?<year>20\d\d|\d\d(?=\d\d?:|\D|$))`;
+const FORMS = [
+  String.raw`(?<!\d)(?<year>20\d\d)[/.-](?<month>\d\d)[/.-](?<day>\d\d)`,
+  String.raw`(?<!\d[/.-]?)(?<day>\d\d?) ?[/.,-] ?(?<month>\d\d?) ?[/.,:-] ?${YEAR}(?![/.-]\d\d?[/.-]|[./]\d)`,
+  // A document number can crowd the day.
+  String.raw`(?<day>\d\d)/(?<month>\d\d)/(?<year>20\d\d)`,
+  String.raw`(?<day>\d\d?)(?:st|nd|rd|th| de)?[\s/.-]*(?<month>[\p{L}0][\p{L}0]\p{L}{1,8})[\s/.,-]*(?:de )?${YEAR}(?!:)`,
+  String.raw`(?<month>\p{L}{3,9})\.? ?(?<day>\d\d?)(?:st|nd|rd|th)?(?:, ?| |')${YEAR}(?!:)`,
+  String.raw`(?<!\d)(?<day>\d\d)\s(?<month>\d\d)\s(?<year>20\d\d)(?=\s\d\d?:)`,
+].map((form) => new RegExp(form, 'giu'));
+
+const TIME = /(?<![\d:])(\d\d?) ?: ?([0-5]\d)(?: ?[:.] ?\d\d)?(?!\d)\s?([ap]\.?m\b)?/i;
+/** Next to a date, or after the word, a time can do with any mark between its parts. */
+const SMUDGED_TIME = /^\W*(\d\d) ?[:;.h-] ?([0-5]\d)(?![/-]\d)/i;
+const TIME_WORD = /(?:time|hora|heure|zeit|\S{4}:(?=\d\d\W\d\d:))/i;
+const DECOYS = phrases(`expiry, expires, exp, effective, valid, until, up to, before, use by,
+  return by, by the, onwards, ends, closes, from, saldo, acumulado, hasta, válido, válida, caduca,
+  caducidad, antes del, límite, a partir, fins, canjear, devoluciones, jusqu'au, gültig`);
+const FIRST_YEAR = 2000;
+const NEARBY = [1, -1, 2];
+
+/** Puts back the digits that were read as letters. */
+const withDigits = (text: string) =>
+  text
+    .replace(/(?<=[\d/.:-]|\b)[Oo](?=\d|[/.:-]\d)(?<!\p{L}.)|(?<=\d[/.:-]\d)[Oo]/gu, '0')
+    .replace(/(?<=[\d/.:-]|\b)[Il](?=\d|[/.:-]\d)(?<!\p{L}.)|(?<=\d[/.:-]\d)[Il]/gu, '1');
+
+const pad = (part: number | string) => String(part).padStart(2, '0');
+
+function dayFrom(parts: Record<string, string>, monthFirst: boolean): Day | undefined {
+  const { year = '', month = '', day = '' } = parts;
+  const fullYear = (Number(year) % FIRST_YEAR) + FIRST_YEAR;
+  if (fullYear > new Date().getFullYear() + 1) return undefined;
+  const { letters } = wordsOf(month);
+  const named = MONTHS.findIndex((names) => names.some((name) => letters.startsWith(name))) + 1;
+  const orders = /^\d+$/.test(month) ? [[month, day]] : [[named, day]];
+  if (monthFirst && !named) orders.unshift([day, month]);
+  return orders
+    .map((order) => [fullYear, ...order].map(pad).join('-'))
+    .find((candidate) => daySchema.safeParse(candidate).success);
+}
+
+function timeFrom(match: RegExpExecArray | null): string | undefined {
+  const [, hour, minute, half] = match ?? [];
+  if (!hour || Number(hour) > 23) return undefined;
+  const afternoon = half && /p/i.test(half) ? 12 : 0;
+  return `${pad(half && Number(hour) <= 12 ? (Number(hour) % 12) + afternoon : hour)}:${minute}`;
+}
+
+const timeIn = (text: string) =>
+  timeFrom(TIME.exec(text)) ?? timeFrom(SMUDGED_TIME.exec(text.split(TIME_WORD)[1] ?? ''));
+
+function stampIn(print: Print, entry: Entry, monthFirst: boolean): Stamp | undefined {
+  const text = withDigits(print.text);
+  for (const [at, form] of FORMS.entries()) {
+    for (const { groups, index, 0: date } of text.matchAll(form)) {
+      const day = groups && dayFrom(groups, monthFirst && at > 0);
+      const [before, after] = [text.slice(0, index), text.slice(index + date.length)];
+      if (!day || mentions(wordsOf(before), DECOYS)) continue;
+      const time = timeIn(after) ?? timeFrom(SMUDGED_TIME.exec(after)) ?? timeIn(before);
+      const confidence = leastConfidence(slice(print, index, index + date.length));
+      return { day, time, entry, confidence };
+    }
+  }
+  return undefined;
+}
+
+function withNearbyTime(stamp: Stamp, entries: readonly Entry[]): Stamp {
+  const nearby = NEARBY.map((step) => entries[stamp.entry.index + step]?.print.text ?? '')
+    // Opening hours come in pairs.
+    .filter((text) => (text.match(/(?<![:\d])\d\d?:\d\d/g)?.length ?? 0) < 2)
+    .map((text) => timeIn(withDigits(text)));
+  return { ...stamp, time: stamp.time ?? nearby.find(Boolean) };
+}
+
+/** A date in a sentence belongs to an advert or to the small print. */
+const isProse = ({ print }: Entry) => (print.text.match(/\p{L}{2,}/gu)?.length ?? 0) > 5;
+
+/** When the purchase was made. A receipt often says so twice, and each stamp backs the other. */
+export function stampOf(entries: readonly Entry[], monthFirst = false): Stamp | undefined {
+  const stamps = entries
+    .filter(({ print }) => /\d\d/.test(print.text))
+    .flatMap((entry) =>
+      [entry.print, ...(entry.row.others ?? []).map(printOf)].flatMap(
+        (print) => stampIn(print, entry, monthFirst) ?? [],
+      ),
+    )
+    .filter((stamp) => stamp.time ?? !isProse(stamp.entry));
+
+  const worth = (stamp: Stamp) => stamp.confidence + (stamp.time ? 2 : 0);
+  const votes = new Map<Day, number>();
+  for (const stamp of stamps) votes.set(stamp.day, (votes.get(stamp.day) ?? 0) + worth(stamp));
+  const day = best(votes, ([, sum]) => sum)?.[0];
+  const sameDay = stamps
+    .filter((stamp) => stamp.day === day)
+    .map((stamp) => withNearbyTime(stamp, entries));
+  const timed = sameDay.filter((stamp) => stamp.time);
+
+  // The till stamps the head or the very foot. The card terminal's clock comes in between.
+  const firstAmount = entries.findIndex((entry) => entry.amount?.sound);
+  return timed.find((stamp) => stamp.entry.index < firstAmount) ?? timed.at(-1) ?? sameDay[0];
+}
+
+export const wallClockOf = ({ day, time }: Stamp): WallClock => (time ? `${day}T${time}` : day);

@@ -1,0 +1,62 @@
+import type { CategoryKey } from '@capazo/core/categories';
+import type { ReceiptKind } from '@capazo/core/entities';
+
+import { categorise } from '../categories';
+import { shareOf } from './lists';
+import { countMentions, mentions, phrases } from './phrases';
+import type { Receipt } from './receipt';
+
+/** How a business that is no grocer describes itself. */
+const OTHER_TRADES = phrases(`restaurant, restaurante, ristorante, cafe, caffe, cafetería,
+  kafetegia, coffee, bar, pub, inn, tavern, taberna, bistro, brasserie, pizzeria, trattoria, grill,
+  diner, kitchen, sushi, burger, kebab, takeaway, cervecería, mesón, asador, heladería, hostelería,
+  hotel, mcdonald's, kfc, starbucks, greggs, pret a manger, nando's, wetherspoon, pharmacy, chemist,
+  farmacia, pharmacie, apotheke, drogerie, superdrug, petrol, filling station, service station,
+  gasolinera, estación de servicio, tankstelle, ferretería, parking`);
+
+const GROCERS = phrases(`supermarket, supermercado, supermercat, supermarkt, supermarché,
+  supermercato, hipermercado, market, mart, foods, grocer, grocery, convenience, farm shop, butcher,
+  alimentación, frutería, fruites, carnicería, pescadería, panadería, autoservicio, granel, costco,
+  farmfoods, budgens, londis, nisa, booths, dunnes, supervalu, coviran, bonarea, ametller, alimerka,
+  leclerc, intermarché, auchan, monoprix, rewe, edeka, penny, kaufland, esselunga, conad,
+  albert heijn, jumbo, continente, pingo doce, walmart, trader joe's, kroger, safeway, woolworths,
+  coles, migros`);
+
+/** Printed only where people sit down, fill up or collect a prescription, even in a supermarket. */
+const SERVICE =
+  /(?:^|\t)\W*(?:t[ae]b[l1i]e|mesa|taula|tisch|tavolo|covers?|guests?|comensales|pump|surtidor|pompe)\s*(?:n[uo°º]\w*)?\W*\d{1,3}(?![\d.,]*[.,]\d\d)|^barra\W*\d*$|\b(?:eat|dine)[ -]?in\b|service charge|gratuity|camarer[oa]/im;
+const IN_STORE_CAFE = phrases(
+  'cafe, cafetería, kafetegia, restaurant, petrol, gasolinera, pharmacy',
+);
+const FUEL = /unleaded|diesel|gas[oó]leo|gasoil|gasolina|gazole|sin plomo|sans plomb|\bsp ?9[58]/i;
+
+/** What cafés and chemists sell too. */
+const SOLD_ANYWHERE: CategoryKey[] = [
+  'other',
+  'drinks',
+  'coffee_tea',
+  'alcohol',
+  'ready_meals',
+  'personal_care',
+  'household',
+];
+const GROCERY_SHARE = 0.5;
+const LINES_SAMPLED = 40;
+
+export function kindOf({ page, chain, country, lines }: Receipt): ReceiptKind {
+  if (SERVICE.test(page.text) || lines.some(({ name }) => FUEL.test(name))) return 'other';
+  if (chain) return chain.kind ?? (mentions(page.head, IN_STORE_CAFE) ? 'other' : 'grocery');
+
+  const lean = countMentions(page.head, GROCERS) - countMentions(page.head, OTHER_TRADES);
+  if (lean !== 0) return lean > 0 ? 'grocery' : 'other';
+  if (FUEL.test(page.text)) return 'other';
+  if (lines.some(({ unit }) => unit === 'kg') || mentions(page.words, GROCERS)) return 'grocery';
+  const context = { kind: 'grocery', language: country.language } as const;
+  const groceries = shareOf(
+    lines.slice(0, LINES_SAMPLED),
+    ({ name }) => !SOLD_ANYWHERE.includes(categorise(name, context)),
+  );
+  // Cafés round their prices, and grocers hardly ever do.
+  const oddPrices = shareOf(lines, ({ amount }) => amount % 5 !== 0);
+  return groceries + oddPrices / 2 >= GROCERY_SHARE ? 'grocery' : 'other';
+}

@@ -1,0 +1,41 @@
+import { LIMITS } from '@capazo/core/entities';
+
+import type { Layout } from './layout';
+import { meanConfidence, slice, strip, type Print } from './print';
+
+const TAX_RATE = /\t\d\d?(?:[.,]\d\d?)? ?%$|\s\d\d?[.,]00 ?%$/;
+/** A lone character far from the name is a tax flag or a speck. */
+const LONE_MARK = /\t[^\s\d]$|\t\W+$/;
+const PRODUCT_CODE = /(?<=\p{L}.*?)\s*(?<!\d)[\dO]?\d{7,} ?[A-Z]?$/u;
+const ORNAMENTS = /^(?:[*#>.,:;_|=~"\s]|-(?!\/)|x(?=[A-Z\d]{2})|[xX]\t)+|[*#<:;_|=~£€$@(\s-]+$/g;
+/** Print from the back of the paper, and dirt, are read with less confidence than this. */
+const LEGIBLE = 0.75;
+
+export const isLegible = (print: Print): boolean => meanConfidence(print) >= LEGIBLE;
+
+/** Takes off the columns after a name that say nothing of the product or its price. */
+export function withoutMarks(print: Print): Print {
+  let rest = print;
+  for (let previous; rest !== previous;) {
+    previous = rest;
+    rest = strip(strip(rest, LONE_MARK), TAX_RATE);
+    const gap = rest.text.lastIndexOf('\t');
+    const column = slice(rest, gap + 1);
+    if (gap > 2 && !isLegible(column) && !/\d[.,]\d/.test(column.text)) rest = slice(rest, 0, gap);
+  }
+  return rest;
+}
+
+/** A name as the till meant it, and the code that links it to an offer. */
+export function nameOf(print: Print, { flag, offerCode }: Layout) {
+  const code = offerCode?.exec(print.text)?.[0].trim();
+  const bare = [offerCode, PRODUCT_CODE, flag].reduce<Print>(
+    (rest, pattern) => (pattern ? strip(rest, pattern) : rest),
+    print,
+  );
+  const name = withoutMarks(bare)
+    .text.replace(ORNAMENTS, '')
+    .replace(/\.{4,}$/, '')
+    .replace(/\s+/g, ' ');
+  return { name: name.slice(0, LIMITS.nameLength), code };
+}

@@ -1,0 +1,82 @@
+/**
+ * What the rows that are not products say, in any shop. A `*` stands for any other words, and the
+ * longest match decides. Numbers, case, accents, punctuation and spaces are ignored.
+ */
+export const WORDING = {
+  /** What is owed, in words that can mean nothing else. */
+  due: `*total to pay*, *balance due*, *balance to pay*, amount due*, *amount to pay*, total due*,
+    to pay, purchase total, grand total*, total payable*, amount payable, order total, bill total,
+    *total a pagar*, a pagar, importe a pagar, *importe a abonar*, *total a cobrar*, a cobrar,
+    importe total, import total, total compra*, total iva incl*, total con iva, total amb iva,
+    total impuestos incl*, total imp incl*, total ticket, total tiquet, totale complessivo*,
+    *reste a payer, *net a payer, *total a payer, a payer, total ttc, montant ttc, montant reel,
+    zu zahlen*, gesamtbetrag, te betalen`,
+  total: `total*, *total, *total incl*, total amount, total importe, total venta*, tot, *bal,
+    balance, summe*, gesamt*, totaal*, totale*, guztira*, montant`,
+  subtotal: `subtotal*, *sub total, total sold, *items total sold, pre savings total,
+    *balance before*, *total before*, net total, total net, total excl*, goods, total factura,
+    total sin desc*, total sense desc*, subtotal compra sin descuento, total sin iva, total bruto,
+    suma, sous total*, total ht, zwischensumme, subtotaal`,
+  /** The sum of savings that are usually listed too. With no amount, the heading of that list. */
+  savings: `*total saving*, savings, promotions, *you saved*, *you have saved*, *your savings*,
+    *total discount*, discounts, multibuy savings, offers, total promo*, total dto*, total desc*,
+    desc total*, *total ahorr*, ahorro total*, *has ahorrado*, *total ventajas*, total ofertas*,
+    total estalvi*, descuentos, descomptes, ofertas, ofertes*, promociones, promocions,
+    total remise*`,
+  /** A saving on one or a few products. */
+  discount: `*saving*, *discount*, disc, *offer*, *promotion*, *promo*, *multibuy*, *meal deal*,
+    *mix match*, buy any*, *off, off*, *price cut*, *member price*, *clubcard price*, *dto*, desc,
+    dcto*, *descuento*, *descompte*, *oferta*, *promocio*, *rebaja*, *cupon*, sconto*, *rabatt*,
+    *nachlass*, preisvorteil*, *remise*, *reduction immediate*, *korting*, *desconto*`,
+  /** A saving on the whole basket. */
+  basket: `*staff disc*, *colleague disc*, *partner discount*, *employee disc*, *student disc*,
+    *descuento empleado*, *dto empleado*, dto cheque*, dto vale*, vale descuento*, bon immediat*`,
+  /** Money given back for goods or empties. */
+  refund: `*refund*, return*, returned*, abono*, devolucion envase*, retorno envase*, *leergut*,
+    pfandruckgabe*`,
+  /** Added to the bill, unless it is only suggested. */
+  charge: `*service charge*, service, *gratuity*, tip, svc*, rounding*, *propina*, servicio,
+    redondeo, arrodoniment`,
+  /** Included in the prices in Europe, and often added to them elsewhere. */
+  tax: `vat*, *vat, tax*, *tax, *gst*, hst*, pst*, qst*, *tps, *tvq, total tax*, tax total,
+    total vat, vat total, *iva*, total iva, igic*, impuesto*, total impuestos, cuota*, total cuota*,
+    *mwst*, *tva*, *btw*`,
+  taxTable: `*vat summary*, *tax summary*, vat rate*, rate net*, net, net amount, totals,
+    total includes*, base, bases*, *base imp*, total base*, *base cuota*, *base quota*, *tipo base*,
+    tipo iva*, desglose*, desglossament*, di cui iva, *netto*, umsatz`,
+  tender: `cash, cash tend*, cash paid, cash payment, card, card sale*, card payment*, card tend*,
+    tender*, *tendered*, paid*, amount, amount paid, total paid, payment*, total payment*, visa*,
+    *visa, *visa debit*, *mastercard*, maestro, amex*, american express*, debit*, credit*,
+    contactless*, eft*, apple pay*, google pay*, gift card, voucher, coupon, sale, tarjeta*,
+    targeta*, tarj*, *efectivo*, *efectiu*, entrega*, *entregado*, total entregado*, entregat,
+    lliurat, contado, metalico, pagado*, total pagado, total tarjeta, pago*, forma de pago*, venta,
+    importe, import, imp, importe moneda, bar, gegeben*, *kartenzahlung*, ec karte, girocard, cb*,
+    carte bancaire*, especes, pagamento*, contanti, importo pagato, pinnen`,
+  change: `change, change due, your change, cash back, cambio*, su cambio, canvi*, devolucion,
+    devolucio, a devolver, ruckgeld*, zuruck*, rendu*, resto, wisselgeld, troco`,
+  count: `items, item, *items sold*, *sold items*, *number of items*, no of items, item count,
+    total items*, total qty*, articulos, articles, *total articulos*, *total de articulos*,
+    *total art vendidos*, num articulos, numero de articulos`,
+  /** Never a line, whatever figure it holds. */
+  note: `think cashier*, *cashier confirmed*, think, challenge, age check*, age verif*,
+    manual weight*, *points*, *qualifying spend*, *missed out*, regular price*, normal price*, rrp,
+    tare*, tel, telephone*, tlf*, telf*, telefon*, fax, cif, nif, vat no*, vat number*, vat reg*,
+    time, hora, horario*, *acumula*, saldo*, *puntos*, entrada salida, entrada sortida,
+    precio anterior*, antes`,
+  /** Says that a neighbouring product bears a clearance sticker. */
+  reduced: `reduced price, reduced item, price reduction, reduced, reduced to clear`,
+  formerPrice: `original price*, was, reduced to clear was*, precio original`,
+  void: `*item cancelled*, *item is cancelled*, cancelled item*, cancelled, void, item void*,
+    voided item*, line void, error correct*, anulacion*, anulado, anullacio*, linea anulada, storno`,
+  /** The headings over the products. */
+  columns: `*description*, qty*, item price*, item qty*, your items, *descripcio*, articulo,
+    cant articulo*, *kg articulo*, uds articulo*, articulo cant*, articulo importe, article quant*,
+    concepto*, *cantidad precio*, *precio importe, *pvp importe, *preu import, productos vendidos*,
+    products sold*, descrizione*, omschrijving*, designation*`,
+  department: `pescado, peix, pescaderia, peixateria, carniceria, carnisseria, charcuteria,
+    fruteria, panaderia, frescos, alimentacion, bebidas, congelados, drogueria, perfumeria, bazar,
+    grocery, produce, chilled, frozen, bakery, dairy, household, drinks, food`,
+};
+
+export type Role = keyof typeof WORDING;
+export type Wording = Partial<Record<Role, string>>;

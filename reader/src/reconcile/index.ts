@@ -1,0 +1,121 @@
+import { sumOf, type Minor } from '@capazo/core/money';
+import { MISMATCH_TOLERANCE } from '@capazo/core/receipts';
+
+import type { Item } from '../parse/items';
+import type { Layout } from '../parse/layout';
+import { best } from '../parse/lists';
+import { changeOf, optionsOf, type Option } from './options';
+import { claimsOf, type Claim } from './totals';
+
+/** An item as it is finally understood. */
+export interface Posting extends Option {
+  item: Item;
+}
+
+export interface Ledger {
+  postings: Posting[];
+  total?: Claim;
+  /** The items from the total on. */
+  footer: Item[];
+  /** The postings add up to the total. */
+  balanced: boolean;
+  /** How far the postings are from the likeliest reading of each item. */
+  cost: number;
+}
+
+/** The cheapest choice of options so far that comes to a sum. */
+interface Path {
+  sum: Minor;
+  cost: number;
+  products: number;
+  /** Differs between paths that give the products different amounts. */
+  signature: number;
+  /** The cost of the cheapest other way to the same sum. */
+  rival: number;
+  step?: { option: Option; previous: Path };
+}
+
+/** With enough unlikely readings any sum can be reached, so that reaching it proves nothing. */
+const BUDGET = 6;
+/** Lines a few cents out raise no warning, so there it is worth trying unlikelier readings. */
+const NEAR_MISS_BUDGET = 8;
+const UNBALANCED_COST = 7;
+/** Two explanations closer than this cannot be told apart. */
+const CLEAR_MARGIN = 0.8;
+const MOST_PATHS = 150;
+const UNREAD_SUBTOTAL_COST = 2;
+
+function keep(paths: Map<Minor, Path>, path: Path): void {
+  const other = paths.get(path.sum);
+  if (!other) return void paths.set(path.sum, path);
+  const [winner, loser] = path.cost < other.cost ? [path, other] : [other, path];
+  const rival = loser.signature === winner.signature ? loser.rival : loser.cost;
+  paths.set(path.sum, { ...winner, rival: Math.min(winner.rival, rival) });
+}
+
+function advance(paths: readonly Path[], options: readonly Option[]): Path[] {
+  const next = new Map<Minor, Path>();
+  for (const previous of paths) {
+    // A row that repeats the sum so far is a subtotal, whatever its words were read as.
+    const echoes = options[0]?.value === previous.sum && previous.products > 0;
+    const echo: Option = { effect: 'none', value: previous.sum, cost: UNREAD_SUBTOTAL_COST };
+    for (const option of echoes ? [...options, echo] : options) {
+      if (previous.cost + option.cost > NEAR_MISS_BUDGET) continue;
+      const adds = option.effect === 'adds';
+      keep(next, {
+        sum: previous.sum + changeOf(option),
+        cost: previous.cost + option.cost,
+        products: previous.products + Number(adds),
+        signature: previous.signature + (adds ? option.value ** 2 : 0),
+        rival: previous.rival + option.cost,
+        step: { option, previous },
+      });
+    }
+  }
+  return [...next.values()].sort((a, b) => a.cost - b.cost).slice(0, MOST_PATHS);
+}
+
+function pathTo(total: Minor, paths: readonly Path[]): Path | undefined {
+  const path = paths.find(({ sum }) => sum === total);
+  if (!path?.step || (total === 0 && path.products === 0)) return undefined;
+  if (Math.abs((paths[0]?.sum ?? 0) - total) <= MISMATCH_TOLERANCE) return path;
+  return path.cost <= BUDGET && path.rival - path.cost >= CLEAR_MARGIN ? path : undefined;
+}
+
+function optionsAlong(path: Path | undefined): Option[] {
+  const options: Option[] = [];
+  for (let step = path?.step; step; step = step.previous.step) options.push(step.option);
+  return options.reverse();
+}
+
+/**
+ * Chooses the total, and what each amount before it means, so that the receipt adds up. Only
+ * readings that the recogniser offered take part: where none fit, the likeliest stay as they are.
+ */
+export function reconcile(
+  items: readonly Item[],
+  layout: Layout,
+  subtotalMayStand: boolean,
+): Ledger {
+  const stages: Path[][] = [[{ sum: 0, cost: 0, products: 0, signature: 0, rival: Infinity }]];
+  for (const options of optionsOf(items, layout))
+    stages.push(advance(stages.at(-1) ?? [], options));
+
+  const outcomes = claimsOf(items, subtotalMayStand)
+    .map((total) => ({ total, path: pathTo(total.value, stages[total.end] ?? []) }))
+    .filter(({ total, path }) => path ?? total.stated);
+  const { total, path } =
+    best(
+      outcomes,
+      (one) => -one.total.cost - Math.min(one.path?.cost ?? Infinity, UNBALANCED_COST),
+    ) ?? {};
+
+  const options = optionsAlong(path ?? stages[total?.end ?? items.length]?.[0]);
+  return {
+    postings: items.flatMap((item, at) => (options[at] ? { ...options[at], item } : [])),
+    total,
+    footer: items.slice(options.length),
+    balanced: total !== undefined && sumOf(options, changeOf) === total.value,
+    cost: path?.cost ?? 0,
+  };
+}

@@ -1,0 +1,41 @@
+import { describe, expect, it } from 'vitest';
+
+import { readPhotos } from './till';
+
+const dateOf = async (foot) =>
+  (await readPhotos(`SPAR\nSUET|1.40\nTOTAL|1.40\nCASH|1.40\n${foot}`)).purchasedAt;
+
+describe('the date of a purchase', () => {
+  it.each([
+    ['05/03/24 14:07', '2024-03-05T14:07'],
+    ['05/03/202414:07', '2024-03-05T14:07'],
+    ['05.03.2414:07:33', '2024-03-05T14:07'],
+    ['O5/O3/2O24 I4:O7', '2024-03-05T14:07'],
+    ['05/03/24 14-07 1111', '2024-03-05T14:07'],
+    ['[80]5/03/24 14:07', '2024-03-05T14:07'],
+    ['2024-03-05 14:07', '2024-03-05T14:07'],
+    ['14:07:33 050CT2024', '2024-10-05T14:07'],
+    ['14:07:3305MAR2024', '2024-03-05T14:07'],
+    ['14:0705/03/2024', '2024-03-05T14:07'],
+    ['5 de marzo de 2024', '2024-03-05'],
+    ['March 5, 2024 12:07 am', '2024-03-05T00:07'],
+    ['Fecha: 05/03/2024\nHora: 14:07', '2024-03-05T14:07'],
+    ['05/03/2024\nOpen 08:00-22:00', '2024-03-05'],
+    ['Date 05/03/24 Time 14:09\nAPPROVED\n1111 05.03.24 14:07', '2024-03-05T14:07'],
+  ])('reads %j', async (foot, expected) => {
+    expect(await dateOf(foot)).toBe(expected);
+  });
+
+  it.each([
+    'EXPIRY 01/09/26',
+    'APP EFFECTIVE DATE: 01/05/21',
+    'TOTAL UP TO 04/03/24',
+    'Válido hasta 19/03/2024 23:59',
+    'Any points that you collect after 27/01/24 will be added later',
+    'Tel 01.02.03.04.05',
+    '31/02/2024 10:00',
+    '05/03/2091 10:00',
+  ])('is not %j', async (foot) => {
+    expect(await dateOf(foot)).toBeNull();
+  });
+});
