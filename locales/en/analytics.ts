@@ -64,8 +64,8 @@ export const analytics = {
     hint: 'Scan and save a receipt to see where your money goes: by category, by store and over time.',
   },
   otherCurrency_one:
-    '{{count}} receipt in another currency ({{others}}) is not included. Totals are in {{currency}}, with no conversion.',
+    '{{count}} receipt in another currency ({{others}}) is not included in your {{currency}} totals.',
   otherCurrency_other:
-    '{{count}} receipts in another currency ({{others}}) are not included. Totals are in {{currency}}, with no conversion.',
+    '{{count}} receipts in another currency ({{others}}) are not included in your {{currency}} totals.',
   switchCurrency: 'Switch to {{currency}}',
 };

@@ -66,8 +66,8 @@ export const analytics: typeof english = {
     hint: 'Escanea y guarda un ticket para ver en qué se va tu dinero: por categoría, por tienda y a lo largo del tiempo.',
   },
   otherCurrency_one:
-    'No se incluye {{count}} ticket en otra moneda ({{others}}). Los totales van en {{currency}}, sin conversión.',
+    '{{count}} ticket en otra moneda ({{others}}) no se incluye en tus totales en {{currency}}.',
   otherCurrency_other:
-    'No se incluyen {{count}} tickets en otra moneda ({{others}}). Los totales van en {{currency}}, sin conversión.',
+    '{{count}} tickets en otra moneda ({{others}}) no se incluyen en tus totales en {{currency}}.',
   switchCurrency: 'Cambiar a {{currency}}',
 };

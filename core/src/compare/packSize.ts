@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Product, Size } from '../entities';
+import { LIMITS, type Product, type Size } from '../entities';
 import { parseDecimal, toQuantity } from '../money';
 import { splitSize } from '../products/size';
 import { suppliedSize, type Sighting } from './sightings';
@@ -21,8 +21,9 @@ export const packSizeSchema = z
     if (!typed.ok) return refuse(typed.problem);
     if (typed.value <= 0) return refuse('not_positive');
     if (unit === 'pcs' && !Number.isInteger(typed.value)) return refuse('not_whole');
+    if (typed.value > LIMITS.quantity) return refuse('too_large');
     const { size } = splitSize(`${typed.value} ${unit}`);
-    return size ?? refuse(typed.value > 1 ? 'too_large' : 'invalid');
+    return size ?? refuse('invalid');
   });
 
 /** A size as a label would give it: 400 g rather than 0.4 kg. */

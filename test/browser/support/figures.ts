@@ -11,4 +11,10 @@ export const fixToday = (page) => page.clock.setSystemTime(`${TODAY}T12:00:00`);
 
 export const card = (page, name) => screen(page).getByRole('region', { name, exact: true });
 
-export const scrollTo = (locator) => locator.evaluate((node) => node.scrollIntoView());
+/** Brings something to the top of the screen, with the pointer out of the way. */
+export async function scrollTo(locator) {
+  await locator.page().mouse.move(0, 0);
+  await locator.evaluate((node) => node.scrollIntoView());
+}
+
+export const chartIn = (within) => within.getByRole('img', { name: /./ });

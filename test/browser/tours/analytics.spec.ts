@@ -2,7 +2,7 @@ import { CATEGORY_KEYS } from '@capazo/core/categories';
 
 import { inventHistory } from '../../../dev/demo/history';
 import { item, recordsOf, visit } from '../../core/support/shopping';
-import { card, daysAgo, fixToday, scrollTo, TODAY } from '../support/figures';
+import { card, chartIn, daysAgo, fixToday, scrollTo, TODAY } from '../support/figures';
 import { button, openTab } from '../support/fixtures';
 import { tour } from '../support/tour';
 
@@ -22,7 +22,7 @@ tour('analytics', async ({ page, enter, country, t, shot }) => {
 
   await page.getByRole('radio', { name: t('analytics.units.year') }).click();
   await scrollTo(card(page, t('analytics.time.title')));
-  await card(page, t('analytics.time.title')).getByRole('img').hover();
+  await chartIn(card(page, t('analytics.time.title'))).hover();
   await shot('analytics-year');
 
   await page.getByRole('radio', { name: t('analytics.units.custom') }).click();

@@ -37,7 +37,7 @@ tour('compare with questions for the user', async ({ page, enter, country, t, sh
   ];
   const other = [
     item('OLIVE OIL 1L', 6.95, { categoryKey: 'oils_sauces' }),
-    item('GLENMOOR MATURE CHEDDAR', 2.79),
+    item('MATURE CHEDDAR GLENMOOR', 2.79),
   ];
   await fixToday(page);
   await enter(
