@@ -24,6 +24,7 @@ module.exports = {
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', [pushGateway.alias]: pushGateway.path },
     modulePathIgnorePatterns: ['<rootDir>/(dist|data|\\.cache)/'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED.join('|')})`,
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',

@@ -21,7 +21,7 @@ function BadgeTile({ badge, onPress }: { badge: Badge; onPress: () => void }) {
   return (
     <TouchableCard large label={null} onPress={onPress} style={[styles.tile, column]}>
       <Medal badge={badge} earned={!!earnedOn} size={80} />
-      <Stack justify="center" style={styles.title}>
+      <Stack style={styles.title}>
         <Text variant="small" weight="bold" color={earnedOn ? 'heading' : 'body'} align="center">
           {badgeTitle(badge, locale)}
         </Text>
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   },
   half: { flexBasis: '45%' },
   third: { flexBasis: '30%' },
-  title: { flexGrow: 1, paddingVertical: space.xs },
+  title: { flexGrow: 1, padding: space.xs },
   // As tall as the progress that a locked neighbour shows, so that titles line up.
   date: { minHeight: 26, alignContent: 'center' },
 });

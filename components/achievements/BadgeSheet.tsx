@@ -16,9 +16,12 @@ export function BadgeSheet({ badge, onClose }: { badge: Badge; onClose: () => vo
   return (
     <Sheet title={badgeTitle(badge, locale)} onClose={onClose}>
       <Stack gap="md" align="center">
-        <Pop>
-          <Medal badge={badge} earned={!!earnedOn} size={176} />
-        </Pop>
+        <Stack>
+          {!!earnedOn && <Confetti scale={2} />}
+          <Pop>
+            <Medal badge={badge} earned={!!earnedOn} size={176} />
+          </Pop>
+        </Stack>
         <Text align="center">{t(`achievements.badges.how.${badge.key}`)}</Text>
         {!earnedOn && <BadgeProgress done={done} goal={badge.goal} />}
         <Inline wrap justify="center">

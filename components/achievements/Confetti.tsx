@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
-import { Stack } from '@/components/ui';
 import { MEDAL_PAINTS } from '@/constants/medals';
 
 const { gold, tomato, leaf, grape, orange } = MEDAL_PAINTS;
@@ -30,17 +29,18 @@ const PIECES = Array.from({ length: COUNT }, (_, index) => {
 });
 
 /** One burst from the middle of its parent. */
-export function Confetti() {
+export function Confetti({ scale = 1 }: { scale?: number }) {
   if (useReducedMotion()) return null;
   return (
-    <Stack aria-hidden align="center" justify="center" style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={[styles.origin, { transform: [{ scale }] }]}>
       {PIECES.map((flight, index) => (
         <Animated.View key={index} style={[styles.piece, flight]} />
       ))}
-    </Stack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  origin: { position: 'absolute', top: '50%', left: '50%' },
   piece: { position: 'absolute', width: 8, height: 4, borderRadius: 2, opacity: 0 },
 });

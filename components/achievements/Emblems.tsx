@@ -34,7 +34,7 @@ export function Flame({ lit, size }: { lit: boolean; size: number }) {
   );
 }
 
-const BASKET_SHARE = 0.72;
+const BASKET_SHARE = 0.7;
 
 /** Sized to fit a circle that is `across` wide. */
 export function RankBasket({ level, across }: { level: Level; across: number }) {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Text } from '@/components/ui';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
-import { useFormat } from '@/hooks/useFormat';
 import { selectTally } from '@/store/achievements/selectors';
 
 const SOURCES = [
@@ -15,7 +14,6 @@ const SOURCES = [
 /** How the points add up, which is also how to earn more. */
 export function PointSources() {
   const { t } = useTranslation();
-  const format = useFormat();
   const tally = useFocusedSelector(selectTally);
   return (
     <ListGroup>
@@ -25,12 +23,12 @@ export function PointSources() {
           {...look}
           title={t(`achievements.sources.${source}`)}
           subtitle={t('achievements.sources.sum', {
-            times: format.decimal(tally[source]),
+            times: tally[source],
             points: POINTS[source],
           })}
           trailing={
             <Text figures variant="strong">
-              {format.decimal(tally[source] * POINTS[source])}
+              {t('achievements.sources.total', { points: tally[source] * POINTS[source] })}
             </Text>
           }
         />

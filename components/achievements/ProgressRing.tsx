@@ -43,9 +43,9 @@ export function ProgressRing({ share, size, label, children }: ProgressRingProps
       style={{ width: size, height: size }}
     >
       <Svg viewBox="-50 -50 100 100" width={size} height={size} style={StyleSheet.absoluteFill}>
-        <Circle r={RADIUS + THICKNESS / 2} fill={brand.shade} />
+        <Circle r={RADIUS - THICKNESS} fill={brand.shade} />
         <G fill="none" strokeWidth={THICKNESS} transform="rotate(-90)">
-          <Circle r={RADIUS} stroke={brand.shade} />
+          <Circle r={RADIUS} stroke={brand.strawLight} strokeOpacity={0.28} />
           <AnimatedCircle
             r={RADIUS}
             stroke={MEDAL_PAINTS.gold}

@@ -6,7 +6,6 @@ import { Hero, Icon, Inline, Stack, Text } from '@/components/ui';
 import { MEDAL_PAINTS } from '@/constants/medals';
 import { radius, space } from '@/constants/scales';
 import { brand } from '@/constants/theme';
-import { useFormat } from '@/hooks/useFormat';
 
 import { RankBasket } from './Emblems';
 import { Pop } from './Pop';
@@ -15,7 +14,6 @@ import { useIsCramped } from './useIsCramped';
 
 export function RankHero({ rank }: { rank: Rank }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const isCramped = useIsCramped();
   const size = isCramped ? 100 : 124;
   const next = nextRankOf(rank);
@@ -42,7 +40,7 @@ export function RankHero({ rank }: { rank: Rank }) {
             {t(`achievements.rank.names.level${rank.level}`)}
           </Text>
           <Text weight="medium" color="onBrand">
-            {t('achievements.points', { points: format.decimal(rank.points) })}
+            {t('achievements.points', { points: rank.points })}
           </Text>
         </Stack>
       </Inline>

@@ -2,7 +2,6 @@ import { LEVEL_POINTS, LEVELS, type Level } from '@capazo/core/achievements';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListGroup, ListRow, Tag } from '@/components/ui';
-import { useFormat } from '@/hooks/useFormat';
 
 import { RankDisc } from './Emblems';
 
@@ -15,11 +14,8 @@ function Standing({ level, yours }: { level: Level; yours: Level }) {
 
 export function RankLadder({ yours }: { yours: Level }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const threshold = (points: number) =>
-    points > 0
-      ? t('achievements.rank.from', { points: format.decimal(points) })
-      : t('achievements.rank.start');
+    points > 0 ? t('achievements.rank.from', { points }) : t('achievements.rank.start');
   return (
     <ListGroup>
       {LEVELS.map((level) => (

@@ -1,7 +1,7 @@
 export const achievements = {
   title: 'Achievements',
   open: 'Achievements. Streak: {{count}}',
-  points: '{{points}} points',
+  points: '{{points, number}} points',
   rank: {
     position: 'Rank {{level}} of {{levels}}',
     names: {
@@ -12,10 +12,10 @@ export const achievements = {
       level5: 'Market legend',
     },
     progress: 'Progress to the next rank',
-    toGo: '{{points}} points to {{rank}}',
+    toGo: '{{points, number}} points to {{rank}}',
     top: 'The top rank. Your basket is full!',
     all: 'Ranks',
-    from: 'From {{points}} points',
+    from: 'From {{points, number}} points',
     start: 'Where everyone starts',
     yours: 'You',
   },
@@ -24,7 +24,7 @@ export const achievements = {
     longest: 'Longest',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
-    safe: 'Today counts. Come back tomorrow to keep it going.',
+    safe: 'Today is in the basket. See you tomorrow!',
     atStake: 'Save a receipt today to make it {{next}}.',
     none: 'Save a receipt today to start a streak.',
     earlier: 'Previous month',
@@ -38,7 +38,7 @@ export const achievements = {
     locked: 'Locked',
     earned: 'Earned',
     earnedOn: 'Earned on {{day}}',
-    worth: 'Worth {{points}} points',
+    worth: 'Worth {{points, number}} points',
     how: {
       first_scan: 'Save your first receipt.',
       streak_7: 'Save a receipt on 7 days in a row.',
@@ -53,7 +53,8 @@ export const achievements = {
     receipts: 'Receipts saved',
     days: 'Active days',
     badges: 'Badges earned',
-    sum: '{{times}} × {{points}} points',
+    total: '{{points, number}}',
+    sum: '{{times, number}} × {{points, number}} points',
   },
   celebration: { badge: 'New badge', rank: 'New rank' },
 };

@@ -15,11 +15,11 @@ export const notifications = {
     topic: 'Savings tips',
     hint: 'At most one a day',
     title: '{{product}} is cheaper at {{store}}',
-    body: 'Buy it there and you could save {{saving}} a month.',
+    body: 'You could save {{saving}} a month by buying it there.',
   },
   streak: {
     topic: 'Streak reminder',
-    hint: 'At {{time}} on a day with no receipt',
+    hint: 'At {{time}}, if no receipt yet',
     title: 'Keep your streak going',
     body: 'A receipt saved today makes it {{next}} days in a row.',
     freshTitle: 'Been shopping today?',
@@ -27,7 +27,7 @@ export const notifications = {
   },
   scanReady: {
     topic: 'Scan ready',
-    hint: 'When a queued scan has been read',
+    hint: 'For scans that had to wait',
     title: 'Your receipt is ready',
     storeTitle: 'Your {{store}} receipt is ready',
     body: 'Check its lines and save it.',

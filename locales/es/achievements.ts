@@ -3,7 +3,7 @@ import type { achievements as english } from '../en/achievements';
 export const achievements: typeof english = {
   title: 'Logros',
   open: 'Logros. Racha: {{count}}',
-  points: '{{points}} puntos',
+  points: '{{points, number}} puntos',
   rank: {
     position: 'Rango {{level}} de {{levels}}',
     names: {
@@ -14,10 +14,10 @@ export const achievements: typeof english = {
       level5: 'Leyenda del mercado',
     },
     progress: 'Progreso hacia el siguiente rango',
-    toGo: 'A {{points}} puntos de {{rank}}',
+    toGo: 'A {{points, number}} puntos de {{rank}}',
     top: 'El rango más alto. ¡Capazo lleno!',
     all: 'Rangos',
-    from: 'Desde {{points}} puntos',
+    from: 'Desde {{points, number}} puntos',
     start: 'El punto de partida',
     yours: 'Tú',
   },
@@ -26,7 +26,7 @@ export const achievements: typeof english = {
     longest: 'Récord',
     days_one: '{{count}} día',
     days_other: '{{count}} días',
-    safe: 'Hoy ya cuenta. Vuelve mañana para mantenerla.',
+    safe: 'Otro día al capazo. ¡Hasta mañana!',
     atStake: 'Guarda un ticket hoy y llegarás a {{next}}.',
     none: 'Guarda un ticket hoy para empezar una racha.',
     earlier: 'Mes anterior',
@@ -40,7 +40,7 @@ export const achievements: typeof english = {
     locked: 'Bloqueada',
     earned: 'Conseguida',
     earnedOn: 'Conseguida el {{day}}',
-    worth: 'Vale {{points}} puntos',
+    worth: 'Vale {{points, number}} puntos',
     how: {
       first_scan: 'Guarda tu primer ticket.',
       streak_7: 'Guarda un ticket 7 días seguidos.',
@@ -56,7 +56,8 @@ export const achievements: typeof english = {
     receipts: 'Tickets guardados',
     days: 'Días activos',
     badges: 'Insignias ganadas',
-    sum: '{{times}} × {{points}} puntos',
+    total: '{{points, number}}',
+    sum: '{{times, number}} × {{points, number}} puntos',
   },
   celebration: { badge: 'Nueva insignia', rank: 'Nuevo rango' },
 };

@@ -15,7 +15,7 @@ export const notifications: typeof english = {
   },
   saving: {
     topic: 'Consejos de ahorro',
-    hint: 'Uno al día como mucho',
+    hint: 'Máximo uno al día',
     title: '{{product}} cuesta menos en {{store}}',
     body: 'Comprando allí podrías ahorrar {{saving}} al mes.',
   },
