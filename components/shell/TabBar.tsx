@@ -1,10 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text, Touchable, type IconName } from '@/components/ui';
 import { layout, radius, space } from '@/constants/scales';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
 
 const ICONS = {
   Home: ['home-variant-outline', 'home-variant'],
@@ -26,6 +27,7 @@ interface TabBarProps {
 export function TabBar({ current, onOpen }: TabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { page } = useTheme().colors;
   const { bottom } = useSafeAreaInsets();
 
   const caption = (name: Tab | 'Scan') => (
@@ -57,7 +59,8 @@ export function TabBar({ current, onOpen }: TabBarProps) {
   );
 
   return (
-    <View role="navigation" style={[styles.dock, { bottom: Math.max(bottom, space.gap) }]}>
+    <View role="navigation" style={[styles.dock, { paddingBottom: Math.max(bottom, space.gap) }]}>
+      <LinearGradient colors={[`${page}00`, page]} locations={[0, 0.6]} style={styles.fade} />
       <View role="tablist" style={styles.bar}>
         {tab('Home')}
         {tab('History')}
@@ -78,6 +81,7 @@ export function TabBar({ current, onOpen }: TabBarProps) {
 const useStyles = themedStyles(({ colors, shadows }) => ({
   dock: {
     position: 'absolute',
+    bottom: 0,
     width: '100%',
     maxWidth: layout.column,
     alignSelf: 'center',
@@ -85,6 +89,7 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
     paddingTop: SCAN_RISE,
     pointerEvents: 'box-none',
   },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bar: {
     height: layout.tabBar,
     flexDirection: 'row',
