@@ -102,13 +102,13 @@ export function separateTillName(
   now: Instant,
 ): Changes {
   const tillId = correctionId(tillName);
-  const fresh = newProduct(identifyProduct(tillName), product.defaultCategoryId);
-  // The id that the name would derive is, as a rule, that of the product it is leaving.
-  const id = `product:${tillId}`;
-  if (id === product.id) return {};
-
-  const earlier = library.product(id) ?? { ...fresh, id };
-  const distinctFrom = [...new Set([...earlier.distinctFrom, product.id])].slice(-LIST_LENGTH);
+  // The id and the tidy name that it would derive are, as a rule, those of the product it leaves.
+  let id = `product:${tillId}`;
+  for (let count = 2; library.product(id); count += 1) id = `product:${tillId}:${count}`;
+  const identity = identifyProduct(tillName);
+  const sameName = identity.normalizedName === product.normalizedName;
+  const displayName = (sameName && tillName.trim()) || identity.displayName;
+  const separate = newProduct({ ...identity, displayName }, product.defaultCategoryId);
   const taught: Correction = library.correction(tillId) ?? {
     id: tillId,
     userId: '',
@@ -120,7 +120,7 @@ export function separateTillName(
   const leaves = (line: Line) =>
     isLineOf(product, line, library) && correctionId(line.rawName) === tillId;
   return {
-    products: [edited(earlier, { mergedInto: null, distinctFrom }, now)],
+    products: [edited(separate, { id, distinctFrom: [product.id] }, now)],
     corrections: [edited(taught, { productId: id }, now)],
     receipts: editLines(library, leaves, { productId: id }, now),
   };

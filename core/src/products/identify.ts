@@ -16,7 +16,7 @@ function readIdentity(tillName: string): ProductIdentity {
   const printed = tillName.trim().slice(0, LIMITS.nameLength) || '?';
   const { size, rest } = splitSize(printed);
   const reading = readName(rest);
-  const { key, words, count } = meaningOf(reading);
+  const { key, words, count } = meaningOf(reading, size);
   // A name that is all label and size, such as `TESCO 500G`, can only stand for itself.
   const normalizedName = key || foldWords(printed) || printed;
   const displayName = (key && displayNameOf(words, reading.lexicon.language)) || printed;

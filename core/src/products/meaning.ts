@@ -1,7 +1,8 @@
+import type { Size } from '../entities';
 import { keysOf, type Lexicon } from './lexicon';
 import type { Word } from './lexicon/types';
 import type { Reading } from './reading';
-import { findStaple } from './staples';
+import { findStaple, type StapleMatch } from './staples';
 
 /** What a name's words come to. */
 export interface Meaning {
@@ -17,10 +18,15 @@ const LONGEST_SYNONYM = 2;
 const MOST_PIECES = 240;
 /** Any staple can be one of these, and is then another product. */
 const RANGES = new Set(['organic', 'ecologico']);
+/** `NARANJA 2L` and `Apple Carton` are drinks, not fruit. */
+const NOT_FRESH = new Set(['flavour', 'carton', 'bottle', 'sabor', 'brik', 'botella']);
+const FLAVOURED: Word = { key: 'flavoured', shown: '', role: 'qualifier' };
+/** Beside these, a number is a percentage of cocoa or fat. */
+const GRADED = new Set(['chocolate', 'mince']);
 /** A number after one of these words is part of the name. */
 const NUMBERED = /^(size|stage|talla|etapa|spf|fps|factor|no|num|numero)$/;
 
-const isNumber = (word: Word | undefined): word is Word => /^[1-9]\d*$/.test(word?.key ?? '');
+const isNumber = (word: Word | undefined): boolean => /^[1-9]\d*$/.test(word?.key ?? '');
 
 function applySynonyms(words: readonly Word[], { synonyms }: Lexicon): Word[] {
   const result: Word[] = [];
@@ -33,17 +39,15 @@ function applySynonyms(words: readonly Word[], { synonyms }: Lexicon): Word[] {
   return result;
 }
 
-/** A weight or volume whose unit the till cut off. */
+/** A weight or volume whose unit the till cut off, or an article number. */
 const isBareMeasure = (word: Word, before: Word | undefined): boolean =>
-  /^(\d{3}|\d\d00|[0-2]\.[1-9]\d?)$/.test(word.key) &&
+  /^(\d{3}|\d\d00|\d{5,}|33|[0-2]\.[1-9]\d?)$/.test(word.key) &&
   before !== undefined &&
   !NUMBERED.test(before.key);
 
-function dropNeedless(words: readonly Word[], { implied }: Lexicon): Word[] {
+function dropImplied(words: readonly Word[], { implied }: Lexicon): Word[] {
   const needless = words.flatMap(({ key }) => implied.get(key) ?? []);
-  return words.filter(
-    (word, at) => !needless.includes(word.key) && !isBareMeasure(word, words[at - 1]),
-  );
+  return words.filter(({ key }) => !needless.includes(key));
 }
 
 /** Words that the lexicon lacks lose a plural s too. */
@@ -72,31 +76,40 @@ function keyOf(words: readonly Word[]): string {
   return [...new Set([...others.sort(), ...nouns])].join(' ');
 }
 
-export function meaningOf({ words, lexicon }: Reading): Meaning {
+/** The 6 of `6 Brioche Rolls`, but not the 2 of `2 in 1 Shampoo`. */
+function counterOf([first, second]: readonly Word[]): Word | undefined {
+  const counts = isNumber(first) && Number(first?.key) <= MOST_PIECES;
+  return counts && second && !isNumber(second) ? first : undefined;
+}
+
+function stapleOf(words: readonly Word[], lexicon: Lexicon): StapleMatch | undefined {
+  const plain = words.filter(({ key }) => !RANGES.has(key));
+  const last = plain.at(-1);
+  if (!last || !isNumber(last) || plain.some(({ key }) => GRADED.has(key))) {
+    return findStaple(plain, lexicon);
+  }
+  // After a staple, a last number is what the till left of its size.
+  const found = findStaple(plain.slice(0, -1), lexicon);
+  found?.guesses.set(last, []);
+  return found;
+}
+
+export function meaningOf({ words, lexicon }: Reading, size: Size | null): Meaning {
   const said = applySynonyms(
     words.filter(({ role }) => role !== 'filler'),
     lexicon,
   );
-  const [first] = said;
-  const counter = said.length > 1 && isNumber(first) && Number(first.key) <= MOST_PIECES && first;
-  const count = counter ? Number(counter.key) : null;
-  const telling = dropNeedless(said.slice(counter ? 1 : 0), lexicon);
-  const shown = words.filter(
-    (word) => !isNumber(word) || telling.includes(word) || !said.includes(word),
-  );
-
-  // After a staple, a last number is what the till left of its size.
-  const plain = telling.filter(
-    (word) => !RANGES.has(word.key) && !(word === telling.at(-1) && isNumber(word)),
-  );
-  const found = findStaple(plain, lexicon);
-  if (!found) return { key: keyOf(telling), words: shown, count };
-
+  const counter = counterOf(said);
+  const sizes = said.filter((word, at) => word === counter || isBareMeasure(word, said[at - 1]));
+  const isNoSize = (word: Word) => !sizes.includes(word);
+  const telling = dropImplied(said.filter(isNoSize), lexicon);
+  const found = stapleOf(telling, lexicon);
+  const ranges = telling.filter(({ key }) => RANGES.has(key));
+  const bottled = size?.unit === 'l' || words.some(({ key }) => NOT_FRESH.has(key));
+  if (bottled && found?.staple.kind === 'produce') ranges.push(FLAVOURED);
   return {
-    key: keyOf([...found.staple.name, ...telling.filter(({ key }) => RANGES.has(key))]),
-    words: shown
-      .filter((word) => !isNumber(word) || word !== telling.at(-1))
-      .flatMap((word) => found.guesses.get(word) ?? word),
-    count,
+    key: keyOf(found ? [...found.staple.name, ...ranges] : telling),
+    words: words.filter(isNoSize).flatMap((word) => found?.guesses.get(word) ?? word),
+    count: counter ? Number(counter.key) : null,
   };
 }

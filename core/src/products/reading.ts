@@ -9,7 +9,7 @@ export interface Reading {
   words: readonly Word[];
 }
 
-const TOKEN = /\d+(?:[.,]\d+)? ?%|\d+[.,]\d+|\p{L}\/|[\p{L}\p{M}\d]+(?:['’]s\b)?|&/giu;
+const TOKEN = /\d+(?:[.,]\d+)? ?%|\d+[.,/]\d+|\p{L}\/|[\p{L}\p{M}\d]+(?:['’]s\b)?|&/giu;
 const LONGEST_PHRASE = 4;
 /** Fewer letters than this could be the start of too many words that the lexicon lacks. */
 const SHORTEST_CUT = 5;
@@ -20,12 +20,13 @@ const UNPRONOUNCEABLE = /^.[^aeiouy]{2,}y?$|^([^aeiouyl])\1|[^aeiouy]{3}[aeiouy]
 
 function tokenOf(shown: string): Word {
   if (shown === '&') return { key: 'and', shown, role: 'filler' };
-  if (!/^[\d.,% ]+$/.test(shown)) return { key: fold(shown), shown, role: 'unknown' };
+  if (!/^[\d.,/% ]+$/.test(shown)) return { key: fold(shown), shown, role: 'unknown' };
   return { key: shown.replace(' ', '').replace(',', '.'), shown, role: 'qualifier' };
 }
 
 function tokensOf(name: string): Word[] {
   const spaced = name
+    .replace(/\s\p{L}{1,2}(\.\.\.|…)\s*$/u, '')
     .replace(/(\p{Ll}{2})(\p{Lu})/gu, '$1 $2')
     .replace(/(\p{L}{3})(\d+)\b/gu, '$1 $2')
     .replace(/\b([1-9]\d*)(\p{L}{3})/gu, '$1 $2');
@@ -105,9 +106,9 @@ function guessUnknown({ lexicon, words }: Reading): Reading {
   };
 }
 
-/** Initials are not counted, since they say nothing of the language. */
+/** An initial counts for half, since it says little about the language. */
 const unknownLetters = ({ words }: Reading): number =>
-  words.reduce((sum, { key, role }) => sum + (role === 'unknown' ? key.length - 1 : 0), 0);
+  words.reduce((sum, { key, role }) => sum + (role === 'unknown' ? key.length - 0.5 : 0), 0);
 
 /** Reads a name in whichever language explains more of it. */
 export function readName(name: string): Reading {

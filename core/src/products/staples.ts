@@ -30,12 +30,12 @@ function mayTell(word: Word, { dictionary }: Lexicon, tells: (word: Word) => boo
 
 /** Whether an unknown word is only a packer's name, a code or what the till left of a last word. */
 function isStray(word: Word, first: boolean, staple: Staple, lexicon: Lexicon): boolean {
-  if (!staple.anyMaker || /\d/.test(word.key)) return false;
+  if (staple.kind === 'treat' || /\d/.test(word.key)) return false;
   const { length } = word.key;
   const specific = staple.required.length > 1;
   if (!specific) return length === CODE_LENGTH && !first && !mayTell(word, lexicon, () => true);
-  if (length < CODE_LENGTH)
-    return length === 1 || !mayTell(word, lexicon, (one) => TELLING.has(one.key));
+  if (length === 1 && first) return lexicon.language === 'en';
+  if (length < CODE_LENGTH) return !mayTell(word, lexicon, (one) => TELLING.has(one.key));
 
   // English ends with what the product is, and Spanish begins with it.
   const couldBeHead = first === (lexicon.language === 'es');

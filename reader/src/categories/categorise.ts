@@ -74,10 +74,15 @@ function votesOf(matches: readonly Match[], tokens: readonly Token[], language: 
 }
 
 /** Votes for the words that the receipt's own language lacks, where another has them exactly. */
-function borrowedVotes(tokens: readonly Token[], glossary: Glossary): Vote[] {
-  const borrowed = tokens.map((token): Token => {
-    const word = token.whole && token.readings.size > 0 ? undefined : glossary.wordFor(token.text);
-    return { ...token, whole: true, readings: new Map(word && word.length > 2 ? [[word, 1]] : []) };
+function borrowedVotes(
+  tokens: readonly Token[],
+  own: readonly Match[],
+  glossary: Glossary,
+): Vote[] {
+  const borrowed = tokens.map((token, at): Token => {
+    const understood = token.whole && own.some(({ start, end }) => start <= at && at < end);
+    const word = !understood && token.text.length > 2 && glossary.wordFor(token.text);
+    return { ...token, whole: true, readings: new Map(word ? [[word, 1]] : []) };
   });
   return findMatches(borrowed, glossary).map(({ term, sureness }) => ({
     category: term.category,
@@ -92,7 +97,7 @@ function weigh(name: string, language: Language): { votes: Vote[]; modifiers: Mo
   return {
     votes: [
       ...votesOf(matches, tokens, language),
-      ...otherGlossaries(language).flatMap((other) => borrowedVotes(tokens, other)),
+      ...otherGlossaries(language).flatMap((other) => borrowedVotes(tokens, matches, other)),
     ],
     modifiers: tokens
       .filter((_, at) => !isInPhrase(at, matches))

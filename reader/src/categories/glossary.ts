@@ -29,6 +29,7 @@ const VOCABULARIES: Record<Language | 'abroad', readonly Vocabulary[]> = {
   abroad: [ABROAD],
 };
 
+const SHORTEST_PLURAL = 4;
 /** Plural endings in English, Spanish and Catalan, each with the singular's. */
 const PLURALS = Object.entries({
   s: [''],
@@ -76,11 +77,7 @@ export class Glossary {
   /** The word as the glossary has it, where `spelling` is that word or its plural. */
   wordFor(spelling: string): string | undefined {
     if (this.byWord.has(spelling)) return spelling;
-    return this.singularOf(spelling);
-  }
-
-  singularOf(spelling: string): string | undefined {
-    if (!spelling.endsWith('s') || spelling.length < 4) return undefined;
+    if (!spelling.endsWith('s') || spelling.length < SHORTEST_PLURAL) return undefined;
     return PLURALS.filter(([plural]) => spelling.endsWith(plural))
       .flatMap(([plural, singulars]) =>
         singulars.map((end) => spelling.slice(0, -plural.length) + end),

@@ -28,9 +28,20 @@ export const isWord = (spelling: string, language: Language): boolean =>
   PLAIN[language].has(spelling) ||
   (spelling.endsWith('s') && PLAIN[language].has(spelling.slice(0, -1)));
 
+/** For words that are run together and then cut short, as in `PECHUGAPOLL`. */
+export function longestWordAtStart(text: string, language: Language): string | undefined {
+  for (let length = text.length; length > SHORTEST_WORD; length -= 1) {
+    if (isWord(text.slice(0, length), language)) return text.slice(0, length);
+  }
+  return undefined;
+}
+
 export function guessLanguage(name: string): Language {
   const words = lettersOf(name);
-  const known = (language: Language) => words.filter((word) => isWord(word, language)).join('');
+  const known = (language: Language) =>
+    words
+      .map((word) => (isWord(word, language) ? word : longestWordAtStart(word, language)))
+      .join('');
   return known('es').length > known('en').length ? 'es' : 'en';
 }
 

@@ -2,7 +2,7 @@ import { expansionOf, isLexiconWord, isShortFor } from '@capazo/core/products';
 import { distance } from 'fastest-levenshtein';
 
 import { glossaryOf, otherGlossaries, type Glossary, type Language } from './glossary';
-import { isWord, lettersOf, splitIntoWords } from './spelling';
+import { isWord, lettersOf, longestWordAtStart, splitIntoWords } from './spelling';
 
 /** One printed word, and what it may stand for. */
 export interface Token {
@@ -73,7 +73,7 @@ const isForeignWord = (text: string, language: Language): boolean =>
 function tokensFor(text: string, aside: boolean, language: Language): Token[] {
   const glossary = glossaryOf(language);
   if (isWord(text, language) || isForeignWord(text, language)) {
-    const forms = [glossary.wordFor(text), glossary.singularOf(text)];
+    const forms = [glossary.wordFor(text), glossary.wordFor(text.replace(/(?<=...)s$/, ''))];
     const readings = new Map(forms.flatMap((word) => (word ? [[word, 1] as const] : [])));
     return [{ text, readings, whole: true, aside }];
   }
@@ -84,14 +84,6 @@ function tokensFor(text: string, aside: boolean, language: Language): Token[] {
   const start = readings.size === 0 ? longestWordAtStart(text, language) : undefined;
   if (!start) return [{ text, readings, whole: false, aside }];
   return [start, text.slice(start.length)].flatMap((part) => tokensFor(part, aside, language));
-}
-
-/** For words that are run together and then cut short, as in `PECHUGAPOLL`. */
-function longestWordAtStart(text: string, language: Language): string | undefined {
-  for (let length = text.length - 1; length > SHORTEST_STUMP; length -= 1) {
-    if (isWord(text.slice(0, length), language)) return text.slice(0, length);
-  }
-  return undefined;
 }
 
 export function tokenise(name: string, language: Language): Token[] {

@@ -45,26 +45,26 @@ export const BRANDS = `Actimel Activia Aero Alpen Alpro Alvalle Always Ambrosia 
   Bacardi Baileys Barilla Batchelors Baxters Beck's Belvita Benecol Bertolli Bezoya Bimbo Biscoff
   Bisto Bold Bonka Bounty Boursin Bovril Branston BrewDog Brillante Budweiser Bueno Buitoni
   Buxton Cacaolat Cadbury Calvé Calvo Campofrío Carbonell Carex Carling Carlsberg Carr's Casera
-  Celebrations Cesar Cheerios Cheetos Chiquilín Cif Clover Coca-Cola Cointreau ColaCao Colgate
-  Colhogar Colman's Comfort Coors Corona Cravendale Crunchie Cruzcampo Cuétara Cushelle Dairylea
-  Damm Danacol Danet Danone Danonino Daz Desperados Dettol Dinosaurio Dodot Dolmio Domestos
-  Doritos Dove Dreamies Duracell Elmlea ElPozo Elvive Evax Evian Fage Fairy Fanta Febreze Felix
-  Ferrero Filipinos Finish Flora Fontaneda Foster's Fox's Freixenet Frubes Galaxy Galbani Gallo
-  Garnier Gillette Ginsters Goodfella's Gordon's Granini Guinness Gullón Häagen-Dazs Haribo
-  Harpic Hartley's Heineken Heinz Hellmann's Hero Heroes Hobnobs Hornimans Hovis Huggies Innocent
-  Isabel Jacob's Jammie Jordans Juver Kaiku Kas Kellogg's Kenco Kerrygold Kettle Kinder Kingsmill
-  Kipling Kiri KitKat Kleenex Knorr Koipe Kopparberg Lanjarón Lavazza Lay's Leerdammer Lenor
-  Ligeresa Lindor Lindt Listerine Litoral Lotus Lucozade Lurpak Lynx Madri Maggi Magners Magnum
-  Mahou Maltesers Marcilla Marmite Mars Maryland McCain McCoy's McVitie's Milka Milkybar Mimosín
-  Mistol Monster Moretti Müller Nakd Nando's Napolina Navidul Nescafé Nespresso Nesquik Nestea
-  Nestlé Nivea Nocilla Norit Nurofen Nutella Oasis Oatly Oikos Oral-B Oreo Orlando Oxo Pampers
-  Panrico Pantene Pascual Patak's Pedigree Peperami Pepsi Peroni Persil Pescanova Philadelphia
-  Pilgrim's Plenty Pom-Bear Président Princes Príncipe Pringles Pronto Pukka Puleva Purina Quaker
-  Quavers Quorn Radox Reese's Revilla Rexona Ribena Richmond Ritz Robinsons Rolo Rowse Rubicon
-  Ruffles Rustlers Ryvita Sacla Saimaza Sanex Sarson's Schwartz Schweppes Scottex Seabrook
-  Sensodyne Sharwood's Sheba Shreddies Skip Skittles Smarties Smirnoff Snickers Solán Soreen SOS
-  Sprite Starbucks Stella Strongbow Sunbites Sure Surf Tabasco Tampax Tango Tarradellas Tassimo
-  Tetley Thatchers Thorntons Tilda Toblerone Tresemmé Trina Tropicana TUC Tulipán Tunnock's
-  Twinings Twirl Twix Typhoo Tyrrells Valor Vanish Vaseline Vileda Vimto Vitalinea Volvic Walkers
-  Wall's Warburtons Weetabix Werther's Whiskas Wipp Wispa Wotsits Yakult Yatekomo Ybarra Yeo
-  Yoplait Yorkie Young's`;
+  Celebrations Cesar Cheddars Cheerios Cheetos Chiquilín Cif Clover Coca-Cola Cointreau ColaCao
+  Colgate Colhogar Colman's Comfort Coors Corona Cravendale Crunchie Cruzcampo Cuétara Cushelle
+  Dairylea Damm Danacol Danet Danone Danonino Daz Desperados Dettol Dinosaurio Dodot Dolmio
+  Domestos Doritos Dove Dreamies Duracell Elmlea ElPozo Elvive Evax Evian Fage Fairy Fanta
+  Febreze Felix Ferrero Filipinos Finish Flora Fontaneda Foster's Fox's Freixenet Frubes Galaxy
+  Galbani Gallo Garnier Gillette Ginsters Goodfella's Gordon's Granini Guinness Gullón
+  Häagen-Dazs Haribo Harpic Hartley's Heineken Heinz Hellmann's Hero Heroes Hobnobs Hornimans
+  Hovis Huggies Innocent Isabel Jacob's Jammie Jordans Juver Kaiku Kas Kellogg's Kenco Kerrygold
+  Kettle Kinder Kingsmill Kipling Kiri KitKat Kleenex Knorr Koipe Kopparberg Lanjarón Lavazza
+  Lay's Leerdammer Lenor Ligeresa Lindor Lindt Listerine Litoral Lotus Lucozade Lurpak Lynx Madri
+  Maggi Magners Magnum Mahou Maltesers Marcilla Marmite Mars Maryland McCain McCoy's McVitie's
+  Milka Milkybar Mimosín Mistol Monster Moretti Müller Nakd Nando's Napolina Navidul Nescafé
+  Nespresso Nesquik Nestea Nestlé Nivea Nocilla Norit Nurofen Nutella Oasis Oatly Oikos Oral-B
+  Oreo Orlando Oxo Pampers Panrico Pantene Pascual Patak's Pedigree Peperami Pepsi Peroni Persil
+  Pescanova Philadelphia Pilgrim's Plenty Pom-Bear Président Princes Príncipe Pringles Pronto
+  Pukka Puleva Purina Quaker Quavers Quorn Radox Reese's Revilla Rexona Ribena Richmond Ritz
+  Robinsons Rolo Rowse Rubicon Ruffles Rustlers Ryvita Sacla Saimaza Sanex Sarson's Schwartz
+  Schweppes Scottex Seabrook Sensodyne Sharwood's Sheba Shreddies Skip Skittles Smarties Smirnoff
+  Snickers Solán Soreen SOS Sprite Starbucks Stella Strongbow Sunbites Sure Surf Tabasco Tampax
+  Tango Tarradellas Tassimo Tetley Thatchers Thorntons Tilda Toblerone Tresemmé Trina Tropicana
+  TUC Tulipán Tunnock's Twinings Twirl Twix Typhoo Tyrrells Valor Vanish Vaseline Vileda Vimto
+  Vitalinea Volvic Walkers Wall's Warburtons Weetabix Werther's Whiskas Wipp Wispa Wotsits Yakult
+  Yatekomo Ybarra Yeo Yoplait Yorkie Young's`;

@@ -44,33 +44,33 @@ export const CATALAN: Table = `aceite: oli; acelga: bleda; agua: aigua; aguacate
   espinac; estropajo: fregall; fideo: fideu; filete: filet; fino: fi; flan: flam; frambuesa:
   gerd; fresa: maduixa, maduixot; fresco: fresc; friegasuelos: fregaterres; frito: fregit,
   fregida; fruta: fruita; fruto: fruit; galleta: galeta; garbanzo: cigró; gazpacho: gaspatxo;
-  girasol: gira-sol; granada: magrana; grano: gra; griego: grec; guante: guant; guisante: pèsol;
-  haba: fava; harina: farina; helado: gelat; hielo: glaçó; higiénico: higiènic; higo: figa;
-  hogar: llar; hoja: fulla; horno: forn; hueso: os, pinyol; huevo: ou; ibérico: ibèric; infusión:
-  infusió; italiano: italià; jabón: sabó; jamón: pernil; jamoncito: pernilet; jengibre: gingebre;
-  judía: mongeta; laminado: laminat; langostino: llagostí; largo: llarg, llarga; lasaña: lasanya;
-  lata: llauna; lavavajillas: rentavaixelles, rentaplats; leche: llet; lechuga: enciam; lejía:
-  lleixiu; lenteja: llentia, llentilla; limón: llimona; limpiador: netejador; limpieza: neteja;
-  líquido: líquid; lomo: llom; loncha: llenca, tall, llesca; longaniza: llonganissa; lubina:
-  llobarro; macarrón: macarró; magdalena: madalena; maíz: blat de moro, blat moro, moresc; mano:
-  mà; mantequilla: mantega; manzana: poma; manzanilla: camamilla; mayonesa: maionesa; mediano:
-  mitjà, mitjana; mejillón: musclo; melocotón: préssec; melón: meló; membrillo: codonyat;
-  merluza: lluç; mermelada: melmelada; mesa: taula; mezcla: barreja, mescla; miel: mel; mixto:
-  mixt; molde: motlle, motllo; molido: mòlt, mòlta; montar: muntar; mostaza: mostassa; muslo:
-  cuixa; nabo: nap; naranja: taronja; negro: negre; nuez: nou; oveja: ovella; paleta: espatlla;
-  pan: pa, pans; panceta: cansalada; panecillo: panet; pañal: bolquer; pañuelo: mocador; papel:
-  paper; pasa: pansa; pavo: gall dindi, dindi, indiot; pechuga: pit; pelado: pelat; pepinillo:
-  cogombret; pepino: cogombre; pequeño: petit, petita; perejil: julivert; perro: gos; gato: gat;
-  pescado: peix; picante: picant; pieza: peça; pimienta: pebre; pimiento: pebrot; piña: pinya;
-  piñón: pinyó; pistacho: festuc; plástico: plàstic; plátano: plàtan; pollo: pollastre; pomelo:
-  aranja; pueblo: pagès; puerro: porro; pulpo: pop; queso: formatge; rábano: rave; rallado:
-  ratllat, ratllada; rama: branca; rebozado: arrebossat, arrebossada; reciclado: reciclat;
-  redondo: rodó, rodona; relleno: farcit, farcida; requesón: mató; rojo: vermell, vermella, roig;
-  rollo: rotlle, rotllo; rosado: rosat; salado: salat; salchicha: salsitxa; salmón: salmó;
-  sandía: síndria; seco: sec; semicurado: semicurat; semilla: llavor; sepia: sípia; serrano:
-  serrà; servilleta: tovalló; seta: bolet; sin: sense; suave: suau; suavizante: suavitzant;
-  suelo: terra; surtido: assortit; tarta: pastís; ternera: vedella; tierno: tendre, tendra;
-  toallita: tovalloleta; tomate: tomàquet, tomaca, tomata; tortilla: truita; tostado: torrat,
-  torrada; triturado: triturat; trigo: blat; troceado: trossejat, trossejada; unidad: unitat;
-  uva: raïm; vacuno: boví; verde: verd, verda; vino: vi; zanahoria: pastanaga, safanòria; zumo:
-  suc`;
+  girasol: gira-sol; granada: magrana; grande: grans, gros, grossa; grano: gra; griego: grec;
+  guante: guant; guisante: pèsol; haba: fava; harina: farina; helado: gelat; hielo: glaçó;
+  higiénico: higiènic; higo: figa; hogar: llar; hoja: fulla; horno: forn; hueso: os, pinyol;
+  huevo: ou; ibérico: ibèric; infusión: infusió; italiano: italià; jabón: sabó; jamón: pernil;
+  jamoncito: pernilet; jengibre: gingebre; judía: mongeta; laminado: laminat; langostino:
+  llagostí; largo: llarg, llarga; lasaña: lasanya; lata: llauna; lavavajillas: rentavaixelles,
+  rentaplats; leche: llet; lechuga: enciam; lejía: lleixiu; lenteja: llentia, llentilla; limón:
+  llimona; limpiador: netejador; limpieza: neteja; líquido: líquid; lomo: llom; loncha: llenca,
+  tall, llesca; longaniza: llonganissa; lubina: llobarro; macarrón: macarró; magdalena: madalena;
+  maíz: blat de moro, blat moro, moresc; mano: mà; mantequilla: mantega; manzana: poma;
+  manzanilla: camamilla; mayonesa: maionesa; mediano: mitjà, mitjana; mejillón: musclo;
+  melocotón: préssec; melón: meló; membrillo: codonyat; merluza: lluç; mermelada: melmelada;
+  mesa: taula; mezcla: barreja, mescla; miel: mel; mixto: mixt; molde: motlle, motllo; molido:
+  mòlt, mòlta; montar: muntar; mostaza: mostassa; muslo: cuixa; nabo: nap; naranja: taronja;
+  negro: negre; nuez: nou; oveja: ovella; paleta: espatlla; pan: pa, pans; panceta: cansalada;
+  panecillo: panet; pañal: bolquer; pañuelo: mocador; papel: paper; pasa: pansa; pavo:
+  gall dindi, dindi, indiot; pechuga: pit; pelado: pelat; pepinillo: cogombret; pepino: cogombre;
+  pequeño: petit, petita; perejil: julivert; perro: gos; gato: gat; pescado: peix; picante:
+  picant; pieza: peça; pimienta: pebre; pimiento: pebrot; piña: pinya; piñón: pinyó; pistacho:
+  festuc; plástico: plàstic; plátano: plàtan; pollo: pollastre; pomelo: aranja; pueblo: pagès;
+  puerro: porro; pulpo: pop; queso: formatge; rábano: rave; rallado: ratllat, ratllada; rama:
+  branca; rebozado: arrebossat, arrebossada; reciclado: reciclat; redondo: rodó, rodona; relleno:
+  farcit, farcida; requesón: mató; rojo: vermell, vermella, roig; rollo: rotlle, rotllo; rosado:
+  rosat; salado: salat; salchicha: salsitxa; salmón: salmó; sandía: síndria; seco: sec;
+  semicurado: semicurat; semilla: llavor; sepia: sípia; serrano: serrà; servilleta: tovalló;
+  seta: bolet; sin: sense; suave: suau; suavizante: suavitzant; suelo: terra; surtido: assortit;
+  tarta: pastís; ternera: vedella; tierno: tendre, tendra; toallita: tovalloleta; tomate:
+  tomàquet, tomaca, tomata; tortilla: truita; tostado: torrat, torrada; triturado: triturat;
+  trigo: blat; troceado: trossejat, trossejada; unidad: unitat; uva: raïm; vacuno: boví; verde:
+  verd, verda; vino: vi; virgen: verge; zanahoria: pastanaga, safanòria; zumo: suc`;

@@ -20,7 +20,11 @@ export const fold = (text: string): string =>
   /^[a-z0-9 ]*$/i.test(text) ? text.toLowerCase() : foldWords(text);
 
 export const wordsOf = (list: string, role: Role): Word[] =>
-  listOf(list).map((shown) => ({ key: fold(shown).replaceAll(' ', ''), shown, role }));
+  listOf(list).map((shown) => ({
+    key: fold(shown).replaceAll(' ', ''),
+    shown: shown.replaceAll('_', ' '),
+    role,
+  }));
 
 export function addTo<T>(index: Map<string, T[]>, key: string, item: T): void {
   const items = index.get(key);
@@ -85,7 +89,7 @@ export class Dictionary {
   learn(phrase: string): Word[] {
     return listOf(phrase).flatMap((shown): readonly Word[] => {
       if (shown === '&') return [{ key: 'and', shown, role: 'filler' }];
-      if (/^\d+%?$/.test(shown)) return [{ key: shown, shown, role: 'qualifier' }];
+      if (/^[\d.]+%?$/.test(shown)) return [{ key: shown, shown, role: 'qualifier' }];
       if (!this.meanings.has(fold(shown))) this.addWords(wordsOf(shown, 'qualifier'));
       return this.meanings.get(fold(shown)) ?? [];
     });

@@ -1,7 +1,7 @@
-import type { Equivalences } from './types';
+import type { Equivalences, StapleGroup } from './types';
 
-const PRODUCE = {
-  anyMaker: true,
+const PRODUCE: StapleGroup = {
+  kind: 'produce',
   optional: `fresh large extra medium small class 1 bag net tray bunch bunched whole single ripe
     ready eat to ripen at home perfectly wonky Fairtrade twin washed unwashed seasonal Spanish
     giant jumbo fun size funsize selected`,
@@ -14,20 +14,20 @@ const PRODUCE = {
     seedless; strawberry: sweet; raspberry; blueberry; blackberry; cherry; plum; peach;
     nectarine; apricot; kiwi, kiwi fruit; mango; pineapple; pomegranate; watermelon; melon;
     honeydew melon, honeydew, yellow melon; galia melon; cantaloupe melon, cantaloupe; avocado:
-    hass; tomato, salad tomato: round; vine tomato: on; cherry tomato; baby plum tomato;
-    cucumber; half cucumber, cucumber portion; celery: stick head; iceberg lettuce, iceberg;
-    gem lettuce, little gem: little; romaine lettuce, romaine: heart; rocket, rocket salad: wild;
-    spinach: baby leaf young; watercress; mixed salad, mixed leaf: leaf; spring onion,
-    salad onion; radish: red; onion: brown cooking; red onion; shallot: echalion; garlic: bulb;
-    ginger: root; leek: trimmed; carrot; parsnip; swede; turnip; beetroot; cooked beetroot;
-    potato: white all rounder; baking potato, jacket potato; sweet potato; baby potato,
-    new potato, salad potato: new baby miniature; Maris Piper potato, Maris Piper;
-    king edward potato, king edward; red potato; broccoli: crown head; cauliflower: head;
-    tenderstem broccoli, tenderstem; cabbage; savoy cabbage; red cabbage; white cabbage;
-    sweetheart cabbage, pointed cabbage; kale: curly sliced; sprout: Brussels; courgette;
-    aubergine; butternut squash, butternut; pepper: mixed sweet bell; red pepper: bell;
-    green pepper: bell; yellow pepper: bell; red chilli; green chilli; mushroom:
-    closed cup white; chestnut mushroom; button mushroom: baby; green bean, fine bean:
+    hass; tomato, salad tomato: round; vine tomato: on; cherry tomato, tomato cherry;
+    baby plum tomato, tomato baby plum; cucumber; half cucumber, cucumber portion; celery:
+    stick head; iceberg, iceberg lettuce; gem lettuce, little gem: little; romaine lettuce,
+    romaine: heart; rocket, rocket salad: wild; spinach: baby leaf young; watercress;
+    mixed salad, mixed leaf: leaf; spring onion, salad onion; radish: red; onion: brown cooking;
+    red onion; shallot: echalion; garlic: bulb; ginger: root; leek: trimmed; carrot; parsnip;
+    swede; turnip; beetroot; cooked beetroot; potato: white all rounder; baking potato,
+    jacket potato; sweet potato; baby potato, new potato, salad potato: new baby miniature;
+    Maris Piper potato, Maris Piper; king edward potato, king edward; red potato; broccoli:
+    crown head; cauliflower: head; tenderstem broccoli, tenderstem; cabbage; savoy cabbage;
+    red cabbage; white cabbage; sweetheart cabbage, pointed cabbage; kale: curly sliced; sprout:
+    Brussels; courgette; aubergine; butternut squash, butternut; pepper: mixed sweet bell;
+    red pepper: bell; green pepper: bell; yellow pepper: bell; red chilli; green chilli;
+    mushroom: closed cup white; chestnut mushroom; button mushroom: baby; green bean, fine bean:
     fine trimmed; mangetout; sugar snap: pea; asparagus: spear bundle; corn cob, sweetcorn cob:
     on; baby corn; beansprout; coriander: cut; basil: cut; parsley: cut flat leaf curly; dill:
     cut; chive: cut; rosemary: cut; thyme: cut; chilli; pak choi; spring green; plum tomato;
@@ -36,8 +36,8 @@ const PRODUCE = {
     vegetable mix; sweet pointed pepper, romano pepper; fruit salad`,
 };
 
-const MEAT_AND_FISH = {
-  anyMaker: true,
+const MEAT_AND_FISH: StapleGroup = {
+  kind: 'commodity',
   optional: 'fresh large medium small extra boneless skinless Aberdeen Angus outdoor bred',
   staples: `chicken breast, chicken fillet: fillet portion; chicken mini fillet: breast;
     diced chicken: breast fillet; chicken thigh; chicken thigh fillet; chicken drumstick,
@@ -57,8 +57,8 @@ const MEAT_AND_FISH = {
     breaded; cod fishcake; sausage roll: pork; pork pie: melton mowbray; scotch egg`,
 };
 
-const GROCERIES = {
-  anyMaker: true,
+const GROCERIES: StapleGroup = {
+  kind: 'commodity',
   optional: 'small medium large big jumbo twin box jar',
   staples: `semi skimmed milk, semi milk, semi skimmed; skimmed milk; whole milk, full fat milk;
     oat milk, oat drink; soya milk, soya drink; almond milk, almond drink; double cream;
@@ -68,35 +68,36 @@ const GROCERIES = {
     full fat plain creamy; cottage cheese: natural plain; mature cheddar, mature cheese:
     white block; mild cheddar, mild cheese: white block; extra mature cheddar: white block;
     mozzarella: ball Italian; feta: Greek; halloumi: Cypriot; parmesan: wedge; natural yogurt,
-    plain yogurt; Greek yogurt: style natural plain; white bread:
-    medium thick sliced soft toastie; wholemeal bread: medium thick sliced soft; seeded bread:
-    medium thick sliced soft batch; sourdough bread, sourdough: white sliced; tiger bread,
-    tiger bloomer: white; baguette, French stick: white French demi half; white roll: soft bread;
-    brioche roll; brioche bun: burger; burger bun: white; hot dog roll, finger roll: white;
-    tortilla wrap, wrap, tortilla: plain white wheat flour soft large; pitta: bread white;
-    wholemeal wrap, wholemeal tortilla: tortilla; wholemeal pitta: bread; naan: bread plain;
-    bagel: plain; crumpet; croissant: all butter; pain au chocolat; hot cross bun; jam doughnut;
-    garlic bread, garlic baguette; spaghetti: pasta; penne: pasta rigate quill; fusilli:
-    pasta twist; macaroni: pasta; tagliatelle: pasta; linguine: pasta; lasagne sheet: pasta;
-    egg noodle: medium; basmati rice, basmati: white; long grain rice: white easy cook;
-    baked bean: tomato sauce; chopped tomato: Italian tin juice; peeled tomato,
-    peeled plum tomato: Italian; passata: tomato Italian; tomato puree, tomato paste:
-    double concentrate tube; kidney bean: red water; chickpea: water; butter bean: water;
-    coconut milk; tuna chunk: brine; mayonnaise: real squeezy jar; light mayonnaise: squeezy;
-    ketchup: tomato squeezy; brown sauce: squeezy; pesto: green basil; soya sauce; olive oil;
-    extra virgin olive oil, extra virgin oil; vegetable oil: pure; sunflower oil: pure;
-    malt vinegar; salt: table; black pepper: ground; chicken stock: cube; beef stock: cube;
-    vegetable stock: cube; gravy granule; plain flour: white; self raising flour: white; sugar:
-    granulated white; caster sugar: white; icing sugar; oat, porridge: oat rolled; cornflake;
-    bran flake; wheat biscuit, wholewheat biscuit; honey: clear runny squeezy pure;
-    strawberry jam; raspberry jam; peanut butter; marmalade: orange; cashew: nut; pistachio: nut;
-    salted peanut: roasted; walnut: half piece; tortilla chip; orange juice:
-    pure smooth from concentrate; apple juice: pure from concentrate; still water, spring water,
-    mineral water, water: spring mineral; sparkling water: spring mineral; tonic water, tonic:
-    Indian; lemonade; tea bag: everyday; instant coffee: granule; ground coffee: roast;
-    French fry, fry: crispy thin frozen; oven chip: straight cut frozen; garden pea, frozen pea:
-    frozen; petit pois: frozen; hash brown; Yorkshire pudding; vanilla icecream: soft scoop;
-    margherita pizza; pepperoni pizza; hummus: plain; coleslaw: creamy; foil:
+    plain yogurt; Greek yogurt: style natural plain; white bread, white toastie,
+    white medium sliced: medium thick sliced soft toastie; wholemeal bread, wholemeal medium,
+    wholemeal thick: medium thick sliced soft; seeded bread: medium thick sliced soft batch;
+    sourdough bread, sourdough: white sliced; tiger bread, tiger bloomer: white; baguette,
+    French stick: white French demi half; white roll: soft bread; brioche roll; brioche bun:
+    burger; burger bun: white; hot dog roll, finger roll: white; tortilla wrap, wrap, tortilla:
+    plain white wheat flour soft large; pitta: bread white; wholemeal wrap, wholemeal tortilla:
+    tortilla; wholemeal pitta: bread; naan: bread plain; bagel: plain; crumpet; croissant:
+    all butter; pain au chocolat; hot cross bun; jam doughnut; garlic bread, garlic baguette;
+    spaghetti: pasta; penne: pasta rigate quill; fusilli: pasta twist; macaroni: pasta;
+    tagliatelle: pasta; linguine: pasta; lasagne sheet: pasta; egg noodle: medium; basmati rice,
+    basmati: white; long grain rice: white easy cook; baked bean: tomato sauce; chopped tomato:
+    Italian tin juice in_juice; peeled tomato, peeled plum tomato: Italian; passata:
+    tomato Italian; tomato puree, tomato paste: double concentrate tube; kidney bean: red water;
+    chickpea: water; butter bean: water; coconut milk; tuna chunk, tuna brine: brine; mayonnaise:
+    real squeezy jar; light mayonnaise: squeezy; ketchup: tomato squeezy; brown sauce: squeezy;
+    pesto: green basil; soya sauce; olive oil; extra virgin olive oil, extra virgin oil;
+    vegetable oil: pure; sunflower oil: pure; malt vinegar; salt: table; black pepper: ground;
+    chicken stock: cube; beef stock: cube; vegetable stock: cube; gravy granule; plain flour:
+    white; self raising flour: white; sugar: granulated white; caster sugar: white; icing sugar;
+    oat, porridge: oat rolled; cornflake; bran flake; wheat biscuit, wholewheat biscuit; honey:
+    clear runny squeezy pure; strawberry jam; raspberry jam; peanut butter; marmalade: orange;
+    cashew: nut; pistachio: nut; salted peanut: roasted; walnut: half piece; tortilla chip;
+    orange juice: pure smooth not from concentrate NFC; apple juice:
+    pure pressed cloudy not from concentrate NFC; still water, spring water, mineral water,
+    water: spring mineral; sparkling water: spring mineral; tonic water, tonic: Indian; lemonade;
+    tea bag: everyday; instant coffee: granule; ground coffee: roast; French fry, fry:
+    crispy thin frozen; oven chip: straight cut frozen; garden pea, frozen pea: frozen;
+    petit pois: frozen; hash brown; Yorkshire pudding; vanilla icecream: soft scoop;
+    margherita pizza; pepperoni pizza, pizza pepperoni; hummus: plain; coleslaw: creamy; foil:
     kitchen aluminium tin; clingfilm; baking paper; kitchen roll: super ultra absorbent;
     toilet roll: soft white super luxury quilted; bin bag: tie top handle drawstring black swing
     pedal heavy duty strong; bag life: carrier reusable; carrier bag, carrier:
@@ -109,18 +110,18 @@ const GROCERIES = {
     condensed milk: sweetened; evaporated milk; brown bread: medium thick sliced;
     farmhouse bread: white soft; ciabatta: bread roll; muffin: white toasting; couscous: plain;
     red lentil: split dried; black bean: water; cannellini bean: water; sweetcorn: water;
-    peach slice: juice; gherkin: pickled whole; green olive: pitted; black olive: pitted;
-    mustard; dijon mustard; wholegrain mustard; salad cream; BBQ sauce; sweet chilli sauce:
-    dipping; rapeseed oil: pure; balsamic vinegar: modena; sea salt; bread flour, strong flour:
-    strong white; cornflour; baking powder; brown sugar: soft light; golden syrup; maple syrup:
-    pure; raisin: seedless; sultana; almond: whole; mixed nut; ice cube; AA battery: alkaline;
-    AAA battery: alkaline; sponge scourer; antibacterial wipe: surface; antibacterial spray:
-    cleaner; laundry liquid: detergent; food bag; freezer bag; sandwich bag; toothpaste;
-    mouthwash`,
+    peach slice: juice in_juice; gherkin: pickled whole; green olive: pitted; black olive:
+    pitted; mustard; dijon mustard; wholegrain mustard; salad cream; BBQ sauce;
+    sweet chilli sauce: dipping; rapeseed oil: pure; balsamic vinegar: modena; sea salt;
+    bread flour, strong flour: strong white; cornflour; baking powder; brown sugar: soft light;
+    golden syrup; maple syrup: pure; raisin: seedless; sultana; almond: whole; mixed nut;
+    ice cube; AA battery: alkaline; AAA battery: alkaline; sponge scourer; antibacterial wipe:
+    surface; antibacterial spray: cleaner; laundry liquid: detergent; food bag; freezer bag;
+    sandwich bag; toothpaste; mouthwash`,
 };
 
-const TREATS = {
-  anyMaker: false,
+const TREATS: StapleGroup = {
+  kind: 'treat',
   optional: 'small large big twin sharing',
   staples: `digestive: biscuit; rich tea: biscuit; custard cream: biscuit; bourbon cream,
     bourbon biscuit: biscuit; shortbread: finger all butter; milk chocolate: bar; dark chocolate,

@@ -1,6 +1,7 @@
-import type { Vocabulary } from './types';
+import type { Role, Vocabulary } from './types';
 
-function plural(word: string): string[] {
+function plural(word: string, role: Role): string[] {
+  if (role === 'qualifier' && /([^a]y|ed|ing|less)$/.test(word)) return [];
   if (/[^aeiou]y$/.test(word)) return [`${word.slice(0, -1)}ies`];
   if (word.endsWith('f')) return [`${word}s`, `${word.slice(0, -1)}ves`];
   if (/(s|x|ch|sh)$/.test(word)) return [`${word}es`];
@@ -12,8 +13,8 @@ export const ENGLISH: Vocabulary = {
 
   nouns: `ale almond aloe anchovy anise aniseed apple apricot argan artichoke asparagus aubergine
     avocado bacon banana barley basil bean beansprout beef beer beet beetroot berry biscuit
-    blackberry blackcurrant blossom blueberry bran brandy bread broccoli brownie bulgur butter
-    buttermilk butterscotch cabbage cake camomile caper caramel cardamom carrot cashew
+    blackberry blackcurrant blossom blueberry bran brandy bread broccoli brownie bulgur burger
+    butter buttermilk butterscotch cabbage cake camomile caper caramel cardamom carrot cashew
     cauliflower celeriac celery cereal cheese cherry chestnut chia chicken chickpea chicory
     chilli chip chipotle chive chocolate chorizo cider cinnamon clam clementine clove cockle
     cocoa coconut cod coffee cola cookie coriander corn courgette crab cranberry cream cress
@@ -26,40 +27,39 @@ export const ENGLISH: Vocabulary = {
     miso mocha mushroom mussel mustard nectarine noodle nougat nut nutmeg oat oil olive onion
     orange oregano oyster papaya paprika parsley parsnip passion pasta pastrami pea peach peanut
     pear pecan pepper peppercorn peppermint pepperoni pesto pickle pilchard pineapple pistachio
-    plaice plum pollock pomegranate poppy pork potato praline prawn prune pudding pumpkin radish
-    raisin raspberry redcurrant rhubarb rice rocket rosemary rum rye saffron sage salad salami
-    salmon salt sardine satay satsuma sauce scallop seabass seed sesame shallot soda soya
-    spearmint spelt spice spinach sprout squid sriracha strawberry sugar sultana sunflower swede
-    sweetcorn syrup tangerine tarragon tea teriyaki thyme toffee tofu tomato tonic treacle trout
-    truffle tuna turkey turmeric turnip vanilla veal vegetable venison vinegar vodka walnut
-    wasabi water watercress watermelon wheat whisky wine yeast`,
+    pizza plaice plum pollock pomegranate poppy pork potato praline prawn prune pudding pumpkin
+    radish raisin raspberry redcurrant rhubarb rice rocket rosemary rum rye saffron sage salad
+    salami salmon salt sandwich sardine satay satsuma sauce scallop seabass seed sesame shallot
+    soda soya spearmint spelt spice spinach sprout squid sriracha strawberry sugar sultana
+    sunflower swede sweetcorn syrup tangerine tarragon tea teriyaki thyme toffee tofu tomato
+    tonic treacle trout truffle tuna turkey turmeric turnip vanilla veal vegetable venison
+    vinegar vodka walnut wasabi water watercress watermelon wheat whisky wine yeast`,
 
   forms: `antiperspirant bag bagel baguette bake ball balm bap bar base baton batter battery
     bhaji biryani bite bleach bloomer bowl breadcrumb breadstick breast brie brioche brisket
-    broth brush bud bulb bun burger burrito button camembert candle cannelloni cappuccino capsule
-    card casing casserole cava champagne cheddar cheesecake chew chipolata chop chunk chutney
-    ciabatta cleaner cleanser clingfilm cloth coating coleslaw compote conditioner cone cordial
-    cornflake couscous cracker crisp crispbread croissant crouton crumble crumpet cube cupcake
-    cutlet deodorant dessert detergent digestive dip dipper disinfectant dough doughnut dressing
-    drink drop drumstick dumpling dye eclair edam emmental enchilada escalope espresso essence
-    extract fajita falafel farfalle feta filler fillet filling finger fishcake flake flan
-    flapjack flatbread floret floss flour flower focaccia foil food frankfurter fritter fry
-    fusilli gateau gel glaze glove gnocchi gouda goujon granola granule guacamole gum gyoza
-    halloumi handwash hotpot hummus ibuprofen icecream jalfrezi jam jelly joint juice kebab kefir
-    ketchup kiev kit kombucha lager lardon lasagne latte leaf leg lemonade liner linguine liquid
-    loaf loin lolly lotion lozenge macaroni madras margarine marinade marmalade mascarpone mash
-    meatball melt milkshake mince mincemeat mixer moisturiser mousse mouthwash mozzarella muesli
-    muffin naan nacho napkin nappy nugget oatcake omelette pad paella pancake pancetta paneer
-    panini paper paracetamol parcel parmesan passata paste pastry pasty pate patty peeler penne
-    pie pitta pizza plaster platter pod polish popcorn poppadom porridge pot pouch powder pretzel
-    profiterole prosciutto prosecco puree quiche quinoa rasher ravioli razor relish remover rib
-    ricotta rigatoni ring risotto roll roulade rub sack salsa samosa sandwich sausage scampi
-    scone scourer scrub seasoning serum shake shampoo sheet shortbread shoulder skewer skyr slice
-    smoothie snack soap softener sorbet souffle soup spaghetti sponge spray spread sprinkle
-    squash steak stew stick stilton stock strudel stuffing sundae sushi sweetener swirl tablet
-    taco tagliatelle tampon tart teacake thigh tiramisu tissue toothbrush toothpaste topping
-    tortelloni tortilla towel trifle turnover twist tzatziki wafer waffle wash wedge wing wipe
-    wrap yogurt`,
+    broth brush bud bulb bun burrito button camembert candle cannelloni cappuccino capsule card
+    casing casserole cava champagne cheddar cheesecake chew chipolata chop chunk chutney ciabatta
+    cleaner cleanser clingfilm cloth coating coleslaw compote conditioner cone cordial cornflake
+    couscous cracker crisp crispbread croissant crouton crumble crumpet cube cupcake cutlet
+    deodorant dessert detergent digestive dip dipper disinfectant dough doughnut dressing drink
+    drop drumstick dumpling dye eclair edam emmental enchilada escalope espresso essence extract
+    fajita falafel farfalle feta filler fillet filling finger fishcake flake flan flapjack
+    flatbread floret floss flour flower focaccia foil food frankfurter fritter fry fusilli gateau
+    gel glaze glove gnocchi gouda goujon granola granule guacamole gum gyoza halloumi handwash
+    hotpot hummus ibuprofen icecream jalfrezi jam jelly joint juice kebab kefir ketchup kiev kit
+    kombucha lager lardon lasagne latte leaf leg lemonade liner linguine liquid loaf loin lolly
+    lotion lozenge macaroni madras margarine marinade marmalade mascarpone mash meatball melt
+    milkshake mince mincemeat mixer moisturiser mousse mouthwash mozzarella muesli muffin naan
+    nacho napkin nappy nugget oatcake omelette pad paella pancake pancetta paneer panini paper
+    paracetamol parcel parmesan passata paste pastry pasty pate patty peeler penne pie pitta
+    plaster platter pod polish popcorn poppadom porridge pot pouch powder pretzel profiterole
+    prosciutto prosecco puree quiche quinoa rasher ravioli razor relish remover rib ricotta
+    rigatoni ring risotto roll roulade rub sack salsa samosa sausage scampi scone scourer scrub
+    seasoning serum shake shampoo sheet shortbread shoulder skewer skyr slice smoothie snack soap
+    softener sorbet souffle soup spaghetti sponge spray spread sprinkle squash steak stew stick
+    stilton stock strudel stuffing sundae sushi sweetener swirl tablet taco tagliatelle tampon
+    tart teacake thigh tiramisu tissue toothbrush toothpaste topping tortelloni tortilla towel
+    trifle turnover twist tzatziki wafer waffle wash wedge wing wipe wrap yogurt`,
 
   qualifiers: `added adult advanced aged air alcohol all aluminium American anti antibacterial
     arborio assorted baby back baked baking balsamic balti band barista barn basmati basted bath
@@ -73,37 +73,37 @@ export const ENGLISH: Vocabulary = {
     cooked cooking cool corned corner Cornish cottage cotton cox cracked creamed creamy creme
     crinkle crispy crown crumbed crunch crunchy crushed crust crusty Cumberland cup cured curly
     cut daily dairy dark decaf deep deli demerara demi diced diet dijon dishwasher dog double
-    dressed dried dry dusted Earl Easter easy evaporated extra extreme fabric face facial
-    Fairtrade fancy farmhouse fat filled filtered fine fizzy flaked flame flat floral fluffy
-    forest four fraiche frais free freezer French fresh freshener fried fromage frosted frozen
-    fruity full gala garden garlicky gem gentle giant glace glazed gluten goat gold golden
-    gourmet grain granary grand granny granulated grated Greek green Grey grigio grill grilled
-    ground hair half hand hard hash healthy heavy herby high honeydew hot hunter iceberg iced
-    icing Indian instant Italian jacket jaffa jar jasmine jazz jerk Jersey jumbo kid kidney king
-    kitchen korma lactose lady large laundry lean Leicester lemony life light lightly
-    Lincolnshire little long low luxury malbec malt malted margherita marinated Maris masala
-    mashed mat mature max meal meaty Mediterranean medium melting merlot Mexican microwave midget
-    mild milky mineral mini minted minty mix mixed moist Moroccan multigrain natural new night no
-    non nutty organic oven pale pan Parma party past pedal peeled pen peppered peri petit pickled
-    pilau pin pine pink pinot Piper piri pitted plain plan plant plus poached pointed pois port
-    portion pounder power press pressed print protein puff pulled pump pure purple quarter quick
-    quilted rainbow raising range rapeseed raw ready real red reduced refill refried refuse
-    ribeye rich rioja ripe ripen roast roasted roasting rolled romaine rose rotisserie round
-    royal rump runner rustic salted salty sand saucy sauvignon savoury savoy scented scotch
-    scrambled sea season seasoned seeded seedless self semi sensitive serrano share sharing
-    shaved shell shiraz short shortcrust shower shredded silverskin single sirloin sizzling
-    skimmed skinless skinny sliced slow small smart smashed Smith smoked smoky smooth soft sour
-    sourdough soured southern sparkling spiced spicy spreadable spring squeezy stamp star steam
-    steamed stewed stewing sticky still stir stone stonebaked straight straw streaky string strip
-    strong stuffed sugared summer sun sunblush sundried super sweet sweetened sweetheart swing
-    table tandoori tangy tape tempura tender tenderstem Thai thick thin three tiger tikka tin
-    toasted toastie toilet topped tray trimmed triple tropical twin UHT ultra unsalted unsmoked
-    unsweetened unwaxed up vegan vegetarian vine vintage virgin vitamin washed washing whipping
-    white whole wholegrain wholemeal wholewheat wild Wiltshire wonky wool wrapped yellow
-    Yorkshire zero zesty`,
+    dressed dried dry dusted Earl Easter easy English_muffin English_mustard evaporated extra
+    extreme fabric face facial Fairtrade fancy farmhouse fat filled filtered fine fizzy flaked
+    flame flat floral fluffy forest four fraiche frais free freezer French fresh freshener fried
+    fromage frosted frozen fruity full gala garden garlicky gem gentle giant glace glazed gluten
+    goat gold golden gourmet grain granary grand granny granulated grated Greek green Grey grigio
+    grill grilled ground hair half hand hard hash healthy heavy herby high honeydew hot hunter
+    iceberg iced icing in_juice in_oil in_syrup Indian instant Irish_cream Italian jacket jaffa
+    jar jasmine jazz jerk Jersey jumbo kid kidney king kitchen korma lactose lady large laundry
+    lean Leicester lemony life light lightly Lincolnshire little long loose_leaf loose_tea low
+    luxury malbec malt malted margherita marinated Maris masala mashed mature max meal meaty
+    Mediterranean medium melting merlot Mexican microwave midget mild milky mineral mini minted
+    minty mix mixed moist Moroccan multigrain natural new night no non nutty organic oven pale
+    pan Parma party past pedal peeled pen peppered peri petit pickled pilau pin pine pink pinot
+    Piper piri pitted plain plan plant plus poached pointed pois port portion pounder power press
+    pressed print protein puff pulled pump pure purple quarter quick quilted rainbow raising
+    range rapeseed raw ready real red reduced refill refried refuse ribeye rich rioja ripe ripen
+    roast roasted roasting rolled romaine rose rotisserie round royal rump runner rustic salted
+    salty sand saucy sauvignon savoury savoy scented scotch scrambled sea season seasoned seeded
+    seedless self semi sensitive serrano share sharing shaved shell shiraz short shortcrust
+    shower shredded silverskin single sirloin sizzling skimmed skinless skinny sliced slow small
+    smart smashed Smith smoked smoky smooth soft sour sourdough soured southern sparkling spiced
+    spicy spreadable spring squeezy stamp star steam steamed stewed stewing sticky still stir
+    stone stonebaked straight straw streaky string strip strong stuffed sugared summer sun
+    sunblush sundried super sweet sweetened sweetheart swing table tandoori tangy tape tempura
+    tender tenderstem Thai thick thin three tiger tikka tin toasted toastie toilet topped tray
+    trimmed triple tropical twin UHT ultra unsalted unsmoked unsweetened unwaxed up vegan
+    vegetarian vine vintage virgin vitamin washed washing whipping white whole wholegrain
+    wholemeal wholewheat wild Wiltshire wonky wool wrapped yellow Yorkshire zero zesty`,
 
   fillers: `and approx bottle British carton classic de ea each English family flavour flavoured
-    for in Irish kg loose lse multipack n of original pack packet per pk pmp pp prepack prepacked
+    for in Irish kg loose multipack n of original pack packet per pk pmp pp prepack prepacked
     punnet regular Scottish standard std style the traditional tub UK Welsh with`,
 
   variants: `hummus: houmous; yogurt: yoghurt; whisky: whiskey; soya: soy; pitta: pita; chilli:
@@ -162,7 +162,8 @@ export const ENGLISH: Vocabulary = {
     Cadbury dairy milk: cdm; Hellmann's: hell, hellmans; Kellogg's: kell; Heinz: hz; Napolina:
     nap; Philadelphia: philly, phil; KitKat: kit kat; Kingsmill: k mill; beans: beanz; M&M's:
     m and ms; 7UP: 7 up; Birds Eye: b eye, birdseye; Aberdeen Angus mince: aa mince;
-    peanut butter: p butter, pb; bacon: bcn, bac; pork: prk; lamb: lmb; zero: zro; Yorkshire:
-    yrk, yorks; regular: reg; sausage: ssage; easy cook: easyck, e cook, ez cook; iceberg: icebg,
-    iceb`,
+    peanut butter: p butter, pb; bacon: bcn, bac; pork: prk; lamb: lmb; zero: zro; loose: ls,
+    lse; closed cup: cc, c cup; bottle: btl; diet: dt; tissue: tiss, tis; mature: matr;
+    sweet potatoes: sweet pots; Yorkshire: yrk, yorks; regular: reg; sausage: ssage; easy cook:
+    easyck, e cook, ez cook; iceberg: icebg, iceb`,
 };

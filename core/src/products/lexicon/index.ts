@@ -14,7 +14,7 @@ export interface Staple {
   name: readonly Word[];
   required: readonly Word[];
   optional: readonly Word[];
-  anyMaker: boolean;
+  kind: StapleGroup['kind'];
 }
 
 export interface Lexicon {
@@ -71,7 +71,7 @@ function indexStaples(groups: readonly StapleGroup[], dictionary: Dictionary) {
           name: wordings[0] ?? required,
           required,
           optional,
-          anyMaker: group.anyMaker,
+          kind: group.kind,
         };
         for (const { key } of required) addTo(index, key, staple);
       }

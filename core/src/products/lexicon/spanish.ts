@@ -20,50 +20,50 @@ export const SPANISH: Vocabulary = {
 
   nouns: `abadejo aceite aceituna acelga agua aguacate ajo albahaca albaricoque alcachofa
     alcaparra alioli almeja almendra aloe alubia anacardo anchoa anís apio arándano argán arroz
-    atún avellana avena azafrán azúcar bacalao bacon banana berberecho berenjena berro boletus
-    boniato bonito boquerón brócoli buey burger caballa cabra cabrito cacahuete cacao café
-    calabacín calabaza calamar canela cangrejo canónigo caqui caramelo carne castaña cazón cebada
-    cebolla cebolleta cebollino centeno cerdo cereal cereza cerveza champiñón chía chipirón
-    chirimoya chirla chocolate chorizo cilantro ciruela clementina coco codorniz cogollo col cola
-    coliflor comino conejo cordero crema cúrcuma curry dátil dorada emperador endibia eneldo
-    ensalada escarola espárrago espelta espinaca fletán frambuesa fresa fruta fruto galleta gamba
-    gambón garbanzo granada guindilla guisante gula haba hielo hierbabuena higo hinojo huevo
-    jamón jengibre judía kiwi langostino laurel lavanda leche lechuga lenguado lenteja lima limón
-    lino lubina macadamia maíz mandarina mango mantequilla manzana manzanilla maracuyá marisco
-    mayonesa mejillón melocotón melón membrillo menta merluza miel mora mostaza nabo naranja nata
-    navaja nectarina níscalo níspero nuez oliva orégano ostra oveja pan panga papaya paraguayo
+    atún avellana avena azafrán azúcar bacalao bacon banana batido berberecho berenjena berro
+    bizcocho bocadillo boletus bombón boniato bonito boquerón brócoli buey burger caballa cabra
+    cabrito cacahuete cacao café calabacín calabaza calamar caldo canela cangrejo canónigo caqui
+    caramelo carne castaña cazón cebada cebolla cebolleta cebollino centeno cerdo cereal cereza
+    cerveza champiñón chía chipirón chirimoya chirla chocolate chorizo cilantro ciruela
+    clementina coco codorniz cogollo col cola coliflor comino conejo cordero crema cúrcuma curry
+    dátil dorada empanada emperador endibia eneldo ensalada escarola espárrago espelta espinaca
+    flan fletán frambuesa fresa fruta fruto galleta gamba gambón garbanzo gazpacho granada
+    guindilla guisante gula haba helado hielo hierbabuena higo hinojo huevo jamón jengibre judía
+    kiwi langostino lasaña laurel lavanda leche lechuga lenguado lenteja lima limón lino lubina
+    macadamia maíz mandarina mango mantequilla manzana manzanilla maracuyá marisco mayonesa
+    mejillón melocotón melón membrillo menta merluza miel mora mostaza nabo naranja nata navaja
+    nectarina níscalo níspero nuez oliva orégano ostra oveja paella pan panga papaya paraguayo
     pasa pasta patata pato pavo pepinillo pepino pera perca perejil pescadilla pescado pesto
-    pimentón pimienta pimiento piña piñón pipa pistacho plátano poleo pollo pomelo pota praliné
-    puerro pulpo queso quinoa rabanito rábano rape remolacha repollo rodaballo romero ron rooibos
-    rúcula sal salmón salsa sandía sardina sardinilla sarraceno sepia sésamo seta soja
-    stracciatella té teriyaki ternera tila toffee tofu tomate tomillo tortilla trigo trucha trufa
-    turrón uva vaca vainilla verdura vieira vinagre vino yogurt zanahoria zumo`,
+    pimentón pimienta pimiento piña piñón pipa pistacho pizza plátano poleo pollo pomelo postre
+    pota praliné puerro pulpo queso quinoa rabanito rábano rape remolacha repollo rodaballo
+    romero ron rooibos rúcula sal salmón salsa sandía sándwich sardina sardinilla sarraceno sepia
+    sésamo seta soja sopa stracciatella tarta té teriyaki ternera tila toffee tofu tomate tomillo
+    tortilla trigo trucha trufa turrón uva vaca vainilla verdura vieira vinagre vino yogurt
+    zanahoria zumo`,
 
   forms: `acondicionador aguja ala albóndiga algodón ambientador amoniaco anilla aperitivo arena
-    aro baguette barquillo barra barreño barrita base bastoncillo batido bayeta bebida berlina
-    bífidus biscote bistec bizcocho bocadillo bocadito bolita bollo bolsa bombilla bombón brazo
-    brocheta brote butifarra caldo callo canelón cápsula carrillada carrillera cava cecina
-    cepillo champú chapata chicle chistorra chopped chuleta chuletón churrasco churro cinta coca
-    cóctel codillo colonia compresa confitura cono contramuslo cookie copo corazón corteza
-    costilla cracker crepe croissant croqueta cruz cuajada cuarto cubito cuscús dado delicia
-    dentífrico desengrasante desodorante detergente disco donut empanada empanadilla emulsión
-    enjuague ensaimada ensaladilla entrecot escalope escalopín escoba espetec espiral esponja
-    espuma estrella estropajo fabada falda fiambre fideo fideuá filete film flan flauta fregona
-    friegasuelos fuet fusilli gajo garrón gazpacho gel gelatina ginebra gnocchi gofre golosina
-    granizado granola guacamole guante harina helado hélice hígado hogaza hojaldre hojuela
-    horchata hummus infusión jabón jamoncito jarrete kéfir ketchup kombucha laca lacón lágrima
-    lasaña lavavajillas lazo lejía levadura licor limpiacristales limpiador loción lomo loncha
-    longaniza macarrón magdalena magro manita margarina masa mascarilla mascarpone medallón
-    menestra mermelada miga mollete morcilla morcillo mortadela mosto mousse mozzarella muesli
-    muslo nacho napolitana natilla néctar noodle nugget paella pajarita paleta paletilla palito
+    aro baguette barquillo barra barreño barrita base bastoncillo bayeta bebida berlina bífidus
+    biscote bistec bocadito bolita bollo bolsa bombilla brazo brocheta brote butifarra callo
+    canelón cápsula carrillada carrillera cava cecina cepillo champú chapata chicle chistorra
+    chopped chuleta chuletón churrasco churro cinta coca cóctel codillo colonia compresa
+    confitura cono contramuslo cookie copo corazón corteza costilla cracker crepe croissant
+    croqueta cruz cuajada cuarto cubito cuscús dado delicia dentífrico desengrasante desodorante
+    detergente disco donut empanadilla emulsión enjuague ensaimada ensaladilla entrecot escalope
+    escalopín escoba espetec espiral esponja espuma estrella estropajo fabada falda fiambre fideo
+    fideuá filete film flauta fregona friegasuelos fuet fusilli gajo garrón gel gelatina ginebra
+    gnocchi gofre golosina granizado granola guacamole guante harina hélice hígado hogaza
+    hojaldre hojuela horchata hummus infusión jabón jamoncito jarrete kéfir ketchup kombucha laca
+    lacón lágrima lavavajillas lazo lejía levadura licor limpiacristales limpiador loción lomo
+    loncha longaniza macarrón magdalena magro manita margarina masa mascarilla mascarpone
+    medallón menestra mermelada miga mollete morcilla morcillo mortadela mosto mousse mozzarella
+    muesli muslo nacho napolitana natilla néctar noodle nugget pajarita paleta paletilla palito
     palmera palomita pañal panceta panecillo pañuelo papel papilla pastel pastilla paté pechuga
-    penne pico pila pinchito pincho pisto pizza pluma postre potito presa pulguita puré quesito
-    quitagrasas quitamanchas rabo ravioli recambio refresco regañá requesón risotto rodaja rollo
-    rosco roscón rosquilla rulo saco salami salchicha salchichón salmorejo salteado sándwich
-    sangría sazonador secreto semilla sérum servilleta sidra sirope sobao sobrasada solomillo
-    sopa sorbete spaghetti spray suavizante surimi taco tallarín tampón tarta tiburón tira
-    toallita tocino tónica torta tortellini tortita tosta vaso vela ventresca vermut vinagreta
-    zanco`,
+    penne pico pila pinchito pincho pisto pluma potito presa pulguita puré quesito quitagrasas
+    quitamanchas rabo ravioli recambio refresco regañá requesón risotto rodaja rollo rosco roscón
+    rosquilla rulo saco salami salchicha salchichón salmorejo salteado sangría sazonador secreto
+    semilla sérum servilleta sidra sirope sobao sobrasada solomillo sorbete spaghetti spray
+    suavizante surimi taco tallarín tampón tiburón tira toallita tocino tónica torta tortellini
+    tortita tosta vaso vela ventresca vermut vinagreta zanco`,
 
   qualifiers: `ácido adobado adulto agridulce ahumado ajillo albardado aliñado aliño almíbar
     aluminio amargo amarillo andaluz añejo añojo antical anticaspa aromático artesano asado
@@ -74,24 +74,24 @@ export const SPANISH: Vocabulary = {
     congelado corporal cortado corto cremoso crianza criollo cristal crudo crujiente cuatro
     cubierto curado dental dermo desalado descafeinado deshidratado deshuesado desmaquillante
     desmigado desnatado diente digestive doble ducha dulce duro duroc ecológico edam edulcorado
-    embuchado emmental empanado energético enriquecido entero escabeche escaldado especial
-    espresso espumoso evaporado exprimido extra extrafino extrajugoso facial fermentado feta
-    fibra fileteado fino flor francés frankfurt freír fresco frito fuerte fuji fundido fundir
-    gallina garrafa gas gato gigante girasol glas glaseado gluten golden gordo gouda gourmet gran
-    grande granja granny grano grasa gratinado griego grueso guarnición guisar hervido hierba
-    higiénico hogar hoja horneado horno hueso húmedo ibérico iceberg infantil instantáneo
-    integral intenso isotónico italiano jardinera jugo jugoso lactosa laminado largo lata lavado
-    lechal ligero light limpieza limpio líquido loncheado macerado maduro mano máquina margarita
-    María marinado marinera marino mechado mediano medio mesa mexicano mezcla micro microondas
-    mineral mini mixto molde molido montar morado moreno multicereal multiusos natural negro
-    noche normal nuevo omega ondulado oreado oriental Padrón paja pardina parmesano parrilla
-    partido payés pelado pequeño perfumado perro picado picante pino pinto piquillo plancha plano
-    plástico polvo precocido precocinado proteína provenzal pueblo pulpa puro rallado rama
-    rebozado reciclado redondo refinado refrigerado relleno reserva rizado rojo romano ropa rosa
-    rosado rústico rustido salado salmuera sazonado seco semicurado semidesnatado semiseco
-    sensible serrano silvestre sin soluble spa suave suelo surtido tablet tableta tarro tierno
-    tinto tostado triguero triturado troceado tropical trozo trufado UHT ultra vacuno vapor
-    variado vegano vegetal verde viejo virgen vitamina yodado zero`,
+    embuchado emmental empanado en_zumo energético enriquecido entero escabeche escaldado
+    especial espresso espumoso evaporado exprimido extra extrafino extrajugoso facial fermentado
+    feta fibra fileteado fino flor francés frankfurt freír fresco frito fuerte fuji fundido
+    fundir gallina garrafa gas gato gigante girasol glas glaseado gluten golden gordo gouda
+    gourmet gran grande granja granny grano grasa gratinado griego grueso guarnición guisar
+    hervido hierba higiénico hogar hoja horneado horno hueso húmedo ibérico iceberg infantil
+    instantáneo integral intenso isotónico italiano jardinera jugo jugoso lactosa laminado largo
+    lata lavado lechal ligero light limpieza limpio líquido loncheado macerado maduro mano
+    máquina margarita María marinado marinera marino mechado mediano medio mesa mexicano mezcla
+    micro microondas mineral mini mixto molde molido montar morado moreno multicereal multiusos
+    natural negro noche normal nuevo omega ondulado oreado oriental Padrón paja pardina parmesano
+    parrilla partido payés pelado pequeño perfumado perro picado picante pino pinto piquillo
+    plancha plano plástico polvo precocido precocinado proteína provenzal pueblo pulpa puro
+    rallado rama rebozado reciclado redondo refinado refrigerado relleno reserva rizado rojo
+    romano ropa rosa rosado rústico rustido salado salmuera sazonado seco semicurado
+    semidesnatado semiseco sensible serrano silvestre sin soluble spa suave suelo surtido tablet
+    tableta tarro tierno tinto tostado triguero triturado troceado tropical trozo trufado UHT
+    ultra vacuno vapor variado vegano vegetal verde viejo virgen vitamina yodado zero`,
 
   fillers: `a ahorro al amb and aprox bandeja blíster botella brik c calidad cat categoría
     clásico classic con cuña d de del e el en envasado estilo estuche familiar formato frasco
@@ -100,7 +100,8 @@ export const SPANISH: Vocabulary = {
     unid unidad unidades y`,
 
   variants: `yogurt: yogur, iogurt; spaghetti: espagueti; burger: hamburguesa; fresa: fresón;
-    ala: alita; taco: taquito; zero: cero; ecológico: eco, bio, orgánico; ${CATALAN}`,
+    ala: alita; taco: taquito; zero: cero; conferencia: conference; rama: ramo; ecológico: eco,
+    bio, orgánico; ${CATALAN}`,
 
   abbreviations: `sin lactosa: s lact, s lactosa, s lac, sin lac, s l, sl; lactosa: lact;
     sin gluten: s gluten, s glut, sg; sin azúcar: s azucar, s azuc, s azuca, s az, s a, sin az,
@@ -117,8 +118,9 @@ export const SPANISH: Vocabulary = {
     iber; serrano: serr; curado: cur; ahumado: ahum; blanco: bco, bca, blco, blanc; tinto: tto;
     grande: gde; pequeño: peq; mediano: med; especial: esp; líquido: liq; relleno: rell;
     higiénico: hig, higien; bandeja: bdja, band, bja, bdj; botella: bot; brik: brick, bk; extra:
-    ext; virgen extra: v e, v extra, virg extra, vir ext, v ext; aceite de oliva virgen extra:
-    aove; aceite: acte, aceit; aceitunas: aceitu; oliva: oliv; girasol: gir, giras; queso: q,
+    ext, ex; virgen extra: v e, v extra, virg extra, vir ext, v ext;
+    aceite de oliva virgen extra: aove; aceite: acte, aceit; aceite de oliva: ac oliva, a oliva,
+    ac oliv; virgen: virg, vir; aceitunas: aceitu; oliva: oliv; girasol: gir, giras; queso: q,
     qso, ques; yogur: yog, yoghourt, yogourt; mantequilla: manteq, mant; chocolate: choc, choco,
     chocol; galletas: gall, gallet; mermelada: merm; bebida: beb; batido: bat; cerveza: cerv,
     cza; zumo: z, zum; refresco: refr; energético: energ; jamón: jam; pechuga: pech, pchga;
@@ -142,5 +144,5 @@ export const SPANISH: Vocabulary = {
     ccola, c cola; troceado: troc; barbacoa: barb, bbq; familiar: fam; proteína: prot; negro:
     neg; verde: verd; microfibra: microf; refrigerado: ref, refrig; talla 1: t1; talla 2: t2;
     talla 3: t3, t 3; talla 4: t4, t 4; talla 5: t5, t 5; talla 6: t6, t 6; formatge: form,
-    format; del día: del dia`,
+    format; formatge ratllat: f ratllat; del día: del dia`,
 };

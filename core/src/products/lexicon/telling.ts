@@ -1,12 +1,14 @@
 import { listOf } from './dictionary';
 
-/** Words that make another product of whatever they describe. */
-export const TELLING = new Set(
-  listOf(`organic decaf diet zero light low reduced max frozen dried smoked pickled baked chopped
-    cooked fried breaded battered condensed instant iced vegan vegetarian baby cat dog red green black
-    sweet spring sparkling unsalted sour scotch hot ground goat wholemeal kidney garden free
-    ecologico descafeinado congelado deshidratado ahumado frito triturado cocido asado empanado
-    rebozado adobado relleno condensado concentrado rallado molido vegano vegetal bebe infantil gato
-    perro rojo morado negro dulce gas integral limpieza basura almibar molde tostado sin lactosa
-    gluten braseado marinado picante`),
-);
+const ENGLISH = `baby baked battered bio black breaded cat chopped condensed cooked decaf diet dog
+  dried evaporated free fried frozen garden goat gold green ground hot iced instant kidney light low
+  max mini organic pickled red reduced scotch semi smoked sour sparkling spreadable spring sweet
+  unsalted vegan vegetarian wholemeal zero`;
+
+const SPANISH = `adobado ahumado almibar asado basura bebe braseado cocido concentrado condensado
+  congelado descafeinado deshidratado dulce ecologico empanado frito gas gato gluten infantil
+  integral lactosa limpieza marinado molde molido morado negro perro picante rafia rallado rebozado
+  relleno rojo sin tostado triturado vapor vegano vegetal`;
+
+/** The keys of words that make another product of whatever they describe. */
+export const TELLING = new Set(listOf(`${ENGLISH} ${SPANISH}`));

@@ -13,7 +13,7 @@ export interface Word {
   expanded?: boolean;
 }
 
-/** Words with white space between them, spelt as they are to be shown. */
+/** Words with white space between them, spelt as they are shown. An underscore makes two into one. */
 type List = string;
 
 /** Entries of the form `left: right`, with a semicolon after each. */
@@ -36,8 +36,8 @@ export interface Vocabulary {
 
 /** Everyday products, whose names may carry certain words without naming anything else. */
 export interface StapleGroup {
-  /** Plain goods, where a word that the lexicon lacks is as a rule the packer's name. */
-  anyMaker: boolean;
+  /** Beside a treat, a word that the lexicon lacks is a flavour. Beside the others it is a packer. */
+  kind: 'produce' | 'commodity' | 'treat';
   /** Words that any staple of the group may carry. */
   optional: List;
   /** `name, other name: optional words`, where the colon and what follows may be left out. */

@@ -1,0 +1,150 @@
+import { KEY_LENGTH, LIMITS, productSchema, sizeField } from '@capazo/core/entities';
+import { identifyProduct, newProduct } from '@capazo/core/products';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { englishLexicon, spanishLexicon } from '../../core/src/products/lexicon';
+
+const keyOf = (name) => identifyProduct(name).normalizedName;
+
+describe('one product under different till names', () => {
+  it.each([
+    [
+      'own labels, abbreviations and sizes',
+      'JS S/SKIM MLK 1.136L',
+      'Tesco Semi Skimmed Milk 4 Pints',
+    ],
+    ['case and accents', 'MELOCOTON EN ALMIBAR', 'Melocotón en almíbar'],
+    ['decomposed accents', 'Piña', 'Pin\u0303a'],
+    ['plurals', 'RASPBERRY', 'Raspberries 150g'],
+    ['Spanish plurals and genders', 'AVELLANAS TOSTADAS', 'AVELLANA TOST.'],
+    ['cut words', 'BLACKCURRANT CORDI', 'Blackcurrant Cordial'],
+    ['dropped vowels', 'SMKD MCKRL', 'Smoked Mackerel Fillets'],
+    ['run-together words', 'GINGERBEER', 'Ginger Beer'],
+    ['word order that means nothing', 'SOUP LENTIL', 'Lentil Soup'],
+    ['words that go without saying', 'Halloumi Cheese', 'HALLOUMI'],
+    ['synonyms', 'TOILET PAPER', 'Toilet Tissue'],
+    ['Catalan', 'SUC DE PRÉSSEC', 'Zumo melocotón'],
+    ['an initial for the first word', 'Z. MANZANA', 'Solevita/Zumo de manzana'],
+    ["a packer's name on plain goods", 'ARROZ BOMBA VALMARAL', 'Arroz bomba 1 kg'],
+    ['a count before the name', '6 CRUMPETS', 'Crumpets x9'],
+    ['an article number', 'Leeks 0081234', 'LEEKS'],
+  ])('sees past %s', (_, a, b) => {
+    expect(keyOf(a)).toBe(keyOf(b));
+  });
+
+  it.each([
+    ['Milk Chocolate', 'Chocolate Milk'],
+    ['SALAD POTATOES', 'POTATO SALAD'],
+    ['ZUMO NARANJA', 'NARANJA ZUMO'],
+    ['PIZZA QUESO', 'QUESO PIZZA'],
+    ['Pineapple in Juice', 'Pineapple Juice'],
+    ['NARANJA 2KG', 'NARANJA 2L'],
+    ['Semi Skimmed Milk', 'Skimmed Milk'],
+    ['Organic Leeks', 'Leeks'],
+    ['Heinz Baked Beans', 'Branston Baked Beans'],
+    ['Dark Chocolate', 'Dark Chocolate Zingles'],
+    ['CHOCOLATE NEGRO 72', 'CHOCOLATE NEGRO 85'],
+    ['Pork Mince 5%', 'Pork Mince 20%'],
+    ['AGUA CON GAS', 'AGUA SIN GAS'],
+    ['COLA SIN AZUCAR CON CAFEINA', 'COLA CON AZUCAR SIN CAFEINA'],
+    ['HUEVOS 12 L', 'HUEVOS 12 M'],
+    ['Vitamin C', 'Vitamin D'],
+    ['Nappies Size 4', 'Nappies Size 5'],
+    ['BOLSA BASURA 10L', 'BOLSA BASURA 50L'],
+    ['豆腐', '納豆'],
+  ])('keeps %s apart from %s', (a, b) => {
+    expect(keyOf(a)).not.toBe(keyOf(b));
+  });
+
+  it.each([englishLexicon(), spanishLexicon()])(
+    'gives all wordings of a staple, and no other staple, one name in $language',
+    (lexicon) => {
+      const printed = (words) => words.map((word) => word.shown).join(' ');
+      const staples = [...lexicon.staples.values()].flat();
+      for (const { name, required } of staples) {
+        expect(keyOf(printed(required)), printed(required)).toBe(keyOf(printed(name)));
+      }
+      const names = [...new Set(staples.map(({ name }) => printed(name)))];
+      expect(new Set(names.map(keyOf)).size).toBe(names.length);
+    },
+  );
+});
+
+describe('pack sizes', () => {
+  it.each([
+    ['Penne 500g', 0.5, 'kg'],
+    ['HARINA 1 KG.', 1, 'kg'],
+    ['AZUCAR 1.000 GR', 1, 'kg'],
+    ['LENTEJA 1/2 KG', 0.5, 'kg'],
+    ['AGUA 1,5L', 1.5, 'l'],
+    ['Merlot 75cl', 0.75, 'l'],
+    ['Whole Milk 4 Pints', 2.272, 'l'],
+    ['Whole Milk 1.136L 2pt', 1.136, 'l'],
+    ['LECHE 6x1L', 6, 'l'],
+    ['Lemonade 330ml x 8', 2.64, 'l'],
+    ['Lemonade 6 Pack 330ml', 1.98, 'l'],
+    ['CIDER 10X440', 4.4, 'l'],
+    ['NATILLAS P-4 125G', 0.5, 'kg'],
+    ['8 Pork Sausages 454g', 0.454, 'kg'],
+    ['Bagels 5pk', 5, 'each'],
+    ['PEARS X4', 4, 'each'],
+    ['JS 6 TEACAKES', 6, 'each'],
+    ['HUEVOS 12 L', 12, 'each'],
+    ['HUEVOS MEDIA DOCENA', 6, 'each'],
+    ['Eggs 2 dozen', 24, 'each'],
+    ['Toilet Tissue 16 Rolls', 16, 'each'],
+  ])('reads %s', (name, amount, unit) => {
+    expect(identifyProduct(name).size).toEqual({ amount, unit });
+  });
+
+  it.each([
+    '4 QUESOS',
+    '2 in 1 Shampoo',
+    '7UP',
+    'Yogurt 0%',
+    'Foil 30m',
+    'MUSLOS 4-5UD',
+    'Rice 0g',
+  ])('finds none in %s', (name) => {
+    expect(identifyProduct(name).size).toBeNull();
+  });
+});
+
+describe('names for showing', () => {
+  it.each([
+    ['JS S/SKIM MLK 1.136L', 'Semi skimmed milk'],
+    ['WR SMKD STRKY BCN', 'Smoked streaky bacon'],
+    ['KELLOGGS CORNFLAKES', "Kellogg's cornflakes"],
+    ['SALCHICHON IBER. HACENDADO', 'Salchichón ibérico'],
+    ['AVELLANAS TOST.', 'Avellanas tostadas'],
+    ['NATA S/LACT 200ML', 'Nata sin lactosa'],
+    ['SUC DE PRESSEC', 'Suc de préssec'],
+    ['MENU DEL DIA', 'Menu del día'],
+    ['AAA BATTERIES', 'AAA batteries'],
+    ['TESCO 500G', 'TESCO 500G'],
+  ])('shows %s as %s', (printed, shown) => {
+    expect(identifyProduct(printed).displayName).toBe(shown);
+  });
+});
+
+it('makes a valid product of any text', () => {
+  const tillWords = fc.constantFrom(
+    ...'JS AOVE EVOO 6x 1,5L 0g 1/0kg S/ sin free % & 99999999KG x'.split(' '),
+  );
+  const names = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 200 }),
+    fc.array(tillWords, { maxLength: 60, size: 'max' }).map((words) => words.join(' ')),
+  );
+  fc.assert(
+    fc.property(names, (name) => {
+      const identity = identifyProduct(name);
+      expect(identity.normalizedName).not.toBe('');
+      expect(identity.normalizedName.length).toBeLessThanOrEqual(KEY_LENGTH);
+      expect(identity.displayName.length).toBeLessThanOrEqual(LIMITS.nameLength);
+      expect(sizeField.nullable().safeParse(identity.size).success).toBe(true);
+      expect(productSchema.safeParse(newProduct(identity, 'other')).success).toBe(true);
+    }),
+    { seed: 7, numRuns: 1000 },
+  );
+});
