@@ -23,7 +23,7 @@ export function ProductResults({ hits, query, controls, empty }: ResultsProps) {
   const products = useMemo(() => productsOfHits(hits, catalogue, order), [hits, catalogue, order]);
 
   const heading = (
-    <Inline justify="space-between" wrap style={styles.heading}>
+    <Inline gap="xxs" justify="space-between" wrap style={styles.heading}>
       <Text variant="heading" role="heading">
         {t('history.products.count', { count: products.length })}
       </Text>
@@ -72,6 +72,5 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
     paddingRight: space.xs,
     paddingVertical: space.xxs,
-    columnGap: 0,
   },
 });

@@ -20,6 +20,7 @@ export function ProductRow({ total: { product, times, last } }: { total: Product
 
   return (
     <TouchableCard
+      testID="product-row"
       label={null}
       onPress={() => navigation.navigate('Product', { id: product.id })}
       style={styles.card}
@@ -35,7 +36,7 @@ export function ProductRow({ total: { product, times, last } }: { total: Product
             {line.unit !== 'each' && <Text variant="caption">/{line.unit}</Text>}
           </Text>
         </Inline>
-        <Inline justify="space-between" wrap style={styles.facts}>
+        <Inline justify="space-between" wrap gap="xxs">
           <Text variant="caption">{t('history.products.times', { count: times })}</Text>
           <Text variant="caption" numberOfLines={1}>
             {dotted(store?.name, shortDay(receipt.purchasedAt))}
@@ -54,5 +55,4 @@ const styles = StyleSheet.create({
     marginBottom: space.sm,
   },
   name: { flex: 1 },
-  facts: { rowGap: 0 },
 });

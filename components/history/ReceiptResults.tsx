@@ -1,5 +1,11 @@
 import type { Receipt } from '@capazo/core/entities';
-import { groupByMonth, totalOfHits, type Hit, type HitGroup } from '@capazo/core/history';
+import {
+  groupByMonth,
+  totalOfHits,
+  totalOfMatches,
+  type Hit,
+  type HitGroup,
+} from '@capazo/core/history';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +30,7 @@ type Row = Hit | HitGroup;
 const isHeading = (row: Row): row is HitGroup => 'month' in row;
 const typeOf = (row: Row) => (isHeading(row) ? 'heading' : 'receipt');
 
-function MonthHeading({ group: { month, hits } }: { group: HitGroup }) {
+function MonthHeading({ month, hits, isSearch }: HitGroup & { isSearch: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -35,7 +41,11 @@ function MonthHeading({ group: { month, hits } }: { group: HitGroup }) {
         {month ? capitalize(format.day(month, 'month')) : t('history.awaiting')}
       </Text>
       {month ? (
-        <Money color="body" amount={totalOfHits(hits, currency)} currency={currency} />
+        <Money
+          color="body"
+          amount={(isSearch ? totalOfMatches : totalOfHits)(hits, currency)}
+          currency={currency}
+        />
       ) : (
         <Tag tone="warning" label={String(hits.length)} />
       )}
@@ -60,9 +70,10 @@ export function ReceiptResults({ hits, query, controls, empty }: ResultsProps) {
     return { rows, headings: groups.map((group) => rows.indexOf(group)) };
   }, [hits]);
 
+  const isSearch = query.text.trim() !== '';
   const renderRow = useCallback(
     ({ item }: { item: Row }) => {
-      if (isHeading(item)) return <MonthHeading group={item} />;
+      if (isHeading(item)) return <MonthHeading {...item} isSearch={isSearch} />;
       const { receipt, amount, lines } = item;
       return (
         <SwipeToDelete
@@ -75,7 +86,7 @@ export function ReceiptResults({ hits, query, controls, empty }: ResultsProps) {
         </SwipeToDelete>
       );
     },
-    [open],
+    [open, isSearch],
   );
 
   return (

@@ -19,7 +19,7 @@ export function ResultSummary({ hits, query }: { hits: Hit[]; query: HistoryQuer
 
   return (
     <Stack gap="sm" style={styles.summary}>
-      <Inline role="status" style={styles.box}>
+      <Inline testID="history-summary" role="status" style={styles.box}>
         <Stack grow>
           <Text variant="small" weight="bold" color="accent" numberOfLines={1}>
             {text ? t('history.spentOn', { text }) : t('history.spent')}

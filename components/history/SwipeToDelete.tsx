@@ -57,6 +57,7 @@ export function SwipeToDelete({ id, onPress, onDelete, children }: SwipeToDelete
       containerStyle={styles.row}
     >
       <TouchableCard
+        testID="history-row"
         label={null}
         onPress={() => !isSwiped && onPress()}
         onLongPress={() => !isSwiped && onDelete()}

@@ -29,28 +29,30 @@ export function HomeTiles({ summary, onOpenOther }: HomeTilesProps) {
         label={t('common.otherSpending')}
         value={format.money(summary.otherTotal, summary.currency)}
         onPress={onOpenOther}
-        style={styles.tile}
+        style={styles.other}
       />
       <Tile
         icon="fire"
         tone="accent"
         label={t('home.streak')}
-        value={t('home.days', { count: streak.current })}
+        value={String(streak.current)}
         onPress={() => navigation.navigate('Achievements')}
-        style={styles.tile}
+        style={styles.streak}
       />
       <Tile
         icon="line-scan"
         tone={scansLeft > 0 ? 'success' : 'warning'}
         label={t('home.scansLeft')}
         value={String(scansLeft)}
-        style={styles.tile}
+        style={styles.scans}
       />
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  // Each is as wide as its words need, so three fit a phone and none is ever clipped.
-  tile: { flexBasis: 'auto', padding: space.gap },
+  // An amount cannot wrap, so its tile takes what it needs. The others share the rest.
+  other: { flexBasis: 'auto', flexGrow: 1, padding: space.gap },
+  streak: { flexBasis: 72, flexGrow: 4, padding: space.gap },
+  scans: { flexBasis: 84, flexGrow: 6, padding: space.gap },
 });

@@ -123,7 +123,7 @@ export function MonthHero({ summary }: { summary: PeriodSummary }) {
   const front = (
     <Face
       title={t('home.month')}
-      icon={hasBack ? 'chart-donut' : undefined}
+      icon={hasBack ? 'chart-pie' : undefined}
       angle={hasBack && turned ? 180 : 0}
     >
       <Spent summary={summary} />

@@ -4,8 +4,9 @@ import Svg, { Line, Path } from 'react-native-svg';
 import { radius, space } from '@/constants/scales';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 
-const TEETH = 26;
-const TOOTH = 8;
+const TEETH = 20;
+const TOOTH = 10;
+const SHADOW = 3;
 const TORN_EDGE = `M0 0${` l1 ${TOOTH - 1} l1 ${1 - TOOTH}`.repeat(TEETH)}`;
 
 /** A dashed border on one side only is not drawn on iOS. */
@@ -30,7 +31,11 @@ export function PaperHead({ children }: ViewProps) {
 }
 
 export function PaperStrip({ children, style }: ViewProps) {
-  return <View style={[useStyles().paper, style]}>{children}</View>;
+  return (
+    <View testID="receipt-line" style={[useStyles().paper, style]}>
+      {children}
+    </View>
+  );
 }
 
 export function PaperFoot({ children }: ViewProps) {
@@ -42,14 +47,21 @@ export function PaperFoot({ children }: ViewProps) {
       <Svg
         aria-hidden
         width="100%"
-        height={TOOTH}
-        viewBox={`0 0 ${TEETH * 2} ${TOOTH}`}
+        height={TOOTH + SHADOW}
+        viewBox={`0 0 ${TEETH * 2} ${TOOTH + SHADOW}`}
         preserveAspectRatio="none"
       >
         <Path
           d={TORN_EDGE}
+          fill={colors.scrim}
+          opacity={0.15}
+          transform={`translate(0 ${SHADOW})`}
+        />
+        <Path
+          d={TORN_EDGE}
           fill={colors.paper}
-          stroke={colors.border}
+          stroke={colors.outline}
+          strokeOpacity={0.8}
           vectorEffect="non-scaling-stroke"
         />
       </Svg>

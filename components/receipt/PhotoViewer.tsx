@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { IconButton, Inline } from '@/components/ui';
-import { radius, space } from '@/constants/scales';
+import { layout, radius, space } from '@/constants/scales';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { useZoom } from './useZoom';
@@ -75,6 +75,8 @@ const useStyles = themedStyles(({ colors }) => ({
   pages: {
     position: 'absolute',
     width: '100%',
+    // The end of the receipt can be dragged clear of the buttons.
+    paddingBottom: layout.target + space.md,
     transformOrigin: 'left top',
     pointerEvents: 'none',
   },

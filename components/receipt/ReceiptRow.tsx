@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { IconBox, Inline, Money, Stack, StoreMonogram, Text, TouchableCard } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { localDay } from '@/locales/format';
+import { selectCurrency, useAppSelector } from '@/store';
 
 import { STATE_LOOKS, StateTag } from './StateTag';
 import { useOpenReceipt } from './useOpenReceipt';
@@ -36,13 +37,14 @@ export function ReceiptGlance({ receipt, amount = receipt.total }: ReceiptGlance
   const shortDay = useShortDay();
   const store = useStoreOf(receipt);
   const { state, total, currency, lines } = receipt;
+  const isForeign = useAppSelector(selectCurrency) !== currency;
   const unread = UNREAD_TITLES[state];
 
   return (
     <Inline gap="gap">
       {unread ? <IconBox {...STATE_LOOKS[state]} /> : <StoreMonogram store={store} />}
       <Stack grow gap="xxs">
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {unread ? t(unread) : (store?.name ?? t('common.unknownStore'))}
         </Text>
         <Text variant="caption">
@@ -50,6 +52,7 @@ export function ReceiptGlance({ receipt, amount = receipt.total }: ReceiptGlance
             shortDay(receipt.purchasedAt ?? localDay(receipt.createdAt)),
             lines.length > 0 && t('receipt.items', { count: itemCountOf(lines) }),
             receipt.kind === 'other' && t('common.otherSpending'),
+            state === 'confirmed' && isForeign && t('receipt.notInTotals'),
           )}
         </Text>
       </Stack>

@@ -1,5 +1,5 @@
 import { LIMITS } from '@capazo/core/entities';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Field, FieldError, Inline, Stack } from '@/components/ui';
@@ -7,6 +7,7 @@ import { useMessages } from '@/hooks/useMessages';
 
 import { CurrencyButton } from './CurrencyButton';
 import { DetailChips, type DetailsProps } from './DetailChips';
+import { StoreSuggestions } from './StoreSuggestions';
 
 interface DetailsCardProps extends DetailsProps {
   /** Half a number is no mistake, so errors wait for the first try at saving. */
@@ -19,6 +20,9 @@ export function DetailsCard({ showErrors, photo, ...details }: DetailsCardProps)
   const { t } = useTranslation();
   const { ruleText } = useMessages();
   const { draft, check, onChange } = details;
+  const [firstName] = useState(draft.storeName);
+  const isNaming = draft.storeName === '' || draft.storeName !== firstName;
+  const setName = (storeName: string) => onChange({ storeName });
   const errors = showErrors ? check.problems : {};
 
   return (
@@ -29,13 +33,15 @@ export function DetailsCard({ showErrors, photo, ...details }: DetailsCardProps)
             label={t('review.store')}
             placeholder={t('review.storePlaceholder')}
             value={draft.storeName}
-            onChangeText={(storeName) => onChange({ storeName })}
+            onChangeText={setName}
             maxLength={LIMITS.nameLength}
             autoCapitalize="words"
             autoCorrect={false}
             enterKeyHint="done"
           />
+          {isNaming && <StoreSuggestions typed={draft.storeName} onChoose={setName} />}
           <Field
+            amount
             label={t('receipt.total')}
             value={draft.total}
             onChangeText={(total) => onChange({ total })}

@@ -90,7 +90,8 @@ export function ScanOutcome(props: ScanOutcomeProps) {
     <Screen
       title={title}
       actions={<DeleteButton receipt={receipt} onDelete={onLeave} />}
-      footer={<Actions {...props} />}
+      // A result is a moment away, and a tap meant for a button here would land on Save.
+      footer={status.sent === undefined && <Actions {...props} />}
     >
       <ScanPicture receipt={receipt} working={status.sent !== undefined} />
       {status.sent !== undefined && (

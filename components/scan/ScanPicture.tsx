@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui';
-import { radius } from '@/constants/scales';
+import { radius, space } from '@/constants/scales';
 import { brand } from '@/constants/theme';
 import { useReceiptImages } from '@/hooks/useReceiptImages';
 import { themedStyles } from '@/hooks/useTheme';
@@ -42,7 +42,7 @@ export function ScanPicture({ receipt, working }: { receipt: Receipt; working: b
           contentFit="contain"
           cachePolicy="memory"
           onError={() => setUndrawable(uri)}
-          style={StyleSheet.absoluteFill}
+          style={styles.photo}
         />
       ) : (
         <Icon name="file-document-outline" color="outline" size={64} />
@@ -66,7 +66,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.xl,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.viewer,
+    backgroundColor: colors.fill,
   },
+  photo: { position: 'absolute', inset: space.gap },
   beam: { flex: 1, borderBottomWidth: 3, borderColor: brand.coral },
 }));

@@ -1,7 +1,7 @@
 import { LIMITS } from '@capazo/core/entities';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, Segments, Stack } from '@/components/ui';
+import { Button, Notice, Segments, Stack, Text } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { photoDevice, type PickedFile } from '@/services/photos';
 
@@ -43,7 +43,9 @@ export function TrayView({ tray, capture }: TrayProps) {
         value={grouping}
         onChange={(chosen) => change({ grouping: chosen })}
       />
-      <Notice tone="accent" message={t(`scan.tray.${grouping}Hint`)} />
+      <Text variant="small" align="center">
+        {t(`scan.tray.${grouping}Hint`)}
+      </Text>
       <Stack gap="sm">
         {files.map((file, place) => (
           <TrayFile

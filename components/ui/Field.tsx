@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { space } from '@/constants/scales';
-import { textFonts, textVariants } from '@/constants/typography';
+import { figureFonts, textFonts, textVariants } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
 import { FieldFrame, useFieldStyles, type FieldFrameProps } from './FieldFrame';
@@ -13,10 +13,21 @@ import { IconButton } from './IconButton';
 export interface FieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;
   trailing?: ReactNode;
+  /** Sets the value large, as a form's main figure. */
+  amount?: boolean;
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, hideLabel, hint, error, icon, trailing, ...input }: FieldProps) {
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  icon,
+  trailing,
+  amount,
+  ...input
+}: FieldProps) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const frame = useFieldStyles();
@@ -43,7 +54,7 @@ export function Field({ label, hideLabel, hint, error, icon, trailing, ...input 
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, { color: colors.heading }]}
+          style={[styles.input, amount && styles.amount, { color: colors.heading }]}
         />
         {trailing}
         {input.secureTextEntry && (
@@ -72,5 +83,10 @@ const styles = StyleSheet.create({
     // The box around it shows focus.
     outlineWidth: 0,
     outlineStyle: 'solid',
+  },
+  amount: {
+    paddingVertical: space.sm,
+    fontFamily: figureFonts.bold,
+    fontSize: textVariants.subtitle.fontSize,
   },
 });

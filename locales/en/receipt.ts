@@ -16,6 +16,7 @@ export const receipt = {
   items_one: '{{count}} item',
   items_other: '{{count}} items',
   noLines: 'No lines on this receipt.',
+  notInTotals: 'Not in totals',
   partOf: 'of {{total}}',
   subtotal: 'Before savings',
   savings: 'Savings',

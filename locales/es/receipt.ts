@@ -18,6 +18,7 @@ export const receipt: typeof english = {
   items_one: '{{count}} artículo',
   items_other: '{{count}} artículos',
   noLines: 'Este ticket no tiene líneas.',
+  notInTotals: 'No suma al total',
   partOf: 'de {{total}}',
   subtotal: 'Sin descuentos',
   savings: 'Ahorro',
