@@ -7,7 +7,7 @@ export const SERVER_LIMITS = {
   /** In 15 minutes, from one network address. */
   failedSignInsPerAddress: 100,
   /** In 15 minutes, from one network address. */
-  registrationsPerAddress: 300,
+  registrationsPerAddress: 250,
   /** In 15 minutes, from one network address for one e-mail address. */
   resetsPerAccount: 20,
   /** In 15 minutes, from one network address. */

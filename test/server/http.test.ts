@@ -34,6 +34,7 @@ describe('the web app', () => {
     ]) {
       const { body, headers } = await client.get(screen, NAVIGATION);
       expect([String(body), headers.get('Cache-Control')]).toEqual([PAGE, 'no-cache']);
+      expect((await client.get(screen)).status).toBe(200);
     }
   });
 

@@ -4,7 +4,7 @@ import { startInbox } from '../../dev/mail/inbox';
 import { refusal, signUp } from './support/client';
 import { filesHolding } from './support/folders';
 import { MINUTE } from './support/samples';
-import { holdNextCall, serverWithUser, testServer } from './support/server';
+import { eventually, holdNextCall, serverWithUser, testServer } from './support/server';
 
 const NEW_PASSWORD = 'a brand new password';
 
@@ -90,6 +90,15 @@ it('answers before the mail is sent, and logs a failure without the address', as
   await server.stop();
   expect(server.log.join()).toContain('a reset mail was not sent');
   expect(server.log.join()).not.toContain(email);
+});
+
+it('does not count the links that could not be sent', async () => {
+  const mailer = { send: vi.fn().mockRejectedValue(new Error('The mail server is down')) };
+  const { user } = await serverWithUser({ mailer });
+  for (let attempt = 1; attempt <= 6; attempt++) {
+    await user.post('/auth/reset', { email: user.user.email });
+    await eventually(() => expect(mailer.send).toHaveBeenCalledTimes(attempt));
+  }
 });
 
 it('answers 202 on a server without mail', async () => {

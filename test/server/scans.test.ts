@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 
 import { scanReplySchema } from '@capazo/core/api';
 import { NOT_A_RECEIPT } from '@capazo/core/extraction';
@@ -189,6 +191,19 @@ describe('a refused upload', () => {
       scansLeft: 10,
       receipts: [{ state: 'failed', rejectReason: 'too_many_lines' }],
     });
+  });
+
+  it('is not waited for when it says that it is far too large', async () => {
+    const { server, user } = await serverWithUser();
+    const headers = {
+      Authorization: `Bearer ${user.tokens.accessToken}`,
+      'Content-Length': 2 ** 30,
+    };
+    const sending = request(`${server.url}/receipts`, { method: 'POST', headers });
+    sending.flushHeaders();
+    const [{ statusCode }] = await once(sending, 'response');
+    sending.destroy();
+    expect(statusCode).toBe(413);
   });
 
   it('is the 61st in a minute', async () => {

@@ -63,6 +63,7 @@ describe('pushing', () => {
       null,
       wireReceipt({ lines: manyLines(1001) }),
       wireReceipt({ updatedAt: 'soon' }),
+      wireReceipt({ createdAt: '9999-12-31T23:59:59-05:00' }),
     ];
     const { body } = await user.post('/sync', { receipts: [...bad, wireReceipt()] });
     const { results } = pushReplySchema.parse(body);

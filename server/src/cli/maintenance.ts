@@ -34,7 +34,7 @@ export async function restore(dir: string): Promise<void> {
 
 export function resetLink(address: string): void {
   const settings = readSettings(process.env);
-  const link = closing(openDatabase(existingDataFolder(settings.dataFolder).database), (db) => {
+  const { link } = closing(openDatabase(existingDataFolder(settings.dataFolder).database), (db) => {
     const tables = tablesOf(db);
     const account = tables.accounts.byEmail.get(emailField.safeParse(address).data ?? address);
     if (!account) throw new SetupError(`There is no account with the address ${address}.`);

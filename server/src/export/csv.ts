@@ -5,30 +5,11 @@ import { canonicalProductId } from '@capazo/core/products';
 import { stringify, type Options } from 'csv-stringify/sync';
 
 import type { UserRecords } from './collect';
+import { HEADINGS, term, type Column } from './wording';
 
 /** Excel splits columns at the list separator of its region, and reads that region's decimals. */
 const DIALECTS = { en: { delimiter: ',', point: '.' }, es: { delimiter: ';', point: ',' } };
 
-const HEADINGS = {
-  receiptId: { en: 'Receipt', es: 'Ticket' },
-  date: { en: 'Date', es: 'Fecha' },
-  time: { en: 'Time', es: 'Hora' },
-  store: { en: 'Store', es: 'Tienda' },
-  kind: { en: 'Kind', es: 'Tipo' },
-  state: { en: 'State', es: 'Estado' },
-  currency: { en: 'Currency', es: 'Moneda' },
-  total: { en: 'Total', es: 'Total' },
-  lines: { en: 'Lines', es: 'Líneas' },
-  product: { en: 'Product', es: 'Producto' },
-  rawName: { en: 'Printed name', es: 'Nombre impreso' },
-  category: { en: 'Category', es: 'Categoría' },
-  quantity: { en: 'Quantity', es: 'Cantidad' },
-  unit: { en: 'Unit', es: 'Unidad' },
-  unitPrice: { en: 'Unit price', es: 'Precio unitario' },
-  discount: { en: 'Discount', es: 'Descuento' },
-  lineTotal: { en: 'Line total', es: 'Importe' },
-};
-type Column = keyof typeof HEADINGS;
 type Row = Partial<Record<Column, string | number | null>>;
 
 const WHEN_AND_WHERE = ['date', 'time', 'store'] as const;
@@ -51,15 +32,10 @@ function* table(
     columns: columns.map((key) => ({ key, header: HEADINGS[key][locale] })),
     delimiter,
     record_delimiter: 'windows',
-    // Quoting both separators keeps a name in one cell whichever of them the spreadsheet expects.
-    quoted_match: /[,;\t\r\n]/,
+    // Either separator is quoted, a decimal comma aside, so that no spreadsheet splits a name.
+    quoted_match: /[;\t\r\n]|,(?!\d+$)/,
     escape_formulas: true,
-    cast: {
-      number: (value, { column }) => ({
-        value: plainNumber(value, column).replace('.', point),
-        quoted_match: [],
-      }),
-    },
+    cast: { number: (value, { column }) => plainNumber(value, column).replace('.', point) },
   };
   const storeNames = new Map(records.stores.map(({ id, name }) => [id, name]));
 
@@ -73,8 +49,8 @@ function* table(
       time,
       store: storeId && storeNames.get(storeId),
       currency,
-      kind,
-      state,
+      kind: term(kind, locale),
+      state: term(state, locale),
     };
     yield stringify(
       rowsOf(receipt).map((row) => ({ ...shared, ...row })),
@@ -104,7 +80,7 @@ export function linesCsv(records: UserRecords, locale: Locale): Iterable<string>
         rawName: line.rawName,
         category: categoryName(line.categoryId, locale),
         quantity: line.quantity,
-        unit: line.unit,
+        unit: term(line.unit, locale),
         unitPrice: fromMills(line.unitPrice),
         discount: fromMinor(line.discount),
         lineTotal: fromMinor(line.lineTotal),

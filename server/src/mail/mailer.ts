@@ -1,5 +1,7 @@
 import { createTransport } from 'nodemailer';
 
+import { isLoopback } from '../http/addresses';
+
 const TIMEOUT_MS = 20_000;
 
 export interface Mail {
@@ -15,8 +17,17 @@ export interface Mailer {
 }
 
 export function smtpMailer(url: string, from: string): Mailer {
+  const { hostname, username } = new URL(url);
+  // A relay on this machine tends to offer a self-signed certificate, and needs no encryption.
+  const ignoreTLS = isLoopback(hostname) && !username;
   const transport = createTransport(
-    { url, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS },
+    {
+      url,
+      ignoreTLS,
+      connectionTimeout: TIMEOUT_MS,
+      greetingTimeout: TIMEOUT_MS,
+      socketTimeout: TIMEOUT_MS,
+    },
     { from, headers: { 'Auto-Submitted': 'auto-generated' } },
   );
   return {

@@ -15,11 +15,18 @@ export function issueResetLink(
   userId: string,
   publicUrl: string,
   now: Instant,
-): string {
+): { link: string; withdraw: () => void } {
   const token = randomToken();
-  const expiresAt = instantOf(addMinutes(now, RESET_LINK_MINUTES));
-  resets.insert.run({ tokenHash: sha256(token), userId, expiresAt });
-  return `${publicUrl}/new-password?token=${token}`;
+  const tokenHash = sha256(token);
+  resets.insert.run({
+    tokenHash,
+    userId,
+    expiresAt: instantOf(addMinutes(now, RESET_LINK_MINUTES)),
+  });
+  return {
+    link: `${publicUrl}/new-password?token=${token}`,
+    withdraw: () => resets.remove.run(tokenHash),
+  };
 }
 
 export async function resetPassword(

@@ -19,6 +19,7 @@ export const resetQueries = (db: Database) => ({
     )
     .pluck(),
 
+  remove: db.prepare<[tokenHash: string]>('DELETE FROM reset_tokens WHERE token_hash = ?'),
   removeAll: db.prepare<[userId: string]>('DELETE FROM reset_tokens WHERE user_id = ?'),
   removeExpired: db.prepare<[now: Instant]>('DELETE FROM reset_tokens WHERE expires_at <= ?'),
 });

@@ -47,7 +47,13 @@ export class ResetRequests {
     if (!account) return;
     const live = context.resets.countLive.get(account.id, context.now()) ?? 0;
     if (live >= LINKS_PER_ACCOUNT) return;
-    const link = issueResetLink(context, account.id, this.publicUrl, context.now());
-    await mailer.send(resetMail(userOf(context, account.id), link));
+    const { link, withdraw } = issueResetLink(context, account.id, this.publicUrl, context.now());
+    try {
+      await mailer.send(resetMail(userOf(context, account.id), link));
+    } catch (error) {
+      // A link that never arrived must not use up the account's share.
+      withdraw();
+      throw error;
+    }
   }
 }

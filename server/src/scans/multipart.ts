@@ -9,6 +9,12 @@ import { inMegabytes } from '../limits';
 
 const FIELD_LIMITS = { fields: 10, fieldSize: 1024 };
 
+/** No form within the limits is larger, so one that says it is need not be waited for. */
+const FORM_BYTES = LIMITS.photosPerReceipt * LIMITS.fileBytes + 2 ** 20;
+
+const tooLarge = () =>
+  new ApiError('file_too_large', `A file can be at most ${inMegabytes(LIMITS.fileBytes)}.`);
+
 const malformed = () =>
   new ApiError(
     'invalid_request',
@@ -16,12 +22,7 @@ const malformed = () =>
   );
 
 function refusalFor(error: unknown): unknown {
-  if (codeOf(error) === 'LIMIT_FILE_SIZE') {
-    return new ApiError(
-      'file_too_large',
-      `A file can be at most ${inMegabytes(LIMITS.fileBytes)}.`,
-    );
-  }
+  if (codeOf(error) === 'LIMIT_FILE_SIZE') return tooLarge();
   if (codeOf(error) === 'LIMIT_FILE_COUNT') {
     return new ApiError(
       'too_many_photos',
@@ -39,6 +40,7 @@ export function fileReceiver(folder: string) {
   const parse = promisify(multer({ dest: folder, limits }).array('image'));
 
   return async (req: Request, res: Response): Promise<string[]> => {
+    if (Number(req.get('Content-Length')) > FORM_BYTES) throw tooLarge();
     try {
       await parse(req, res);
     } catch (error) {

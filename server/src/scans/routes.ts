@@ -1,6 +1,6 @@
-import { scanReplySchema } from '@capazo/core/api';
+import { scanReplySchema, type ScanReply } from '@capazo/core/api';
 import { receiptSchema } from '@capazo/core/entities';
-import { Router } from 'express';
+import { Router, type Request } from 'express';
 import { z } from 'zod';
 
 import { requireUser } from '../auth/require-user';
@@ -19,21 +19,24 @@ const formSchema = z.object({
 
 export function scanRoutes(context: Context, scanner: Scanner): Router {
   const receiveFiles = fileReceiver(context.folder.scratch);
+
+  async function scan(req: Request, userId: string, paths: string[]): Promise<ScanReply> {
+    const { id, imageHash } = validated(formSchema, req.body);
+    const timeZone = timeZoneOf(req);
+    await scanner.submit({ userId, id, imageHash, timeZone, paths });
+    return scanReply(context, { userId, id }, timeZone);
+  }
+
   return Router().post(
     '/receipts',
     requireUser(context),
     limitRequests('uploads', context.limits.uploadsPerMinute, byUser, { minutes: 1 }),
     async (req, res) => {
       const paths = await receiveFiles(req, res);
-      try {
-        const { id, imageHash } = validated(formSchema, req.body);
-        const scan = { userId: res.locals.userId, id };
-        const timeZone = timeZoneOf(req);
-        await scanner.submit({ ...scan, imageHash, timeZone, paths });
-        res.json(scanReplySchema.encode(scanReply(context, scan, timeZone)));
-      } finally {
-        await Promise.all(paths.map(remove));
-      }
+      const reply = await scan(req, res.locals.userId, paths).finally(() =>
+        Promise.all(paths.map(remove)),
+      );
+      res.json(scanReplySchema.encode(reply));
     },
   );
 }

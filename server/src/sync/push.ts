@@ -16,7 +16,7 @@ import type { Context } from '../context';
 import { atomically } from '../database/open';
 import { sha256 } from '../digest';
 import { ApiError } from '../errors';
-import { validated } from '../http/input';
+import { invalidRequest, validated } from '../http/input';
 import { settleDuplicate } from '../scans/allowance';
 import type { StoredRecord } from './queries';
 import { fromBody, SCHEMAS, toBody, userOf, writeRecord } from './records';
@@ -86,7 +86,7 @@ function offerReceipt(context: Context, userId: string, sent: Receipt): Outcome 
 }
 
 function offerPreferences(context: Context, userId: string, sent: unknown): Outcome {
-  const change = validated(userChangeSchema, sent);
+  const change = userChangeSchema.parse(sent);
   if (change.id !== userId) throw new ApiError('not_found', 'id: this is not your account.');
   return offer(context, userId, 'users', { ...userOf(context, userId), ...change });
 }
@@ -97,16 +97,17 @@ function apply(context: Context, userId: string, collection: Collection, sent: u
       case 'users':
         return offerPreferences(context, userId, sent);
       case 'receipts':
-        return offerReceipt(context, userId, validated(SCHEMAS.receipts, sent));
+        return offerReceipt(context, userId, SCHEMAS.receipts.parse(sent));
       default:
         return offer(context, userId, collection, {
-          ...validated(SCHEMAS[collection], sent),
+          ...SCHEMAS[collection].parse(sent),
           userId,
         });
     }
   } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    return { status: 'invalid', error: { code: error.code, message: error.message } };
+    const refusal = error instanceof z.ZodError ? invalidRequest(error) : error;
+    if (!(refusal instanceof ApiError)) throw error;
+    return { status: 'invalid', error: { code: refusal.code, message: refusal.message } };
   }
 }
 
