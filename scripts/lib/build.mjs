@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import pushGateway from '../../plugins/pushGateway.js';
 import { announce, ROOT, run } from './shell.mjs';
 
 /** Where builds go, from the project's root. The browser tests and benchmarks look there too. */
@@ -10,7 +11,8 @@ export const DIST = process.env.CAPAZO_DIST ?? 'dist';
 const COMMON_SOURCES = ['package-lock.json', 'scripts', 'core/src'];
 const SERVER_SOURCES = ['reader/src', 'server/src'];
 const WEB_SOURCES = [
-  ...['index.ts', 'app.config.js', 'babel.config.js', 'metro.config.js', 'dev/push', 'public'],
+  ...['index.ts', 'app.config.js', 'babel.config.js', 'metro.config.js', 'public'],
+  path.relative(ROOT, pushGateway.path),
   ...['app', 'assets', 'components', 'constants', 'hooks', 'locales', 'services', 'store'],
 ];
 

@@ -9,17 +9,14 @@ import {
 } from '@capazo/core/achievements';
 import type { Day } from '@capazo/core/time';
 
-import { selectComparison } from '../compare/selectors';
 import type { RootState } from '../reducer';
+import { selectLatestComparison, selectLatestPurchases, selectToday } from '../rewards/selectors';
 import { selectCatalogue, selectPurchases, selectUserBadgesById } from '../selectors/records';
 import { createStableSelector } from '../selectors/stable';
 
 export const selectActiveDays = createStableSelector([selectPurchases], activeDaysOf);
 
-export const selectStreak = createStableSelector(
-  [selectActiveDays, (_state: RootState, today: Day) => today],
-  streakOf,
-);
+export const selectStreak = createStableSelector([selectActiveDays, selectToday], streakOf);
 
 export const selectIsActiveOn = (state: RootState, day: Day): boolean =>
   selectActiveDays(state).includes(day);
@@ -32,13 +29,13 @@ export const selectTally = createStableSelector([selectPurchases, selectUserBadg
 
 export const selectRank = createStableSelector([selectTally], rankOf);
 
-/** The last two read every line of the history, so ask only for a badge that is still locked. */
+/** The last two go through receipts' lines, so ask only for a badge that is still locked. */
 export const MEASURE_SELECTORS: Record<Measure, (state: RootState, today: Day) => number> = {
   receipts: (state) => selectPurchases(state).length,
   longestStreak: (state, today) => selectStreak(state, today).longest,
   categoriesUsed: createStableSelector([selectPurchases], countCategories),
   storesCompared: createStableSelector(
-    [selectPurchases, selectCatalogue, selectComparison],
+    [selectLatestPurchases, selectCatalogue, selectLatestComparison],
     countStoresCompared,
   ),
 };

@@ -1,7 +1,7 @@
 import { inboxOf, type Tip } from '@capazo/core/notifications';
 
-import { selectComparison } from '../compare/selectors';
 import type { RootState } from '../reducer';
+import { selectLatestComparison } from '../rewards/selectors';
 import { selectNotificationsById, selectPurchases, selectStoresById } from '../selectors/records';
 import { createStableSelector } from '../selectors/stable';
 
@@ -17,7 +17,7 @@ export const selectUnread = createStableSelector([selectInbox], (inbox) =>
 );
 
 export const selectTips = createStableSelector(
-  [selectComparison, selectStoresById],
+  [selectLatestComparison, selectStoresById],
   ({ regulars, currency }, stores) =>
     regulars.flatMap(({ product, verdict }): Tip[] => {
       const store = verdict && stores[verdict.cheapest.storeId];

@@ -1,6 +1,7 @@
 import { CATEGORY_KEYS } from '@capazo/core/categories';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { inventHistory } from '@/dev/demo/history';
 import { createMemoryApi } from '@/dev/memory-api';
 import {
   deleteReceipt,
@@ -11,6 +12,7 @@ import {
   updatePreferences,
 } from '@/store';
 import { selectRank } from '@/store/achievements/selectors';
+import { selectComparison } from '@/store/compare/selectors';
 import { selectPushPermission } from '@/store/notifications/selectors';
 import { markRead } from '@/store/notifications/thunks';
 
@@ -235,6 +237,17 @@ describe('savings tips', () => {
     expect(ids([...phone.centre.shown, ...tablet.centre.shown])).toEqual(['saving:2026-06-10']);
     const payload = { productName: 'Coffee', storeName: 'Aldi', saving: 200, currency: 'GBP' };
     expect(tablet.inbox).toMatchObject([{ payload, readAt: expect.any(String) }]);
+  });
+
+  test('a tip agrees with Compare on a long history, down to the penny', async () => {
+    const shopper = await join();
+    await shopper.does(
+      saveRecords(inventHistory({ country: 'uk', today: '2026-06-10', receipts: 450, days: 900 })),
+    );
+    const [{ product, verdict }] = selectComparison(shopper.state, '2026-06-10').regulars;
+    expect(shopper.inbox).toMatchObject([
+      { payload: { productId: product.id, saving: verdict.saving } },
+    ]);
   });
 
   test("a tap opens the user's own tip, and never the last user's", async () => {
