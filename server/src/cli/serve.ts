@@ -11,6 +11,8 @@ const WEB_ROOT = fileURLToPath(new URL('../web', import.meta.url));
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const logger = createLogger('info');
+  // Whatever reads the log may go away, which is no reason to stop serving.
+  process.stderr.on('error', () => (logger.level = 'silent'));
   const server = await startServer(settings, { logger, webRoot: WEB_ROOT });
   // The handlers stay, since a terminal and npm each pass on the same Ctrl+C.
   const told = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));

@@ -49,7 +49,11 @@ export function exportRoutes(context: Context): Router {
       const numbering = parts.length > 1 ? `-part-${part}-of-${parts.length}` : '';
       res.attachment(`capazo-${account.today}${numbering}.zip`);
       res.set('X-Export-Parts', String(parts.length));
-      await pipeline(zipStream(part === 1 ? documentsOf(account) : {}, images), res);
+      const zip = zipStream(part === 1 ? documentsOf(account) : {}, images);
+      // A failure cuts the connection, so half a zip never passes for a whole one.
+      await pipeline(zip, res).catch((error: unknown) =>
+        context.logger.warn({ err: error }, 'an export was cut short'),
+      );
     },
   );
 }

@@ -5,7 +5,7 @@ import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 
-import { ApiError, codeOf } from '../errors';
+import { ApiError } from '../errors';
 import { inMegabytes } from '../limits';
 
 /** What Express and its body parser throw at a request that they cannot take. */
@@ -44,8 +44,6 @@ export const refuseUnknownRoute: RequestHandler = () => {
 export const replyWithError =
   (logger: Logger): ErrorRequestHandler =>
   (error: unknown, _req, res, next) => {
-    const clientLeft = codeOf(error) === 'ERR_STREAM_PREMATURE_CLOSE';
-    if (clientLeft) return;
     const refusal = refusalFor(error);
     if (!refusal) logger.error({ err: error }, 'request failed');
     if (res.headersSent) return next(error);
