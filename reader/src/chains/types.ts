@@ -10,8 +10,8 @@ export interface Habits {
   pricesMultiples?: boolean;
   /** A row like `3 x 0.83` stands above its product, not under it. */
   measuresAbove?: boolean;
-  /** Long names run on over the next rows. */
-  wrapsNames?: boolean;
+  /** Long names run on over the next rows: all, or only in its layout with lower-case letters. */
+  wrapsNames?: boolean | 'mixed case';
   /** A saving on several products is already printed in parts, one under each. */
   spreadsOffers?: boolean;
   /** Matches a saving that is printed after all the products, not under its own. */

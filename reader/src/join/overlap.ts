@@ -94,6 +94,14 @@ export function overlapsOf(upper: readonly Strip[], whole: readonly Strip[]): Ov
 const legibility = (strips: readonly Strip[]) =>
   strips.reduce((sum, { letters, confidence }) => sum + letters.length * confidence ** 4, 0);
 
+/** One row from two photos: the clearer, with the other as a second look at its figures. */
+function merge(first: Strip, second: Strip, firstAtEdge: boolean, secondAtEdge: boolean): Strip {
+  const firstWins =
+    firstAtEdge === secondAtEdge ? first.confidence >= second.confidence : secondAtEdge;
+  const [kept, other] = firstWins ? [first, second] : [second, first];
+  return { ...kept, row: { ...kept.row, others: [...(kept.row.others ?? []), other.row] } };
+}
+
 /** Joins two photos, taking each row that both show from the one that shows it better. */
 export function splice(
   upper: readonly Strip[],
@@ -103,15 +111,16 @@ export function splice(
   if (pairs.length === 0) return [...upper, ...lower];
   const joined: Strip[] = [];
   let [above, below] = [0, 0];
-  const takeBetter = (upperEnd: number, lowerEnd: number) => {
+  const takeUnmatched = (upperEnd: number, lowerEnd: number) => {
     const [first, second] = [upper.slice(above, upperEnd), lower.slice(below, lowerEnd)];
     joined.push(...(legibility(first) >= legibility(second) ? first : second));
-    [above, below] = [upperEnd, lowerEnd];
   };
   for (const [row, at] of pairs) {
-    takeBetter(row, at);
-    takeBetter(row + 1, at + 1);
+    takeUnmatched(row, at);
+    const [first, second] = [upper[row], lower[at]];
+    if (first && second) joined.push(merge(first, second, row === upper.length - 1, at === 0));
+    [above, below] = [row + 1, at + 1];
   }
-  takeBetter(upper.length, lower.length);
+  takeUnmatched(upper.length, lower.length);
   return joined;
 }

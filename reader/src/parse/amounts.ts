@@ -38,7 +38,7 @@ interface Span {
 const SOUND =
   /(?<!\d[.,:/]?)(?:\d{1,3}(?:[.,]\d{3}){1,2}|[\dO]{1,6} ?|(?<![\p{L}.,]))[.,] ?[\dO]{2}\d?(?![\d%]|[.,/:-]\d| %|\s*[€eE]?\s*\/\s*\p{L}| ?[kK][gG])/gu;
 const SMUDGED =
-  /(?<=^|\s)-?\S?(?:\d\s*[.,]\s*\d\s*\d|\w{0,3}[.,:;'-]{1,2} ?\w{1,3}|\d{1,3} ?\d\d)(?=\s?[^\d\s]{0,2}$)/;
+  /(?<=^|\s)-?\S?(?:\d\s*[.,]\s*\d\s*\d|\w{0,3}[.,:;'-]{1,2} ?\w{1,3}|(?:\d{1,3} ?)?\d\d)(?=\s?[^\d\s]{0,2}$)/;
 const SIGNS_BEFORE = /(?:(?<![-=])-\s?)?(?:(?:[£€$]|GBP|EUR|(?<![\p{L}\d])[fECL](?!\s))\s*-?)?$/u;
 const DASH_IN_TEXT = /\S - $/;
 const MINUS_AFTER = /^\s?€?\s?-(?![-\d])/;
@@ -146,8 +146,10 @@ export function amountOf(print: Print, style: AmountStyle): Amount | undefined {
   const inColumn = (span: Span) =>
     style.column !== undefined && Math.abs(edgeOf(print, span) - style.column) < COLUMN_WIDTH;
   const span = spans.findLast(inColumn) ?? spans.findLast((one) => endsRow(print, one));
-  const sound = span && amountAt(print, span, style, true);
-  if (sound && !sound.astray) return sound;
+  const found = span && amountAt(print, span, style, true);
+  if (found && !found.astray) return found;
+  const amidText = !span && spans[0] && amountAt(print, spans[0], style, true);
+  const sound = amidText ? { ...amidText, astray: true, apart: false } : found;
 
   const smudge = SMUDGED.exec(print.text);
   if (!smudge || !/\d/.test(smudge[0]) || smudge.index < (span?.end ?? 0)) return sound;

@@ -1,5 +1,6 @@
 import { best } from './lists';
-import { countMentions, phrases, type Phrase, type Words } from './phrases';
+import type { Page } from './page';
+import { countMentions, phrases, type Phrase } from './phrases';
 
 export interface Country {
   code: string;
@@ -7,136 +8,163 @@ export interface Country {
   language?: 'en' | 'es';
   /** Its dates start with the month. */
   monthFirst?: boolean;
+  /** Its amounts are often printed without decimals. */
+  centless?: boolean;
   /** Wording that its receipts use, worth one vote each. */
   words: Phrase[];
   /** Its postcodes, tax numbers, signs and web addresses, worth two. */
   signs: RegExp[];
 }
 
-const GB: Country = {
+const BRITAIN: Country = {
   code: 'GB',
   currency: 'GBP',
   language: 'en',
-  words: phrases('vat, ltd, plc, london, balance due, change due, cardholder'),
+  words: phrases('vat, ltd, plc, london'),
   signs: [/£\s?\d|\bGBP/, /\.co\.uk/i, /\b[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}$/m],
 };
 
-const ES: Country = {
-  code: 'ES',
+const IRELAND: Country = {
+  code: 'IE',
   currency: 'EUR',
-  language: 'es',
-  words: phrases(`iva, igic, cif, nif, factura, simplificada, gracias, gràcies, tarjeta, targeta,
-    efectivo, efectiu, cambio, canvi, importe, cuota, fecha, descripción, a pagar, teléfono`),
-  signs: [/\b[ABF]-?\d{8}\b/, /\w\.es\b/],
+  language: 'en',
+  words: phrases('vat, ltd, dublin, galway, limerick, dunnes, supervalu'),
+  signs: [/\w\.ie\b/i, /\bIE ?\d\w\d{5}[A-Z]/, /(?<!northern |n\. ?)ireland/i],
 };
 
-const abroad = (code: string, currency: string, words: string, ...signs: RegExp[]): Country => ({
-  code,
-  currency,
-  words: phrases(words),
-  signs,
-});
-
-const english = (country: Country): Country => ({ ...country, language: 'en' });
-
-const US: Country = {
-  ...english(
-    abroad(
-      'US',
-      'USD',
-      'sales tax, usd, tax, guests',
-      /\b[A-Z]{2},? \d{5}(-\d{4})?$/m,
-      /\$\s?\d+\.\d\d/,
-    ),
-  ),
-  monthFirst: true,
-};
-
-const IE = english(
-  abroad(
-    'IE',
-    'EUR',
-    'ireland, dublin, galway, limerick, vat',
-    /\w\.ie\b/i,
-    /\bIE ?\d\w\d{5}[A-Z]/,
-  ),
-);
-
+/** The first wins a tie. */
 const COUNTRIES: Country[] = [
-  GB,
-  ES,
-  IE,
-  US,
-  english(
-    abroad(
-      'AU',
-      'AUD',
-      'australia, pty, eftpos, gst, nsw, qld',
-      /\bA\.?B\.?N\b/,
-      /\bAUD\b|\.com\.au/i,
-    ),
-  ),
-  english(abroad('NZ', 'NZD', 'new zealand, auckland, eftpos, gst', /\bNZD?\b|\.co\.nz/)),
-  english(abroad('SG', 'SGD', 'gst, nets, sgd', /singapore/i, /\bpte\b/i)),
-  english(abroad('MY', 'MYR', 'gst, malaysia, selangor, kuala lumpur', /sdn\.? ?bhd/i, /\bRM ?\d/)),
-  english(abroad('IN', 'INR', 'cgst, sgst, gstin, india, fssai', /₹|\bINR\b|\bRs\.? ?\d/)),
-  english(abroad('ZA', 'ZAR', 'south africa, vat', /\.co\.za|\bZAR\b/, /\bR ?\d+\.\d\d/)),
-  abroad(
-    'CA',
-    'CAD',
-    'canada, montreal, toronto, vancouver, quebec, gst',
-    /\b(T\.?V\.?Q|HST|PST)\b/,
-    /\bT\.?P\.?S\b|\bCAD\b/,
-    /\b[A-Z]\d[A-Z] \d[A-Z]\d\b/,
-  ),
-  abroad(
-    'MX',
-    'MXN',
-    'iva, méxico, pesos, efectivo, cambio, gracias, fecha, importe',
-    /\bR\.?F\.?C\b/,
-    /de C\.?V\b/i,
-  ),
-  abroad(
-    'DE',
-    'EUR',
-    'mwst, summe, gmbh, vielen dank, einkauf, rückgeld, pfand, steuer, netto, brutto, zu zahlen',
-    /\w\.de\b/,
-  ),
-  abroad('CH', 'CHF', 'mwst, vielen dank, rückgeld', /\bCHF\b/, /\w\.ch\b|\bCHE-\d/),
-  abroad(
-    'FR',
-    'EUR',
-    'tva, ttc, merci, siret, à payer, caisse, espèces, carte bancaire, montant',
-    /\w\.fr\b/,
-  ),
-  abroad(
-    'IT',
-    'EUR',
-    'iva, totale, documento commerciale, sconto, pagamento, resto, grazie, descrizione, contante, di cui',
-  ),
-  abroad('NL', 'EUR', 'btw, totaal, omschrijving, bedrag, betalen, korting, bedankt', /\w\.nl\b/),
-  abroad(
-    'PT',
-    'EUR',
-    'iva, nif, fatura, obrigado, contribuinte, troco, multibanco, a pagar',
-    /\w\.pt\b/,
-  ),
-  abroad('PL', 'PLN', 'paragon fiskalny, ptu, nip', /\bPLN\b/),
-  abroad('SE', 'SEK', 'moms, kvitto, att betala', /\bSEK\b/),
+  BRITAIN,
+  {
+    code: 'ES',
+    currency: 'EUR',
+    language: 'es',
+    words: phrases(`iva, igic, cif, nif, factura, simplificada, gracias, gràcies, tarjeta, targeta,
+      efectivo, efectiu, cambio, canvi, importe, cuota, fecha, descripción, a pagar, teléfono`),
+    signs: [/\b[ABF]-?\d{8}\b/, /\w\.es\b/],
+  },
+  IRELAND,
+  {
+    code: 'US',
+    currency: 'USD',
+    language: 'en',
+    monthFirst: true,
+    words: phrases('sales tax, usd, tax, guests, server, tip'),
+    signs: [/\b[A-Z]{2},? \d{5}(-\d{4})?$/m, /\$\s?\d+\.\d\d/],
+  },
+  {
+    code: 'AU',
+    currency: 'AUD',
+    language: 'en',
+    words: phrases('australia, abn, pty, eftpos, gst, tax invoice, nsw, qld'),
+    signs: [/\bA\.?B\.?N(?![A-Z])/, /\bAUD\b|\.com\.au/i],
+  },
+  {
+    code: 'NZ',
+    currency: 'NZD',
+    language: 'en',
+    words: phrases('new zealand, auckland, eftpos, gst, tax invoice'),
+    signs: [/\bNZD\b|NZ\$|\.co\.nz/],
+  },
+  {
+    code: 'SG',
+    currency: 'SGD',
+    language: 'en',
+    words: phrases('gst, nets, sgd, svc, tax invoice'),
+    signs: [/singapore\s*\(?\d/i, /pte\.? ?ltd|\.sg\b/i],
+  },
+  {
+    code: 'MY',
+    currency: 'MYR',
+    language: 'en',
+    words: phrases('gst, tax invoice, malaysia, selangor, kuala lumpur'),
+    signs: [/sdn\.? ?bhd/i, /\bRM ?\d+\.\d\d/],
+  },
+  {
+    code: 'IN',
+    currency: 'INR',
+    language: 'en',
+    centless: true,
+    words: phrases('cgst, sgst, gstin, fssai'),
+    signs: [/₹|\bINR\b|\bRs\.? ?\d/],
+  },
+  {
+    code: 'CA',
+    currency: 'CAD',
+    words: phrases('montreal, toronto, vancouver, quebec, ontario'),
+    signs: [/\b(T\.?V\.?Q|HST|PST)\b/, /\bT\.?P\.?S\b|\bCAD\b/, /\b[A-Z]\d[A-Z] \d[A-Z]\d\b/],
+  },
+  {
+    code: 'MX',
+    currency: 'MXN',
+    language: 'es',
+    words: phrases('iva, pesos, efectivo, cambio, gracias, fecha, importe'),
+    signs: [/\bR\.?F\.?C\b/, /de C\.?V\b/i],
+  },
+  {
+    code: 'DE',
+    currency: 'EUR',
+    words: phrases('mwst, summe, gmbh, vielen dank, einkauf, rückgeld, pfand, steuer, zu zahlen'),
+    signs: [/www\.\S+\.de\b/],
+  },
+  {
+    code: 'CH',
+    currency: 'CHF',
+    words: phrases('mwst, vielen dank, einkauf, rückgeld'),
+    signs: [/\bCHF\b/, /www\.\S+\.ch\b|\bCHE-\d/],
+  },
+  {
+    code: 'FR',
+    currency: 'EUR',
+    words: phrases('tva, ttc, merci, siret, à payer, caisse, espèces, carte bancaire, montant'),
+    signs: [/www\.\S+\.fr\b/],
+  },
+  {
+    code: 'IT',
+    currency: 'EUR',
+    words: phrases('iva, totale, sconto, pagamento, resto, grazie, contante, di cui'),
+    signs: [/documento commerciale/i],
+  },
+  {
+    code: 'NL',
+    currency: 'EUR',
+    words: phrases('btw, totaal, omschrijving, bedrag, betalen, korting, bedankt'),
+    signs: [/www\.\S+\.nl\b/],
+  },
+  {
+    code: 'PT',
+    currency: 'EUR',
+    words: phrases('iva, nif, fatura, obrigado, contribuinte, troco, multibanco, a pagar'),
+    signs: [/www\.\S+\.pt\b/],
+  },
+  {
+    code: 'PL',
+    currency: 'PLN',
+    words: phrases('paragon fiskalny, ptu, nip'),
+    signs: [/\bPLN\s+\d+,/],
+  },
+  { code: 'SE', currency: 'SEK', words: phrases('moms, kvitto, att betala'), signs: [/\bSEK\b/] },
 ];
 
 const SIGN_VOTES = 2;
+/** Most receipts are from these, and one stray word should not move them abroad. */
+const HOME_COUNTRIES = ['GB', 'ES'];
+const HOME_VOTES = 0.5;
+const CHAIN_VOTES = 1;
+
 const count = (text: string, pattern: RegExp) => text.match(pattern)?.length ?? 0;
 
-/** Where a receipt was printed. `homes` are the countries in which its chain is known. */
-export function countryOf(text: string, words: Words, homes: readonly string[]): Country {
-  const commas = count(text, /\d,\d\d\b/g) > count(text, /\d\.\d\d\b/g);
-  const euros = count(text, /€|\bEUR\b/g) > count(text, /[£$]|GBP/g);
+/** Where a receipt was printed. `chainCountries` are those in which its chain is known. */
+export function countryOf({ text, words }: Page, chainCountries: readonly string[]): Country {
+  const [commas, points] = [count(text, /\d,\d\d\b/g), count(text, /\d\.\d\d\b/g)];
+  // A pound sign is sometimes read as a euro sign, but not on most rows.
+  const euros = count(text, /€|EUR(?![A-Z])/g) > Math.max(count(text, /[£$]|GBP/g), points / 4);
   const votes = (country: Country) =>
     countMentions(words, country.words) +
     SIGN_VOTES * country.signs.filter((sign) => sign.test(text)).length +
-    Number(homes.includes(country.code)) +
-    (country.currency === 'EUR' ? Number(commas) + Number(euros) : 0);
-  const country = best(COUNTRIES, votes) ?? GB;
-  return euros && country.language === 'en' ? IE : country;
+    HOME_VOTES * Number(HOME_COUNTRIES.includes(country.code)) +
+    CHAIN_VOTES * Number(chainCountries.includes(country.code)) +
+    (country.currency === 'EUR' ? Number(commas > points) + Number(euros) : 0);
+  const country = best(COUNTRIES, votes) ?? BRITAIN;
+  return euros && country.language === 'en' ? IRELAND : country;
 }

@@ -29,10 +29,10 @@ const MONTHS = [
   'dec dic des dez',
 ].map((names) => names.split(' ').map((name) => wordsOf(name).letters));
 
-const YEAR = String.raw`(?<year>20\d\d|\d\d(?=\d\d?:|\D|$))`;
+const YEAR = String.raw`(?<year>20\d\d|(?!20[^\s\d,])\d\d(?=\d\d?:|\D|$))`;
 const FORMS = [
   String.raw`(?<!\d)(?<year>20\d\d)[/.-](?<month>\d\d)[/.-](?<day>\d\d)`,
-  String.raw`(?<!\d[/.-]?)(?<day>\d\d?) ?[/.,-] ?(?<month>\d\d?) ?[/.,:-] ?${YEAR}(?![/.-]\d\d?[/.-]|[./]\d)`,
+  String.raw`(?<!\d[/.:-]?)(?<day>\d\d?) ?[/.,-] ?(?<month>\d\d?) ?[/.,:-] ?${YEAR}(?![/.-]\d\d?[/.-]|[./]\d(?!\d:))`,
   // A document number can crowd the day.
   String.raw`(?<day>\d\d)/(?<month>\d\d)/(?<year>20\d\d)`,
   String.raw`(?<day>\d\d?)(?:st|nd|rd|th| de)?[\s/.-]*(?<month>[\p{L}0][\p{L}0]\p{L}{1,8})[\s/.,-]*(?:de )?${YEAR}(?!:)`,
@@ -40,13 +40,17 @@ const FORMS = [
   String.raw`(?<!\d)(?<day>\d\d)\s(?<month>\d\d)\s(?<year>20\d\d)(?=\s\d\d?:)`,
 ].map((form) => new RegExp(form, 'giu'));
 
-const TIME = /(?<![\d:])(\d\d?) ?: ?([0-5]\d)(?: ?[:.] ?\d\d)?(?!\d)\s?([ap]\.?m\b)?/i;
+const TIME_WITH_SECONDS =
+  /(?<!\d)(?=.{0,5}:)(\d\d)[:.;]([0-5]\d)[:.;]\d\d(?![.:]\d)\s?([ap]\.?m\b)?/i;
+const TIME = /(?<!\d:?)(\d\d?) ?: ?([0-5]\d)(?: ?[:.] ?\d\d)?(?!\d)\s?([ap]\.?m\b)?/i;
 /** Next to a date, or after the word, a time can do with any mark between its parts. */
 const SMUDGED_TIME = /^\W*(\d\d) ?[:;.h-] ?([0-5]\d)(?![/-]\d)/i;
-const TIME_WORD = /(?:time|hora|heure|zeit|\S{4}:(?=\d\d\W\d\d:))/i;
+const TIME_WORD = /time|hora|heure|zeit/i;
 const DECOYS = phrases(`expiry, expires, exp, effective, valid, until, up to, before, use by,
   return by, by the, onwards, ends, closes, from, saldo, acumulado, hasta, válido, válida, caduca,
   caducidad, antes del, límite, a partir, fins, canjear, devoluciones, jusqu'au, gültig`);
+export const DATE_LIKE = /\d[/.-]\w\w[/.-]|[/.-]\d\d\D?20\d\d|\d[A-Z\d]{3}20\d\d/;
+const LEAST_RUNNER_UP = 0.05;
 const FIRST_YEAR = 2000;
 const NEARBY = [1, -1, 2];
 
@@ -79,7 +83,9 @@ function timeFrom(match: RegExpExecArray | null): string | undefined {
 }
 
 const timeIn = (text: string) =>
-  timeFrom(TIME.exec(text)) ?? timeFrom(SMUDGED_TIME.exec(text.split(TIME_WORD)[1] ?? ''));
+  timeFrom(TIME_WITH_SECONDS.exec(text)) ??
+  timeFrom(TIME.exec(text)) ??
+  timeFrom(SMUDGED_TIME.exec(text.split(TIME_WORD)[1] ?? ''));
 
 function stampIn(print: Print, entry: Entry, monthFirst: boolean): Stamp | undefined {
   const text = withDigits(print.text);
@@ -96,12 +102,34 @@ function stampIn(print: Print, entry: Entry, monthFirst: boolean): Stamp | undef
   return undefined;
 }
 
+/** Where what looks like a date and time is none, one of its characters was misread. */
+function stampByRunnerUp(print: Print, entry: Entry, monthFirst: boolean): Stamp | undefined {
+  if (!DATE_LIKE.test(print.text) || !TIME.test(print.text)) return undefined;
+  const stamps = print.places.flatMap(({ glyph }, at) =>
+    (glyph?.runnersUp ?? [])
+      .filter(({ char, confidence }) => /[\d/.]/.test(char) && confidence >= LEAST_RUNNER_UP)
+      .flatMap(({ char, confidence }) => {
+        const text = print.text.slice(0, at) + char + print.text.slice(at + 1);
+        const stamp = stampIn({ ...print, text }, entry, monthFirst);
+        return stamp ? { ...stamp, confidence } : [];
+      }),
+  );
+  return best(stamps, ({ confidence }) => confidence);
+}
+
 function withNearbyTime(stamp: Stamp, entries: readonly Entry[]): Stamp {
-  const nearby = NEARBY.map((step) => entries[stamp.entry.index + step]?.print.text ?? '')
+  if (stamp.time) return stamp;
+  const labelled = ({ print }: Entry) =>
+    TIME_WORD.test(print.text) || TIME_WITH_SECONDS.test(print.text);
+  const nearby = [
+    ...NEARBY.map((step) => entries[stamp.entry.index + step]),
+    entries.find(labelled),
+  ]
+    .map((entry) => entry?.print.text ?? '')
     // Opening hours come in pairs.
     .filter((text) => (text.match(/(?<![:\d])\d\d?:\d\d/g)?.length ?? 0) < 2)
     .map((text) => timeIn(withDigits(text)));
-  return { ...stamp, time: stamp.time ?? nearby.find(Boolean) };
+  return { ...stamp, time: nearby.find(Boolean) };
 }
 
 /** A date in a sentence belongs to an advert or to the small print. */
@@ -113,7 +141,8 @@ export function stampOf(entries: readonly Entry[], monthFirst = false): Stamp | 
     .filter(({ print }) => /\d\d/.test(print.text))
     .flatMap((entry) =>
       [entry.print, ...(entry.row.others ?? []).map(printOf)].flatMap(
-        (print) => stampIn(print, entry, monthFirst) ?? [],
+        (print) =>
+          stampIn(print, entry, monthFirst) ?? stampByRunnerUp(print, entry, monthFirst) ?? [],
       ),
     )
     .filter((stamp) => stamp.time ?? !isProse(stamp.entry));

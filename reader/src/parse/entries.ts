@@ -3,7 +3,7 @@ import { amountOf, amountStyleOf, valuesIn, type Amount, type AmountStyle } from
 import { isNameless } from './measures';
 import { printOf, type Print, type RereadRow } from './print';
 import { pooled } from './readings';
-import { captionOf, glossaryOf, isPlainly, type Caption, type Glossary } from './roles';
+import { captionOf, glossaryOf, is, isPlainly, type Caption, type Glossary } from './roles';
 import type { Wording } from './wording';
 
 /** A row, as far as it can be understood without its neighbours. */
@@ -19,6 +19,8 @@ export interface Entry extends Caption {
 }
 
 const ENDS_IN_OPERATOR = /(?:[x×@*]|unitari[o]?)[\s(:]*$/i;
+/** A smaller number beside the word is more likely the count of items. */
+const SMALLEST_SMUDGED_TOTAL = 100;
 const PER_PIECE = /\d\s*(?:each|ea|c\/u)\W*$/i;
 const DATE_OR_PHONE = /\b\d\d?([/-])\d\d\1\d\d|\d{3} \d{3} ?\d*$/;
 
@@ -27,13 +29,16 @@ function isCharged(amount: Amount, print: Print, caption: Caption, style: Amount
   const label = amount.label.text;
   if (!amount.sound) {
     const inColumn = style.column !== undefined && amount.apart && !amount.astray;
-    return inColumn || isPlainly(caption, 'due', 'total');
+    return (
+      inColumn || (isPlainly(caption, 'due', 'total') && amount.value >= SMALLEST_SMUDGED_TOTAL)
+    );
   }
-  if (caption.role || amount.negative) return true;
+  if (caption.plain || is(caption, 'total', 'tender')) return true;
+  if (amount.negative && amount.apart) return true;
   if (PER_PIECE.test(print.text) || (!amount.apart && DATE_OR_PHONE.test(label))) return false;
   if (!isNameless(label)) return amount.apart || !amount.astray;
   if (ENDS_IN_OPERATOR.test(label)) return style.column !== undefined && !amount.astray;
-  return !amount.astray || label === '';
+  return !amount.astray || (amount.apart && label === '');
 }
 
 /** Adds what second looks at the row made of its amount. */

@@ -21,7 +21,8 @@ export interface Item extends Caption {
   section: Section;
   /** The row that names it, with any quantity, code and unit price. */
   title: Print;
-  /** The rest of a name that runs over several rows. */
+  /** The parts of a wrapped name above and below its title. */
+  runUp: Print[];
   runOn: Print[];
   /** Its quantity and unit price, where they fill a row of their own. */
   measure?: Measure;
@@ -35,9 +36,11 @@ export interface Item extends Caption {
 /** How many rows from its amount a name can stand. */
 export const NAME_REACH = 3;
 const PRICE = /[.,] ?\d\d/;
+const PRICED_EXTRA = /\t.*\d[.,]\d\d/;
 const SURELY_A_MEASURE = /@|each|\/\s*kg/i;
 /** Less than a row's advance: the amount is centred on a name of two rows. */
 const HALF_ROW = 0.7;
+const PARAGRAPH_GAP = 1.3;
 
 /** Its figure, if it has one, is no part of any sum. */
 const isRemark = (entry: Entry) =>
@@ -82,6 +85,7 @@ function itemOf(entry: Entry, amount: Amount, gap: Entry[], previous?: Item): It
     amount,
     section: 'list',
     title: withoutMarks(named?.label ?? (entry.nameless ? NO_PRINT : entry.label)),
+    runUp: [],
     runOn: [],
     measure:
       entry.nameless || is(entry, 'reduced') ? measureOf(withoutMarks(entry.label)) : undefined,
@@ -142,18 +146,34 @@ function nameColumn({ title }: Item): Print {
   return slice(title, index, index + name.length);
 }
 
+const startsLevel = (print: Print, name: Print) =>
+  isLegible(print) && Math.abs(leftOf(print) - leftOf(name)) < 1.5 * pitchOf(name);
+
+/** Adds the row just over an item whose amount is centred on its name, as apps set them. */
+function runUp(item: Item, gap: Entry[], layout: Layout): void {
+  const row = gap.at(-1);
+  if (!row || !couldName(row) || item.plain || item.amount.negative) return;
+  if (!layout.wrapsNames || row.index !== item.entry.index - 1) return;
+  const nearer = row.row.advance > PARAGRAPH_GAP * item.entry.row.advance;
+  if (!nearer || !startsLevel(row.print, nameColumn(item)) || layout.quantityColumn === 'before')
+    return;
+  item.runUp.push(withoutMarks(row.print));
+  take(gap, row);
+}
+
 /** Adds the rows under an item that carry on its name. `margin` is where the longest name ends. */
 function runOn(item: Item, gap: Entry[], layout: Layout, margin: number): void {
   const name = nameColumn(item);
   if (item.plain || item.amount.negative || !name.text) return;
   for (const row of [...gap]) {
     const pitch = pitchOf(name);
-    const aligned = Math.abs(leftOf(row.print) - leftOf(name)) < 1.5 * pitch;
-    if (!aligned || !isLegible(row.print) || !/\w/.test(row.print.text)) continue;
-    if (!couldName(row) && !row.nameless) return;
+    if (!startsLevel(row.print, name) || !/\w/.test(row.print.text)) continue;
+    if ((!couldName(row) && !row.nameless) || PRICED_EXTRA.test(row.print.text)) return;
     const firstWord = row.print.text.search(/\s|$/) * pitch;
     const overflowed = rightOf(item.runOn.at(-1) ?? name) + firstWord >= margin;
-    const wraps = layout.wrapsNames ?? (overflowed && layout.quantityColumn === 'before');
+    const wraps =
+      layout.wrapsNames ??
+      (overflowed && layout.quantityColumn === 'before' && !/^\d\s/.test(row.print.text));
     if (!wraps && row.row.advance > HALF_ROW) return;
     item.runOn.push(withoutMarks(row.print));
     take(gap, row);
@@ -210,6 +230,8 @@ export function itemsOf(entries: readonly Entry[], layout: Layout): Item[] {
   [...items.map((item) => item.unused), gap].forEach((rows, at) => {
     const above = items[at - 1];
     placeMeasures(rows, layout, above, items[at]);
+    const below = items[at];
+    if (below) runUp(below, rows, layout);
     if (above) runOn(above, rows, layout, margin);
   });
   return items;

@@ -1,8 +1,10 @@
 import type { CategoryKey } from '@capazo/core/categories';
 import type { ReceiptKind } from '@capazo/core/entities';
+import type { Mills } from '@capazo/core/money';
 
 import { categorise } from '../categories';
-import { shareOf } from './lists';
+import { FUEL } from './fuel';
+import { median, shareOf } from './lists';
 import { countMentions, mentions, phrases } from './phrases';
 import type { Receipt } from './receipt';
 
@@ -28,7 +30,6 @@ const SERVICE =
 const IN_STORE_CAFE = phrases(
   'cafe, cafetería, kafetegia, restaurant, petrol, gasolinera, pharmacy',
 );
-const FUEL = /unleaded|diesel|gas[oó]leo|gasoil|gasolina|gazole|sin plomo|sans plomb|\bsp ?9[58]/i;
 
 /** What cafés and chemists sell too. */
 const SOLD_ANYWHERE: CategoryKey[] = [
@@ -41,9 +42,26 @@ const SOLD_ANYWHERE: CategoryKey[] = [
   'household',
 ];
 const GROCERY_SHARE = 0.5;
+const PRICE_WEIGHT = 0.4;
+const DISH_PRICE: Mills = 4000;
 const LINES_SAMPLED = 40;
 
-export function kindOf({ page, chain, country, lines }: Receipt): ReceiptKind {
+/** Groceries are mostly cheap foods at odd prices. Dishes cost more, and their prices are round. */
+function looksLikeGroceries({ country, lines }: Receipt): boolean {
+  const context = { kind: 'grocery', language: country.language } as const;
+  const foods = shareOf(
+    lines.slice(0, LINES_SAMPLED),
+    ({ name }) => !SOLD_ANYWHERE.includes(categorise(name, context)),
+  );
+  const oddPrices = shareOf(lines, ({ amount }) => amount % 5 !== 0);
+  const dear = (median(lines.map(({ unitPrice }) => unitPrice)) ?? 0) > DISH_PRICE;
+  // British grocers round their prices too.
+  const round = oddPrices === 0 && country.code !== 'GB';
+  return foods + PRICE_WEIGHT * (oddPrices - Number(dear) - Number(round)) >= GROCERY_SHARE;
+}
+
+export function kindOf(receipt: Receipt): ReceiptKind {
+  const { page, chain, lines } = receipt;
   if (SERVICE.test(page.text) || lines.some(({ name }) => FUEL.test(name))) return 'other';
   if (chain) return chain.kind ?? (mentions(page.head, IN_STORE_CAFE) ? 'other' : 'grocery');
 
@@ -51,12 +69,5 @@ export function kindOf({ page, chain, country, lines }: Receipt): ReceiptKind {
   if (lean !== 0) return lean > 0 ? 'grocery' : 'other';
   if (FUEL.test(page.text)) return 'other';
   if (lines.some(({ unit }) => unit === 'kg') || mentions(page.words, GROCERS)) return 'grocery';
-  const context = { kind: 'grocery', language: country.language } as const;
-  const groceries = shareOf(
-    lines.slice(0, LINES_SAMPLED),
-    ({ name }) => !SOLD_ANYWHERE.includes(categorise(name, context)),
-  );
-  // Cafés round their prices, and grocers hardly ever do.
-  const oddPrices = shareOf(lines, ({ amount }) => amount % 5 !== 0);
-  return groceries + oddPrices / 2 >= GROCERY_SHARE ? 'grocery' : 'other';
+  return looksLikeGroceries(receipt) ? 'grocery' : 'other';
 }

@@ -12,7 +12,7 @@ export interface Layout extends Habits {
   quantityMargin: (index: number) => number | undefined;
 }
 
-const COUNT_FIRST = /^(?:\d\d?(?:[.,]\d{2,3})?(?:\s|[x×]\s)|1\p{L}{3})/u;
+const COUNT_FIRST = /^(?:\d\d?(?:[.,]\d{2,3})?(?:\s|[x×]\s)|(?:1|\d[.,]00)\p{L}{3})/u;
 const COUNT_LAST = /\s(?:\d\d?|[Il])\s?[A-D]?$/;
 const LINE_NUMBER = /^\d{1,3}\s/;
 const CODE = /^(?:\S\s)?\d{4,14}\s/;
@@ -37,7 +37,9 @@ function productRows(entries: readonly Entry[]): Entry[] {
 function leadOf(names: string[]): RegExp | undefined {
   const numbers = names.map((name) => Number(LINE_NUMBER.exec(name)?.[0]));
   const steps = numbers.slice(1).map((number, at) => number - (numbers[at] ?? NaN));
-  if (names.length >= 4 && shareOf(steps, (step) => step === 1) > 0.7) return LINE_NUMBER;
+  const rising = shareOf(steps, (step) => step === 1 || step === 2) > 0.7;
+  const countFollows = names.every((name) => /^\d+\s\d/.test(name));
+  if (rising && (names.length >= 4 || countFollows)) return LINE_NUMBER;
   if (shareOf(names, (name) => CODE.test(name)) >= MOST_ROWS) return CODE;
 
   // `M` is an own brand, not a tax class.
@@ -61,7 +63,8 @@ function quantityColumnOf(names: string[], habits: Habits, heading = '') {
   };
   const oneFirst = /^1(?:[.,]0+)?(?:\s|[x×]\s|\p{L}{3})|^\d\d?\t/u;
   if (fills('before', COUNT_FIRST, oneFirst, QUANTITY_HEADING.test(heading))) return 'before';
-  const last = habits.quantityColumn === 'after' ? COUNT_LAST : /\t\d\d?\s?[A-D]?$/;
+  const last =
+    habits.quantityColumn === 'after' ? COUNT_LAST : /(?<![.,]\d\d\s?x?)\t\d\d?\s?[A-D]?$/;
   return fills('after', last, /\t1\s?[A-D]?$/, false) ? 'after' : undefined;
 }
 
@@ -73,6 +76,10 @@ export function layoutOf(entries: readonly Entry[], habits: Habits = {}): Layout
   const counted = lead ? [] : rows.filter(({ label }) => /^\d(?![\d.,])/.test(label.text));
   return {
     ...habits,
+    wrapsNames:
+      habits.wrapsNames === 'mixed case'
+        ? shareOf(names, (name) => /\p{Ll}{2}/u.test(name)) >= MOST_ROWS
+        : habits.wrapsNames,
     lead,
     quantityColumn: quantityColumnOf(
       lead ? names.map((name) => name.replace(lead, '')) : names,

@@ -36,13 +36,13 @@ const SAME_NAME = 0.8;
 
 function draftOf({ item, value, cost }: Posting, layout: Layout, balanced: boolean): Draft {
   const { name: title, agrees, ...pricing } = pricingOf(item, layout, value);
-  const print = item.runOn.reduce((start, rest) => concat(start, rest), title);
+  const print = [...item.runUp, title, ...item.runOn].reduce((start, rest) => concat(start, rest));
   const { name, code } = nameOf(print, layout);
   const doubts = [
     !name,
     meanConfidence(print) < SURE_NAME,
     item.entry.row.doubtful,
-    agrees === false && !item.amount.negative,
+    agrees === false && !item.amount.negative && (!balanced || pricing.quantity !== 1),
     balanced ? cost >= SURPRISING_COST : item.amount.confidence < SURE_AMOUNT,
   ];
   return {
@@ -116,7 +116,7 @@ function unpricedAbove({ item }: Posting, layout: Layout): Draft[] {
     .filter((row) => couldName(row) && !row.role && inLine(leftOf(row.print)))
     .filter((row) => meanConfidence(row.print) >= SURE_NAME)
     .map((entry) => {
-      const bare = { ...item, entry, title: entry.print, runOn: [], measure: undefined };
+      const bare = { ...item, entry, title: entry.print, runUp: [], runOn: [], measure: undefined };
       const draft = draftOf({ item: bare, effect: 'adds', value: 0, cost: 0 }, layout, false);
       return { ...draft, uncertain: true };
     });
@@ -127,7 +127,11 @@ export function linesOf({ postings, footer, balanced, total }: Ledger, layout: L
   const lines: Draft[] = [];
   for (const posting of postings) {
     const { effect, value, item } = posting;
-    if (effect === 'none' || (value === 0 && (effect === 'takes' || item.plain))) continue;
+    if (
+      effect === 'none' ||
+      (value === 0 && (effect === 'takes' || item.plain || item.section !== 'list'))
+    )
+      continue;
     const draft = draftOf(posting, layout, balanced);
     if (effect === 'takes') deduct(draft, lines, layout, footer);
     else

@@ -34,12 +34,15 @@ export interface Fit {
   divided: boolean;
 }
 
-const NUMBER = /(?:\d+|(?<!\p{L})[OoIl](?=[.,]))(?: ?[.,] ?\d[\dO]*)?|(?<![\p{L}.])[.,]\d+/gu;
+const NUMBER =
+  /(?:\d+|(?<!\p{L})[OoIl](?=[.,]))(?: ?[.,:;] ?\d(?: \d(?![\d.,])|[\dO]*))?|(?<![\p{L}.])[.,]\d+/gu;
 const MEASURE_WORDS =
-  /(?<!\p{L})(?:precio\s*unitario|preu\s*unitari|x?(?:euros?|eur|gbp)|each|kgs?x?|kilos?|lbs?|litr[eo]s?|ltrs?|u[dn]s?x?|unid(?:ad(?:es)?)?|unitats?|stk|pcs|net|per|qty|peso|pvp)(?!\p{L})/giu;
+  /(?<!\p{L})(?:precio\s*unitario|preu\s*unitari|x?(?:euros?|eur|gbp|chf|usd)|each|kgs?x?|kilos?|lbs?|litr[eo]s?|ltrs?|u[dn]s?x?|unid(?:ad(?:es)?)?|unitats?|stk|pcs|net|per|qty|peso|pvp)(?!\p{L})/giu;
 const OPERATOR = /[@×]|(?<![a-fh-mo-z])[x*](?!\p{L})|\/\s*(?:k|l|u)|each|unitari/iu;
 const UNIT_PATTERNS: [Unit, RegExp][] = [
   ['kg', /(?<!\p{L})(?:k[gq9]|kilo)/iu],
+  // Pounds cannot be compared with kilograms, so they count as pieces.
+  ['each', /(?<!\p{L})lbs?\b/iu],
   ['l', /(?<!\p{L})(?:l|lt|ltrs?|litr[eo]s?)(?![\p{L}\d.,])/iu],
 ];
 const MOST_FACTORS = 3;
@@ -47,6 +50,7 @@ const MOST_PIECES = 99;
 const GLUED_COST = 1;
 const DIVIDED_COST = 1.5;
 const REVERSED_COST = 0.2;
+const LEFT_OVER_COST = 0.5;
 /** A fit that needs unlikelier readings than this is a coincidence. */
 const HIGHEST_FIT_COST = 5;
 
@@ -66,11 +70,13 @@ function factorOf(print: Print, start: number, explicit: boolean): Factor {
     ...(explicit ? spelt(/^\d{4}$/, (grams) => Number(grams) / 1000, GLUED_COST) : []),
     ...(explicit ? spelt(/^\d{2,}$/, (digits) => Number(digits.at(-1)), GLUED_COST) : []),
   ];
-  const hasPoint = /[.,]/.test(print.text);
-  const money = hasPoint || (explicit && print.text.length > 2) ? moneyReadings(print, true) : [];
+  const hasPoint = /[.,:;]/.test(print.text);
+  const money = hasPoint || (explicit && print.text.length > 2) ? moneyReadings(print, false) : [];
   const hasThirdDecimal = /[.,]\d{3}/.test(print.text);
   const prices = [
     ...spelt(/^\d+\.\d{3}$/, (text) => toMills(Number(text))),
+    // A price that touches its count, or a currency sign taken for a digit.
+    ...spelt(/^\d{2,}\.\d\d$/, (text) => toMills(Number(text.slice(1))), GLUED_COST),
     ...money.map(({ value, cost }) => ({
       value: minorToMills(value),
       cost: hasPoint && !hasThirdDecimal ? cost : cost + GLUED_COST,
@@ -105,8 +111,10 @@ function comesTo(amount: Minor, quantity: number, price: Mills, printed: string)
   return Math.abs(costOf(quantity, price) - amount) <= slack;
 }
 
-function products(counted: Factor, priced: Factor, amount: Minor): Fit[] {
-  const order = counted.start < priced.start ? 0 : REVERSED_COST;
+function products(counted: Factor, priced: Factor, amount: Minor, last?: Factor): Fit[] {
+  const order =
+    (counted.start < priced.start ? 0 : REVERSED_COST) +
+    (counted === last || priced === last ? 0 : LEFT_OVER_COST);
   return counted.quantities.flatMap((quantity) =>
     priced.prices
       .filter((price) => comesTo(amount, quantity.value, price.value, counted.text))
@@ -140,7 +148,9 @@ export function fitOf({ factors, unit }: Measure, amount: Minor): Fit | undefine
   const last = factors.at(-1);
   const fits = [
     ...factors.flatMap((counted) =>
-      factors.flatMap((priced) => (counted === priced ? [] : products(counted, priced, amount))),
+      factors.flatMap((priced) =>
+        counted === priced ? [] : products(counted, priced, amount, last),
+      ),
     ),
     ...(last && !(unit && factors.some(isWeight)) ? quotients(last, amount) : []),
   ];

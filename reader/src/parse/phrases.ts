@@ -91,7 +91,8 @@ function matchNear({ letters, breaks }: Words, phrase: Phrase, near: number): Ma
     const lastEnd = Math.min(letters.length, near + length + slips);
     for (let end = near + length - slips; end <= lastEnd; end++) {
       if (!openEnd && end < letters.length - 1) continue;
-      const wholeWords = breaks.has(start) && breaks.has(end);
+      const plural = length >= SHORTEST_INSIDE_WORD && letters[end] === 's' && breaks.has(end + 1);
+      const wholeWords = breaks.has(start) && (breaks.has(end) || plural);
       if (!wholeWords && length < SHORTEST_INSIDE_WORD) continue;
       const wrong = distance(letters.slice(start, end), phrase.letters);
       if (wrong > (wholeWords ? slips : Math.max(0, slips - 1))) continue;

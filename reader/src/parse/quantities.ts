@@ -20,6 +20,7 @@ export interface Pricing {
 const COUNT = /^-?(\d{1,3}(?:[.,]\d{2,3})?) ?(?:kg\s?)?(?:[x×](?=\s|\p{Lu})|X\s|uds?\.?\s)?/u;
 /** Only a quantity is written like this at the start of a name. */
 const PLAIN_COUNT = /^\d{1,2} ?[x×X]\s(?!\d)|^\d[.,]\d{3}\s/;
+const LONG_CODE = /^(?=(?:[A-Z]?\d){6})\w+\s/;
 const MISREAD_ONE = /^[^\s\d]\s|^[Il|!](?=\p{Lu})/u;
 const COUNT_LAST = /\s(?:(\d)8|(\d\d?)|[Il])\s?[A-D]?$/;
 const PRICE_COLUMN = /\t\D{0,2}\d+[.,]\d\d\D{0,2}$/;
@@ -88,7 +89,7 @@ function inlineMeasure(title: Print, layout: Layout, amount: Minor) {
 }
 
 function figuresOf(item: Item, layout: Layout, amount: Minor) {
-  const title = layout.lead ? strip(item.title, layout.lead) : item.title;
+  const title = strip(item.title, layout.lead ?? LONG_CODE);
   if (item.measure) return { title, measure: item.measure, fit: fitOf(item.measure, amount) };
   const inline = inlineMeasure(title, layout, amount);
   if (!inline) return { title };
@@ -103,7 +104,7 @@ export function pricingOf(item: Item, layout: Layout, amount: Minor): Pricing {
   const { title, measure, fit } = figures;
   const countedTwice = fit?.divided || layout.quantityColumn === 'before';
   const { name, quantity: counted } =
-    layout.quantityColumn === 'after'
+    layout.quantityColumn === 'after' && (item.measure || !fit || fit.divided)
       ? trailingCount(title)
       : leadingCount(title, item, layout, countedTwice ? impliedCount(fit) : undefined);
 

@@ -1,41 +1,71 @@
 import { chainsOf } from '../chains';
 import type { Chain } from '../chains/types';
 import { reconcile, type Ledger } from '../reconcile';
+import { realignments } from '../reconcile/realign';
 import { countryOf, type Country } from './countries';
 import { stampOf, type Stamp } from './dates';
 import { entriesOf, type Entry } from './entries';
+import { pumpedLine } from './fuel';
 import { itemsOf } from './items';
 import { layoutOf } from './layout';
 import { linesOf, type Draft } from './lines';
 import { pageOf, type Page } from './page';
 import type { RereadRow } from './print';
 
-/** All that was made of some rows, which may yet prove to be no receipt. */
-export interface Receipt {
-  page: Page;
-  chain?: Chain;
-  country: Country;
+interface Bill {
   entries: Entry[];
   ledger: Ledger;
   lines: Draft[];
+}
+
+/** All that was made of some rows, which may yet prove to be no receipt. */
+export interface Receipt extends Bill {
+  page: Page;
+  chain?: Chain;
+  country: Country;
   stamp?: Stamp;
 }
 
 /** Classifies the rows, gathers them into items, and lets the arithmetic say what each means. */
-export function interpret(rows: readonly RereadRow[]): Receipt {
-  const page = pageOf(rows);
-  const branches = chainsOf(page);
-  const country = countryOf(
-    page.text,
-    page.words,
-    branches.map((branch) => branch.country),
-  );
-  const chain = branches.find((branch) => branch.country === country.code) ?? branches[0];
-
+function billOf(rows: readonly RereadRow[], chain: Chain | undefined): Bill {
   const entries = entriesOf(rows, chain?.wording);
   const layout = layoutOf(entries, chain && { wrapsNames: false, ...chain });
   // A restaurant's bill may end at its subtotal. A chain's has only been cut off there.
   const ledger = reconcile(itemsOf(entries, layout), layout, !chain);
-  const stamp = stampOf(entries, country.monthFirst);
-  return { page, chain, country, entries, ledger, lines: linesOf(ledger, layout), stamp };
+  return { entries, ledger, lines: linesOf(ledger, layout) };
+}
+
+const isWhole = ({ ledger, lines }: Bill) =>
+  ledger.balanced && ledger.total?.stated === true && lines.every(({ name }) => name);
+
+const WHOLE_AMOUNT = /^\D{0,3}\d{1,6}$/;
+
+const withCents = (row: RereadRow): RereadRow => ({
+  ...row,
+  cells: row.cells.map((cell, at) =>
+    at > 0 && WHOLE_AMOUNT.test(cell.text) ? { ...cell, text: `${cell.text}.00` } : cell,
+  ),
+});
+
+/** Where the rows as they stand make no whole bill, tries the other things that they can be. */
+function bestBillOf(rows: readonly RereadRow[], chain: Chain | undefined, country: Country): Bill {
+  const bill = billOf(rows, chain);
+  if (isWhole(bill)) return bill;
+  const { entries, ledger } = bill;
+  const fuel = ledger.total && pumpedLine(entries, ledger.total);
+  if (fuel) return { entries, ledger: { ...ledger, balanced: true }, lines: [fuel] };
+  const others = country.centless ? [rows.map(withCents)] : realignments(entries);
+  return others.map((other) => billOf(other, chain)).find(isWhole) ?? bill;
+}
+
+export function interpret(rows: readonly RereadRow[]): Receipt {
+  const page = pageOf(rows);
+  const branches = chainsOf(page);
+  const country = countryOf(
+    page,
+    branches.map((branch) => branch.country),
+  );
+  const chain = branches.find((branch) => branch.country === country.code) ?? branches[0];
+  const bill = bestBillOf(rows, chain, country);
+  return { ...bill, page, chain, country, stamp: stampOf(bill.entries, country.monthFirst) };
 }

@@ -10,7 +10,8 @@ export interface Caption {
 
 export type Glossary = { role: Role; phrase: Phrase }[];
 
-const NUMBERS_AND_CURRENCIES = /(?<!\p{L})\d+(?![\p{L}\d])|\d{3,}|\b(eur|euros?|gbp)\b|\(.?\)/giu;
+const NUMBERS_AND_CURRENCIES =
+  /(?<!\p{L})\d+(?![\p{L}\d])|\d{3,}|\b(eur|euros?|gbp|usd|chf|aud|cad|sgd|pln|sek|rm)\b|\(.?\)/giu;
 const STRAY_LETTERS = 2;
 
 const compile = (wording: Wording): Glossary =>

@@ -7,8 +7,9 @@ import { mentions, phrases, wordsOf } from './phrases';
 
 const NOT_A_NAME =
   phrases(`receipt, invoice, copy, copia, factura, ticket, tiquet, documento, vendita,
-  thank you, gracias, order, table, mesa, tel, cif, nif, date, fecha, www, http, jpg, pdf`);
+  thank you, gracias, order, table, mesa, tel, cif, nif, date, fecha, eur, gbp, www, http, jpg, pdf`);
 const GREETING = /^\W*(?:welcome to|bienvenid[oa]s? a)\s*/i;
+const LETTER_SPACE = /(?<=(?:^| )\p{Lu}) (?=\p{Lu}(?: |$))/gu;
 const ROWS_SEARCHED = 6;
 /** A logo is at least this much taller than ordinary print. */
 const LARGE_PRINT = 1.4;
@@ -16,7 +17,7 @@ const LARGE_PRINT = 1.4;
 const couldBeName = ({ role, print }: Entry) =>
   !role &&
   isLegible(print) &&
-  /\p{L}{3}/u.test(print.text.replace(GREETING, '')) &&
+  /(?:\p{L}\s?){3}/u.test(print.text.replace(GREETING, '')) &&
   !/\d{3}|\d:\d/.test(print.text) &&
   !mentions(wordsOf(print.text), NOT_A_NAME);
 
@@ -36,6 +37,7 @@ export function storeNameOf(head: readonly Entry[]): string | null {
     .join(' ')
     .replace(GREETING, '')
     .replace(/^[^\p{L}\d]+|[^\p{L}\d.)]+$/gu, '')
-    .replace(/\s+/g, ' ');
+    .replace(/\s+/g, ' ')
+    .replace(LETTER_SPACE, '');
   return name.slice(0, LIMITS.nameLength) || null;
 }

@@ -1,46 +1,67 @@
 import { valuesIn } from './amounts';
+import type { Draft } from './lines';
 import { shareOf } from './lists';
 import { countMentions, phrases } from './phrases';
 import type { Receipt } from './receipt';
 import { is, isPlainly } from './roles';
 
 /** What tills and card terminals print around the products. */
-const TILL_WORDS =
-  phrases(`vat no, vat number, vat reg, receipt, tax invoice, cashier, till, operator,
-  served by, thank you for, auth code, merchant, aid, contactless, cardholder, factura, simplificada,
-  cif, nif, caja, atendió, atendido, gracias por, gràcies per, documento commerciale, kassenbon,
-  vielen dank, merci de`);
+const TILL_WORDS = phrases(`vat no, vat number, vat reg, receipt, tax invoice, cashier, till,
+  operator, served by, thank you for, subtotal, auth code, merchant, aid, contactless, cardholder,
+  factura, simplificada, cif, nif, caja, atendió, atendido, gracias por, gràcies per,
+  documento commerciale, kassenbon, mwst, vielen dank, carte bancaire, ticket client, siret`);
 
-/** What menus, labels, leaflets, lists, coupons and apps say, and receipts hardly ever. */
-const OTHER_WORDS = phrases(`menu, starters, mains, main courses, sides, desserts, appetizers,
+/** What lists and apps say. Their figures can add up as well as a receipt's. */
+const LIST_WORDS =
+  phrases(`shopping list, grocery list, to buy, lista de la compra, lista de compra,
+  llista de la compra, budget, presupuesto, estimated, expenses, spending, gastos, income, ingresos,
+  this month, este mes, recent transactions, movimientos, sort code, settings, ajustes,
+  add to basket, add to cart, your basket, your cart, añadir, carrito`);
+
+/** What menus, labels, leaflets and coupons say. So do the adverts at the foot of a receipt. */
+const ADVERT_WORDS = phrases(`menu, starters, mains, main courses, sides, desserts, appetizers,
   served with, wine list, price list, allergens, la carta, entrantes, primeros, segundos, postres,
   raciones, lista de precios, alérgenos, nutrition, kcal, carbohydrate, saturates, ingredients,
-  nutricional, hidratos, ingredientes, use by, best before, keep refrigerated, consumir antes,
-  per 100g, per kg, el kilo, el litro, shopping list, grocery list, to buy, lista de la compra, budget,
-  presupuesto, expenses, gastos, income, ingresos, transactions, movimientos, sort code, settings,
-  add to basket, add to cart, your basket, añadir, carrito, while stocks last, offers valid,
-  ofertas válidas, fin de existencias, this coupon, this voucher, when you spend, valid until,
-  next shop, este cupón, este vale, próxima compra, compra mínima, válido hasta, válido del,
-  canjeable`);
+  nutricional, hidratos, use by, best before, keep refrigerated, consumir antes, caducidad,
+  peso neto, net weight, per 100g, per kg, el kilo, el litro, while stocks last, offers valid,
+  offer ends, ofertas válidas, fin de existencias, this coupon, this voucher, when you spend,
+  valid until, next shop, este cupón, este vale, próxima compra, compra mínima, válido hasta,
+  válido del, canjeable`);
+
+type Sign = [present: unknown, worth: number];
 
 const ENOUGH = 4;
 const MOST_WORDS = 3;
+const CONTRARY_WORD = -1.5;
 const SHORTEST_LIST = 4;
+const SHORTEST_HEADED_LIST = 2;
+const LARGE_PRINT = 1.5;
+const SMALL_PRICE = 300;
 
-/** Products one under another, with their amounts in a column and nothing else between them. */
-function isTillList({ lines, entries }: Receipt): boolean {
-  const rows = lines.map(({ item }) => item.entry);
-  const span = entries.slice(rows[0]?.index, (rows.at(-1)?.index ?? 0) + 1);
-  const tidy = lines.filter(
-    ({ item: { amount, entry }, name }) =>
-      name &&
-      amount.sound &&
-      !amount.astray &&
-      valuesIn(name).length === 0 &&
-      entry.row.height < 1.5,
-  );
-  return tidy.length >= Math.max(SHORTEST_LIST, 0.7 * lines.length, 0.3 * span.length);
+const isTidy = ({ item: { amount, entry }, name }: Draft) =>
+  amount.sound &&
+  !amount.astray &&
+  !amount.negative &&
+  name !== '' &&
+  valuesIn(name).length === 0 &&
+  entry.row.height < LARGE_PRINT;
+
+/** Products one under another, with their amounts in a column and little else between them. */
+function isTillList({ lines, chain, stamp }: Receipt): boolean {
+  const shortest = chain || stamp?.time ? SHORTEST_HEADED_LIST : SHORTEST_LIST;
+  const rows = (lines.at(-1)?.item.entry.index ?? 0) - (lines[0]?.item.entry.index ?? 0);
+  return lines.filter(isTidy).length >= Math.max(shortest, 0.7 * lines.length, 0.3 * rows);
 }
+
+/** A menu rounds its prices, writes its dishes out, and sells nothing twice or by weight. */
+const signsOfList = (lines: Draft[]): Sign[] => [
+  [true, 2],
+  [shareOf(lines, ({ amount }) => amount % 5 !== 0 && amount % 10 !== 9) > 0.15, 1],
+  [shareOf(lines, ({ name }) => name === name.toUpperCase()) > 0.7, 1],
+  [shareOf(lines, ({ amount }) => amount < SMALL_PRICE) > 0.5, 0.5],
+  [new Set(lines.map(({ name, amount }) => name + amount)).size < lines.length, 1],
+  [lines.some(({ item, discount }) => item.measure?.explicit || discount > 0), 1.5],
+];
 
 /**
  * Weighs what only a receipt has against what only other papers say. A photo can lack its head,
@@ -48,30 +69,28 @@ function isTillList({ lines, entries }: Receipt): boolean {
  */
 export function isReceipt(receipt: Receipt): boolean {
   const { page, entries, ledger, lines, chain, stamp } = receipt;
-  if (lines.length === 0 && !ledger.total) return false;
-  const priced = entries.filter(({ amount }) => amount);
-  const paid = priced.some((entry) => isPlainly(entry, 'tender', 'change'));
+  const paid = entries.some((entry) => entry.amount && isPlainly(entry, 'tender', 'change'));
   if (ledger.balanced && paid) return true;
 
-  const listed = isTillList(receipt);
-  const signs: [present: unknown, worth: number][] = [
+  const closed = entries.some((entry) => isPlainly(entry, 'due', 'total'));
+  if (lines.length === 0 && !ledger.total && !closed) return false;
+  const totalled = ledger.total?.item.role !== undefined;
+  const said = (list: typeof TILL_WORDS) => Math.min(countMentions(page.words, list), MOST_WORDS);
+  const signs: Sign[] = [
     [ledger.balanced, 2],
-    [ledger.total?.stated, 2],
-    [ledger.total?.stated && lines.length > 1, 1],
-    [paid, 2],
+    [totalled || closed, 1],
+    [totalled, 1],
+    [totalled && lines.length > 0, 1],
+    [paid && (closed || lines.length > 0), 2],
     [chain, 1.5],
-    [stamp?.time, 1.5],
+    [stamp, stamp?.time ? 1.5 : 0.5],
     [entries.some((entry) => is(entry, 'columns')), 1],
-    [listed, 2],
-    // A menu rounds its prices, writes its dishes out and sells nothing twice or by weight.
-    [listed && shareOf(lines, ({ amount }) => amount % 5 !== 0 && amount % 10 !== 9) > 0.15, 1],
-    [listed && shareOf(lines, ({ name }) => name === name.toUpperCase()) > 0.7, 1],
-    [listed && shareOf(lines, ({ amount }) => amount < 300) > 0.5, 0.5],
-    [listed && new Set(lines.map(({ name }) => name)).size < lines.length, 1],
-    [listed && lines.some(({ item, discount }) => item.measure?.explicit || discount > 0), 1.5],
+    ...(isTillList(receipt) ? signsOfList(lines) : []),
+    [true, said(TILL_WORDS)],
+    [true, said(LIST_WORDS) * CONTRARY_WORD * (stamp?.time ? 1 : 3)],
+    [!ledger.balanced || lines.length < 2, said(ADVERT_WORDS) * CONTRARY_WORD],
+    // A bank statement is mostly money going out.
+    [!ledger.balanced && shareOf(lines, ({ amount }) => amount < 0) >= 0.5, -3],
   ];
-  const evidence = signs.reduce((sum, [present, worth]) => sum + (present ? worth : 0), 0);
-  const tillWords = Math.min(countMentions(page.words, TILL_WORDS), MOST_WORDS);
-  const otherWords = Math.min(countMentions(page.words, OTHER_WORDS), MOST_WORDS);
-  return evidence + tillWords - 1.5 * otherWords >= ENOUGH;
+  return signs.reduce((sum, [present, worth]) => sum + (present ? worth : 0), 0) >= ENOUGH;
 }

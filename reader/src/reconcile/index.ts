@@ -57,7 +57,7 @@ function advance(paths: readonly Path[], options: readonly Option[]): Path[] {
   const next = new Map<Minor, Path>();
   for (const previous of paths) {
     // A row that repeats the sum so far is a subtotal, whatever its words were read as.
-    const echoes = options[0]?.value === previous.sum && previous.products > 0;
+    const echoes = options[0]?.value === previous.sum && previous.products > 1;
     const echo: Option = { effect: 'none', value: previous.sum, cost: UNREAD_SUBTOTAL_COST };
     for (const option of echoes ? [...options, echo] : options) {
       if (previous.cost + option.cost > NEAR_MISS_BUDGET) continue;

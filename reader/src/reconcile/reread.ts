@@ -1,3 +1,4 @@
+import { DATE_LIKE } from '../parse/dates';
 import type { Entry } from '../parse/entries';
 import type { RereadRow } from '../parse/print';
 import type { Receipt } from '../parse/receipt';
@@ -8,7 +9,7 @@ const MOST_ROWS = 24;
 /** Below this cost, the readings that made the receipt add up need no second opinion. */
 const EASY_REPAIR = 2;
 const SURE = 0.9;
-const DATE_LIKE = /\d[/.-]\w\w[/.-]|\d:\d\d/;
+const TIME_LIKE = /\d:\d\d/;
 
 export const isSound = ({ ledger }: Receipt): boolean =>
   ledger.balanced && ledger.cost < EASY_REPAIR;
@@ -36,7 +37,9 @@ export function doubtfulCells(receipt: Receipt): Set<Cell> {
     row.cells.filter((cell) => /\d[.,]\d/.test(cell.text) || cell === row.cells.at(-1)),
   );
   const dates = (isDated(receipt) ? [] : receipt.entries)
-    .flatMap(({ row }) => row.cells.filter((cell) => DATE_LIKE.test(cell.text)))
+    .flatMap(({ row }) =>
+      row.cells.filter((cell) => DATE_LIKE.test(cell.text) || TIME_LIKE.test(cell.text)),
+    )
     .slice(0, MOST_ROWS);
   return new Set([...amounts, ...dates].filter((cell) => cell.glyphs));
 }

@@ -22,6 +22,7 @@ const MOST_WITNESSES = 2;
 const SUPERSEDED_COST = 10;
 /** No receipt has more rows of totals, payments and tax than this. */
 const LONGEST_TALLY = 60;
+const SMALLEST_BANKNOTE: Minor = 500;
 
 const valueOf = (item: Item) => item.amount.value;
 const mayRead = (item: Item, value: Minor) =>
@@ -57,6 +58,7 @@ function witnessesOf(item: Item, tally: readonly Item[]): Minor[] {
 function isSuperseded(item: Item, value: Minor, after: readonly Item[]): boolean {
   const paid = after.findIndex((next) => is(next, 'tender', 'change') && !next.amount.negative);
   const rest = paid < 0 ? after : after.slice(0, paid);
+  if (!item.plain && rest.some(isTotal)) return true;
   const next = rest.findIndex(
     (later) => isTotal(later) && later.amount.sound && !mayRead(later, value) && valueOf(later) > 0,
   );
@@ -100,12 +102,15 @@ export function claimsOf(items: readonly Item[], subtotalMayStand: boolean): Cla
   return candidates.flatMap((item) => {
     const at = items.indexOf(item);
     const witnesses = witnessesOf(item, tally);
+    const paidNext = at > 1 && items.slice(at + 1, at + 2).some((next) => is(next, 'tender'));
     const paying = is(item, 'tender');
     return item.amount.readings.flatMap((reading) => {
       const value = paying ? reading.value - change : reading.value;
       const support = Math.min(witnesses.filter((one) => one === value).length, MOST_WITNESSES);
       const standsAlone = is(item, 'subtotal') ? subtotalMayStand : item.role !== undefined;
-      if ((!standsAlone && support === 0) || (paying && value <= 0)) return [];
+      // A round payment with no change in sight is a banknote.
+      const banknote = paying && change === 0 && value % SMALLEST_BANKNOTE === 0;
+      if ((!standsAlone && support === 0 && !paidNext) || (paying && value <= 0)) return [];
       const late = paying || item.section === 'foot';
       const doubt = late
         ? contradictionCost(value, is(item, 'due') ? [] : items.slice(0, at))
@@ -114,7 +119,7 @@ export function claimsOf(items: readonly Item[], subtotalMayStand: boolean): Cla
         value: item.amount.negative && !paying ? 0 - value : value,
         end: item.plain ? endOf(at, items) : at,
         cost: wordingCost(item) + reading.cost + doubt - WITNESS_WORTH * support,
-        stated: standsAlone && (item.plain || support > 0) && value > 0,
+        stated: standsAlone && ((item.plain && !banknote) || support > 0) && value > 0,
         item,
       };
     });

@@ -219,7 +219,7 @@ receipt(
 receipt(
   'the United States, with tax on top and the month first',
   `
-         LAKESIDE MARKET
+         LAKESIDE SUPERMARKET
          DULUTH, MN 55802
     MAPLE SYRUP|8.99 F
     PAPER TOWELS|4.29 T

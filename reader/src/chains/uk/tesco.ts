@@ -8,7 +8,7 @@ export const tesco: Chain = {
   proofs: '220 4302 31, tescoviews, tesco.com, tesco.ie, tesco stores',
   hints: 'clubcard, clubcard statement, clubcard points, every little helps, brand guarantee',
   ownBrand: /^(\d+\s+)?Tesco\s|^Cc\s/,
-  wrapsNames: true,
+  wrapsNames: 'mixed case',
   spreadsOffers: true,
   flag: /\s[xX¥]$/,
   wording: { discount: 'cc*', basket: 'brand guarantee', note: 'total up to*' },
