@@ -2,7 +2,7 @@ import type { Size } from '../entities';
 import { keysOf, type Lexicon } from './lexicon';
 import type { Word } from './lexicon/types';
 import type { Reading } from './reading';
-import { findStaple, type StapleMatch } from './staples';
+import { findStaple, isThing, type StapleMatch } from './staples';
 
 /** What a name's words come to. */
 export interface Meaning {
@@ -16,17 +16,22 @@ export interface Meaning {
 
 const LONGEST_SYNONYM = 2;
 const MOST_PIECES = 240;
-/** Any staple can be one of these, and is then another product. */
-const RANGES = new Set(['organic', 'ecologico']);
 /** `NARANJA 2L` and `Apple Carton` are drinks, not fruit. */
 const NOT_FRESH = new Set(['flavour', 'carton', 'bottle', 'sabor', 'brik', 'botella']);
 const FLAVOURED: Word = { key: 'flavoured', shown: '', role: 'qualifier' };
-/** Beside these, a number is a percentage of cocoa or fat. */
-const GRADED = new Set(['chocolate', 'mince']);
+/** Beside these, a number is a percentage of cocoa or fat, or a baby's size or stage. */
+const GRADED = new Set(['chocolate', 'lindt', 'mince', 'aptamil', 'dodot', 'huggies', 'pampers']);
 /** A number after one of these words is part of the name. */
 const NUMBERED = /^(size|stage|talla|etapa|spf|fps|factor|no|num|numero)$/;
 
 const isNumber = (word: Word | undefined): boolean => /^[1-9]\d*$/.test(word?.key ?? '');
+
+const isBranded = (words: readonly Word[]) => words.some(({ role }) => role === 'brand');
+const isGraded = (words: readonly Word[]) => words.some(({ key }) => GRADED.has(key));
+
+/** Any staple can be organic or have a maker, and is then another product. */
+const isRange = ({ key, role }: Word): boolean =>
+  role === 'brand' || key === 'organic' || key === 'ecologico';
 
 function applySynonyms(words: readonly Word[], { synonyms }: Lexicon): Word[] {
   const result: Word[] = [];
@@ -48,6 +53,12 @@ const isBareMeasure = (word: Word, before: Word | undefined): boolean =>
 function dropImplied(words: readonly Word[], { implied }: Lexicon): Word[] {
   const needless = words.flatMap(({ key }) => implied.get(key) ?? []);
   return words.filter(({ key }) => !needless.includes(key));
+}
+
+function dropPuffery(words: readonly Word[], { puffery }: Lexicon): readonly Word[] {
+  // A first word that names a thing is the product: `BOLSA BOCADILLO` is a bag.
+  const rest = words.filter((word, at) => !puffery.has(word.key) || (at === 0 && isThing(word)));
+  return rest.some(isThing) ? rest : words;
 }
 
 /** Words that the lexicon lacks lose a plural s too. */
@@ -76,21 +87,22 @@ function keyOf(words: readonly Word[]): string {
   return [...new Set([...others.sort(), ...nouns])].join(' ');
 }
 
-/** The 6 of `6 Brioche Rolls`, but not the 2 of `2 in 1 Shampoo`. */
-function counterOf([first, second]: readonly Word[]): Word | undefined {
+/** The 6 of `6 Crumpets`, but not the 2 of `2 in 1 Shampoo`. */
+function counterOf(words: readonly Word[]): Word | undefined {
+  const [first, second] = words.filter(({ role }) => role !== 'brand');
   const counts = isNumber(first) && Number(first?.key) <= MOST_PIECES;
-  return counts && second && !isNumber(second) ? first : undefined;
+  const graded = first !== words[0] && isGraded(words);
+  return counts && !graded && second && !isNumber(second) ? first : undefined;
 }
 
 function stapleOf(words: readonly Word[], lexicon: Lexicon): StapleMatch | undefined {
-  const plain = words.filter(({ key }) => !RANGES.has(key));
-  const last = plain.at(-1);
-  if (!last || !isNumber(last) || plain.some(({ key }) => GRADED.has(key))) {
-    return findStaple(plain, lexicon);
-  }
+  const plain = words.filter((word) => !isRange(word));
   // After a staple, a last number is what the till left of its size.
-  const found = findStaple(plain.slice(0, -1), lexicon);
-  found?.guesses.set(last, []);
+  const stump = isNumber(plain.at(-1)) && !isGraded(words) ? plain.pop() : undefined;
+  const found = findStaple(plain, lexicon);
+  // Where the maker is named, an unknown word is no packer's name.
+  if (!found || (isBranded(words) && straysOf(found) > 0)) return undefined;
+  if (stump) found.guesses.set(stump, []);
   return found;
 }
 
@@ -102,13 +114,19 @@ export function meaningOf({ words, lexicon }: Reading, size: Size | null): Meani
   const counter = counterOf(said);
   const sizes = said.filter((word, at) => word === counter || isBareMeasure(word, said[at - 1]));
   const isNoSize = (word: Word) => !sizes.includes(word);
-  const telling = dropImplied(said.filter(isNoSize), lexicon);
-  const found = stapleOf(telling, lexicon);
-  const ranges = telling.filter(({ key }) => RANGES.has(key));
+  const named = said.filter(isNoSize);
+  const unimplied = dropImplied(named, lexicon);
+  const telling = dropPuffery(unimplied, lexicon);
+  const branded = isBranded(named);
+  const found =
+    stapleOf(unimplied, lexicon) ??
+    stapleOf(telling, lexicon) ??
+    (branded ? undefined : stapleOf(named, lexicon));
+
   const bottled = size?.unit === 'l' || words.some(({ key }) => NOT_FRESH.has(key));
-  if (bottled && found?.staple.kind === 'produce') ranges.push(FLAVOURED);
+  const flavoured = bottled && !branded && found?.staple.kind === 'produce' ? [FLAVOURED] : [];
   return {
-    key: keyOf(found ? [...found.staple.name, ...ranges] : telling),
+    key: keyOf(found ? [...found.staple.name, ...telling.filter(isRange), ...flavoured] : telling),
     words: words.filter(isNoSize).flatMap((word) => found?.guesses.get(word) ?? word),
     count: counter ? Number(counter.key) : null,
   };

@@ -9,7 +9,7 @@ export interface Reading {
   words: readonly Word[];
 }
 
-const TOKEN = /\d+(?:[.,]\d+)? ?%|\d+[.,/]\d+|\p{L}\/|[\p{L}\p{M}\d]+(?:['’]s\b)?|&/giu;
+const TOKEN = /\d+(?:[.,]\d+)? ?%|\d+[.,/]\d+|\p{L}\/|[\p{L}\p{M}\d]+(?:['’][sS]\b)?|&/gu;
 const LONGEST_PHRASE = 4;
 /** Fewer letters than this could be the start of too many words that the lexicon lacks. */
 const SHORTEST_CUT = 5;

@@ -17,16 +17,18 @@ const MEASURE_OF = new Map(
   MEASURES.flatMap(([spellings, one]) => spellings.split(' ').map((unit) => [unit, one] as const)),
 );
 
-const NUMBER = String.raw`(\d/\d|\d+(?:[.,']\d+)?|(?<![\p{L}\d])[.,]\d+)`;
+/** Not every Unicode letter: a phone would compile that class a dozen times as the app starts. */
+const LETTERS = 'a-zà-öø-ÿ';
+const NUMBER = String.raw`(\d/\d|\d+(?:[.,']\d+)?|(?<![${LETTERS}\d])[.,]\d+)`;
 const UNIT = `(${[...MEASURE_OF.keys()].join('|')})`;
 const TIMES = String.raw`\s*[x×*]\s*`;
-const START = String.raw`(?<!\p{L})`;
-const END = String.raw`(?![\p{L}\d%])\.?`;
+const START = String.raw`(?<![${LETTERS}])`;
+const END = String.raw`(?![${LETTERS}\d%])\.?`;
 const PIECES =
   'pk|pck|pack|pc|pcs|pce|pieces|ct|u|ud|uds|un|und|uni|unid|unidades|unitats|pzas|' +
   'washes|wash|w|lav|lavados|dosis|sobres|sachets|sheets';
 
-const pattern = (source: string) => new RegExp(`(?:${source})${END}`, 'iu');
+const pattern = (source: string) => new RegExp(`(?:${source})${END}`, 'i');
 
 const COUNT_BY_MEASURE = pattern(
   String.raw`(\d+)(?:\s*(?:${PIECES})\.?)?${TIMES}${NUMBER}\s*${UNIT}`,
@@ -40,8 +42,8 @@ const PACK_OF = pattern(
 );
 const COUNTS = [
   pattern(String.raw`(?<![\d.,])(\d+)(?:[\s-]*(?:${PIECES})|'?s)`),
-  pattern(String.raw`(?<=\p{L}{3}.*)(\d+)\s*(?:rolls?|rollos?|rotlles?|bags|bolsitas)`),
-  pattern(String.raw`(?<![\p{L}\d])[x×]\s?(\d+)`),
+  pattern(String.raw`(?<=[${LETTERS}]{3}.*)(\d+)\s*(?:rolls?|rollos?|rotlles?|bags|bolsitas)`),
+  pattern(String.raw`(?<![${LETTERS}\d])[x×]\s?(\d+)`),
   pattern(String.raw`(\d+)\s?[x×]\d*`),
 ];
 const DOZENS = pattern(
@@ -55,7 +57,8 @@ const PRICE = pattern(String.raw`(?:pmp?\s?)?[£€]\s?\d+(?:[.,]\d+)?|(?:pmp?\s
 
 /** In `12 L` eggs the letter is a grade, and a bin bag's litres are not what is in the pack. */
 const EGGS = /\b(eggs?|huevos?|ous?)\b/i;
-const BIN_BAGS = /\b(bin|refuse|liners?|basura|escombr|brossa)/i;
+const EGG_GRADE = /(\d+)\s*([lm])\b/i;
+const BIN_BAGS = /\b(bins?\b|refuse|liners?|basura|escombr|brossa)/i;
 
 const numberOf = (printed: string): number => {
   const [top = '', bottom = '1'] = printed.replace(/[,']/, '.').split('/');
@@ -120,12 +123,10 @@ function cutSize(name: Cutter): Size | null {
 /** Splits a till name into how much its pack holds and the rest. */
 export function splitSize(tillName: string): { size: Size | null; rest: string } {
   if (!/\d|do[zct]|dna/i.test(tillName)) return { size: null, rest: tillName };
-  const name = new Cutter(tillName);
-  let kept = '';
-  if (EGGS.test(tillName)) name.rest = tillName.replace(/(\d+)\s*([lm])\b/i, '$1u $2');
-  if (BIN_BAGS.test(tillName)) kept = name.cut(MEASURE)?.[0]?.concat('L') ?? '';
+  const name = new Cutter(EGGS.test(tillName) ? tillName.replace(EGG_GRADE, '$1u $2') : tillName);
+  const [capacity] = (BIN_BAGS.test(tillName) && name.cut(MEASURE)) || [];
 
   const found = cutSize(name);
   const size = found && sizeField.safeParse({ ...found, amount: Number(found.amount.toFixed(4)) });
-  return { size: size?.data ?? null, rest: `${name.rest} ${kept}` };
+  return { size: size?.data ?? null, rest: capacity ? `${name.rest} ${capacity}L` : name.rest };
 }

@@ -14,7 +14,7 @@ const CODE_LENGTH = 3;
 
 const nounsOf = (words: readonly Word[]) => keysOf(words.filter(({ role }) => role === 'noun'));
 const has = (words: readonly Word[], { key }: Word) => words.some((word) => word.key === key);
-const isThing = ({ role }: Word) => role === 'noun' || role === 'form';
+export const isThing = ({ role }: Word) => role === 'noun' || role === 'form';
 
 function isStumpOf({ key }: Word, full: string): boolean {
   if (full.startsWith(key)) return true;
@@ -76,7 +76,8 @@ function match(words: readonly Word[], staple: Staple, lexicon: Lexicon): Staple
   return whole && sure ? { staple, guesses } : undefined;
 }
 
-const straysOf = ({ guesses }: StapleMatch): number =>
+/** How many words were overlooked to make the match. */
+export const straysOf = ({ guesses }: StapleMatch): number =>
   [...guesses.values()].filter((meant) => meant.length === 0).length;
 
 /** The everyday product that these words name, if they say nothing more and fit no other. */

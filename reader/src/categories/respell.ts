@@ -20,8 +20,11 @@ const MOST_READINGS = 60;
 const MOST_FIGURES = 3;
 const SHORTEST_SURE = 4;
 const SHORTEST_CUT = 5;
-/** Tills join two words on purpose, as in SUMMERFRUITS, but hardly ever three. */
-const FEWEST_RUN_TOGETHER = 3;
+/** English tills join two words on purpose, as in FORESTFRUITS, but hardly ever three. */
+const FEWEST_RUN_TOGETHER: Record<Language, number> = { en: 3, es: 2 };
+/** Compounds are meant: those that mark each word with a capital, and those that begin like these. */
+const MARKED_COMPOUND = /\p{Ll}\p{Lu}/u;
+const COMPOUND = /^(agua|anti|choco|extra|limpia|maxi|micro|mini|multi|quita|semi|super|ultra)/i;
 
 const WORD = /[\p{L}\d!|]{2,30}/gu;
 const WORD_BEFORE_GAP = /(?<![\p{L}\d'’/&])(\p{L}+)[ .](?=(\p{L}+)(?![\p{L}\d/]))/gu;
@@ -66,7 +69,7 @@ function withLetters(text: string): string[] {
   );
 }
 
-/** Whether figures are meant as figures, as in `500G`, `6EGGS` or `AW15`. */
+/** Whether figures are meant as figures, as in `500G`, `6EGGS` or `SPF15`. */
 function hasRealFigures(text: string): boolean {
   const letters = text.replace(/\d/g, '');
   const figures = text.length - letters.length;
@@ -104,8 +107,8 @@ function inCaseOf(printed: string, mended: string): string {
 
 function splitWord(printed: string, language: Language): string {
   const parts = splitIntoWords(foldText(printed), language, SHORTEST_SURE) ?? [];
-  // A till that joins words to save room marks each with a capital.
-  if (parts.length < FEWEST_RUN_TOGETHER || /\p{Ll}\p{Lu}/u.test(printed)) return printed;
+  const meant = MARKED_COMPOUND.test(printed) || COMPOUND.test(printed);
+  if (meant || parts.length < FEWEST_RUN_TOGETHER[language]) return printed;
   let end = 0;
   return parts.map((part) => printed.slice(end, (end += part.length))).join(' ');
 }

@@ -8,6 +8,7 @@ const LETTER_FOR: Record<string, string> = { 0: 'o', 1: 'i', 5: 's', 8: 'b' };
 const FIGURES_IN_WORD = /(?<=[a-z])[0158]{1,2}(?=[a-z]{2})|\b0(?=[a-z]{2})|(?<=[a-z]{3})0\b/g;
 const SHORTEST_WORD = 3;
 const MOST_PARTS = 4;
+const MAYBE_RUN_TOGETHER = 10;
 const LINKS: Record<Language, readonly string[]> = {
   en: ['in', 'of'],
   es: ['de', 'en', 'al', 'y'],
@@ -36,13 +37,16 @@ export function longestWordAtStart(text: string, language: Language): string | u
   return undefined;
 }
 
+function knownLetters(word: string, language: Language): number {
+  if (isWord(word, language)) return word.length;
+  return word.length >= MAYBE_RUN_TOGETHER ? (longestWordAtStart(word, language)?.length ?? 0) : 0;
+}
+
 export function guessLanguage(name: string): Language {
   const words = lettersOf(name);
   const known = (language: Language) =>
-    words
-      .map((word) => (isWord(word, language) ? word : longestWordAtStart(word, language)))
-      .join('');
-  return known('es').length > known('en').length ? 'es' : 'en';
+    words.reduce((sum, word) => sum + knownLetters(word, language), 0);
+  return known('es') > known('en') ? 'es' : 'en';
 }
 
 /** The fewest whole words that make up a folded spelling, where two or more do. */

@@ -53,8 +53,8 @@ export const CATALAN: Table = `aceite: oli; acelga: bleda; agua: aigua; aguacate
   rentaplats; leche: llet; lechuga: enciam; lejía: lleixiu; lenteja: llentia, llentilla; limón:
   llimona; limpiador: netejador; limpieza: neteja; líquido: líquid; lomo: llom; loncha: llenca,
   tall, llesca; longaniza: llonganissa; lubina: llobarro; macarrón: macarró; magdalena: madalena;
-  maíz: blat de moro, blat moro, moresc; mano: mà; mantequilla: mantega; manzana: poma;
-  manzanilla: camamilla; mayonesa: maionesa; mediano: mitjà, mitjana; mejillón: musclo;
+  maíz: blat de moro, blat moro, moresc; mano: mà; manojo: manat; mantequilla: mantega; manzana:
+  poma; manzanilla: camamilla; mayonesa: maionesa; mediano: mitjà, mitjana; mejillón: musclo;
   melocotón: préssec; melón: meló; membrillo: codonyat; merluza: lluç; mermelada: melmelada;
   mesa: taula; mezcla: barreja, mescla; miel: mel; mixto: mixt; molde: motlle, motllo; molido:
   mòlt, mòlta; montar: muntar; mostaza: mostassa; muslo: cuixa; nabo: nap; naranja: taronja;

@@ -68,8 +68,8 @@ const GROCERIES: StapleGroup = {
     full fat plain creamy; cottage cheese: natural plain; mature cheddar, mature cheese:
     white block; mild cheddar, mild cheese: white block; extra mature cheddar: white block;
     mozzarella: ball Italian; feta: Greek; halloumi: Cypriot; parmesan: wedge; natural yogurt,
-    plain yogurt; Greek yogurt: style natural plain; white bread, white toastie,
-    white medium sliced: medium thick sliced soft toastie; wholemeal bread, wholemeal medium,
+    plain yogurt; Greek yogurt: style natural plain; white bread, white toastie, white medium,
+    white thick: medium thick sliced soft toastie; wholemeal bread, wholemeal medium,
     wholemeal thick: medium thick sliced soft; seeded bread: medium thick sliced soft batch;
     sourdough bread, sourdough: white sliced; tiger bread, tiger bloomer: white; baguette,
     French stick: white French demi half; white roll: soft bread; brioche roll; brioche bun:
@@ -146,7 +146,8 @@ export const ENGLISH_EQUIVALENCES: Equivalences = {
     greaseproof paper; fabric conditioner: fabric softener; Yorkshire pudding: Yorkshire pud;
     5% mince: mince 5, 5 mince; 10% mince: mince 10, 10 mince; 12% mince: mince 12, 12 mince;
     15% mince: mince 15, 15 mince; 20% mince: mince 20, 20 mince; four cheese: 4 cheese;
-    three cheese: 3 cheese; three bean: 3 bean; five spice: 5 spice`,
+    three cheese: 3 cheese; three bean: 3 bean; five spice: 5 spice; Heinz baked bean:
+    Heinz bean`,
 
   implied: `milk cream egg chicken beef pork lamb turkey salmon cod mince mozzarella: fresh;
     cheddar mozzarella feta brie camembert halloumi parmesan stilton edam gouda emmental
@@ -169,7 +170,18 @@ export const ENGLISH_EQUIVALENCES: Equivalences = {
     Carling Carlsberg Corona Foster's Heineken Peroni Stella Moretti Madri: lager beer can;
     Strongbow Magners Thatchers Kopparberg: cider can; Whiskas Felix Sheba: cat food; ketchup:
     tomato; mayonnaise: real squeezy; Oxo: stock cube; Bisto: gravy granule; Cravendale:
-    milk filtered; spaghetti penne fusilli tagliatelle linguine rigatoni farfalle: pasta`,
+    milk filtered; spaghetti penne fusilli tagliatelle linguine rigatoni farfalle: pasta;
+    haddock trout seabass duck venison yogurt custard: fresh;
+    ham salami chorizo pepperoni prosciutto pastrami: slice sliced; bread: sliced thick soft;
+    roll bun wrap: soft; salmon cod haddock mackerel seabass trout: fillet boneless;
+    breast fillet: boneless skinless; pizza: stonebaked; digestive shortbread: biscuit;
+    almond cashew pistachio pecan macadamia: nut; juice: from concentrate; passata pesto parmesan
+    mozzarella mascarpone ricotta gnocchi Parma pancetta: Italian; brie camembert: French;
+    chorizo serrano: Spanish; pitta naan ciabatta focaccia: bread; grape: seedless; Red_Bull:
+    energy drink can; Cathedral_City: cheddar cheese; PG_Tips: tea bag`,
 
-  stapleGroups: [PRODUCE, MEAT_AND_FISH, GROCERIES],
+  puffery: `authentic best big box bumper delicious everyday gourmet jumbo large luxury medium
+    mega plain premium pure quality select selected sharing small tasty twin ultimate value`,
+
+  stapleGroups: [PRODUCE, MEAT_AND_FISH, GROCERIES, TREATS],
 };

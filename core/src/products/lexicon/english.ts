@@ -161,7 +161,10 @@ export const ENGLISH: Vocabulary = {
     McVitie's: mcv, mcvit; Warburtons: warb, warbs; Cadbury: cad, cadb, cadburys;
     Cadbury dairy milk: cdm; Hellmann's: hell, hellmans; Kellogg's: kell; Heinz: hz; Napolina:
     nap; Philadelphia: philly, phil; KitKat: kit kat; Kingsmill: k mill; beans: beanz; M&M's:
-    m and ms; 7UP: 7 up; Birds Eye: b eye, birdseye; Aberdeen Angus mince: aa mince;
+    m and ms; 7UP: 7 up; Birds_Eye: b eye; Cathedral_City: cath city, c city, cathedral;
+    Yeo_Valley: yeo; Mr_Kipling: kipling, mr kip; ready: rdy; sour cream: s crm, s cream;
+    creme fraiche: crm fraiche, c fraiche; slightly salted: s salted, sl salted; sparkling water:
+    carb water, carbonated water; au chocolat: au choc; Aberdeen Angus mince: aa mince;
     peanut butter: p butter, pb; bacon: bcn, bac; pork: prk; lamb: lmb; zero: zro; loose: ls,
     lse; closed cup: cc, c cup; bottle: btl; diet: dt; tissue: tiss, tis; mature: matr;
     sweet potatoes: sweet pots; Yorkshire: yrk, yorks; regular: reg; sausage: ssage; easy cook:

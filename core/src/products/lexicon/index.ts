@@ -25,6 +25,7 @@ export interface Lexicon {
   synonyms: ReadonlyMap<string, readonly Word[]>;
   /** For a word's key, the keys that go without saying beside it. */
   implied: ReadonlyMap<string, readonly string[]>;
+  puffery: ReadonlySet<string>;
   /** By the key of each word that they require. */
   staples: ReadonlyMap<string, readonly Staple[]>;
 }
@@ -97,7 +98,8 @@ function build(language: Language, vocabulary: Vocabulary, equivalences: Equival
   }
   const staples = indexStaples(equivalences.stapleGroups, dictionary);
   const ownPrefixes = new Set(phrasesOf(OWN_PREFIXES[language]));
-  return { language, dictionary, ownPrefixes, synonyms, implied, staples };
+  const puffery = new Set(dictionary.learn(equivalences.puffery).map(({ key }) => key));
+  return { language, dictionary, ownPrefixes, synonyms, implied, puffery, staples };
 }
 
 let english: Lexicon | undefined;

@@ -10,7 +10,7 @@ const PRODUCE: StapleGroup = {
     mesa postre navel; naranja zumo; mandarina, clementina: hoja; limón; lima; pomelo; fresa;
     arándano; frambuesa; mora; cereza; ciruela; ciruela roja; melocotón; melocotón rojo;
     melocotón amarillo; nectarina; paraguayo; albaricoque; uva blanca, uva verde: sin semilla;
-    uva negra, uva roja: sin semilla; kiwi: verde Zespri; kiwi gold, kiwi amarillo: Zespri;
+    uva negra, uva roja: sin semilla; kiwi: verde green Zespri; kiwi gold, kiwi amarillo: Zespri;
     melón: piel sapo; melón galia; sandía: negra rayada sin semilla; piña; mango; papaya;
     aguacate: hass; granada; caqui: persimon; higo; tomate, tomate ensalada; tomate pera;
     tomate rama; tomate cherry: redondo; tomate rosa; tomate canario; tomate raf; tomate kumato,
@@ -129,7 +129,7 @@ export const SPANISH_EQUIVALENCES: Equivalences = {
     loncha: loncheado; sin hueso: deshuesado; cuatro queso: 4 queso; tres delicias: 3 delicias;
     cuatro estaciones: 4 estaciones; cinco semilla: 5 semilla; cinco cereal: 5 cereal;
     ocho cereal: 8 cereal; tres chocolate: 3 chocolate; cocido: precocido; oliva suave:
-    oliva 0.4; doble capa: 2 capa; fruto seco: fruta seca`,
+    oliva 0.4; doble capa: 2 capa; fruto seco: fruta seca; cuatro estaciones: IV estaciones`,
 
   implied: `leche: UHT vaca; huevo pollo cerdo ternera pavo vacuno conejo cordero: fresco;
     cerveza cola Coca-Cola Pepsi Fanta Aquarius Nestea Mahou refresco tónica vino: lata botellín;
@@ -142,7 +142,17 @@ export const SPANISH_EQUIVALENCES: Equivalences = {
     Nocilla Nutella: crema cacao; Bezoya Lanjarón Solán: agua mineral; Dodot: pañal;
     Colgate Sensodyne: dentífrico; Fairy Mistol: lavavajillas; Ariel Skip Wipp: detergente;
     Mimosín: suavizante; Lay's Ruffles Pringles: patata frita; Bimbo: pan molde; SOS Brillante:
-    arroz; Tulipán: margarina; burger: meat`,
+    arroz; Tulipán: margarina; burger: meat; salmón merluza dorada lubina boquerón sepia calamar
+    burger longaniza butifarra pizza: fresco; jamón chorizo salchichón mortadela salami bacon
+    lacón chopped: loncha fina; serrano ibérico: curado; spaghetti macarrón tallarín fideo
+    espiral hélice penne fusilli: pasta; chocolate: tableta extrafino; mermelada aceituna
+    garbanzo lenteja alubia mayonesa pepinillo: bote tarro;
+    atún sardinilla anchoa berberecho caballa aceituna: lata; pechuga lomo: filete fileteado;
+    Estrella_Galicia Estrella_Damm San_Miguel: cerveza lata botellín especial;
+    Font_Vella Vichy_Catalán: agua mineral; Red_Bull Monster: bebida energética lata`,
 
-  stapleGroups: [PRODUCE, MEAT_AND_FISH, GROCERIES],
+  puffery: `artesano auténtico bolsa caja casero extra gigante gourmet gran grande maxi mediano
+    natural normal pequeño premium primera refrigerado selecto superior`,
+
+  stapleGroups: [PRODUCE, MEAT_AND_FISH, GROCERIES, TREATS],
 };

@@ -81,7 +81,7 @@ export const SPANISH: Vocabulary = {
     gourmet gran grande granja granny grano grasa gratinado griego grueso guarnición guisar
     hervido hierba higiénico hogar hoja horneado horno hueso húmedo ibérico iceberg infantil
     instantáneo integral intenso isotónico italiano jardinera jugo jugoso lactosa laminado largo
-    lata lavado lechal ligero light limpieza limpio líquido loncheado macerado maduro mano
+    lata lavado lechal ligero light limpieza limpio líquido loncheado macerado maduro mano manojo
     máquina margarita María marinado marinera marino mechado mediano medio mesa mexicano mezcla
     micro microondas mineral mini mixto molde molido montar morado moreno multicereal multiusos
     natural negro noche normal nuevo omega ondulado oreado oriental Padrón paja pardina parmesano
@@ -123,9 +123,10 @@ export const SPANISH: Vocabulary = {
     ac oliv; virgen: virg, vir; aceitunas: aceitu; oliva: oliv; girasol: gir, giras; queso: q,
     qso, ques; yogur: yog, yoghourt, yogourt; mantequilla: manteq, mant; chocolate: choc, choco,
     chocol; galletas: gall, gallet; mermelada: merm; bebida: beb; batido: bat; cerveza: cerv,
-    cza; zumo: z, zum; refresco: refr; energético: energ; jamón: jam; pechuga: pech, pchga;
-    filetes: filet, fil, flte; pollo: poll; ternera: tern; vacuno: vac, vacu; hamburguesa: hamb,
-    hambur, hamburg; burger: burg, burguer; vacuno y cerdo: va ce, vac cer, vac cerd;
+    cza; zumo: z, zum; refresco: refr; energético: energ; jamón: jam; jamón serrano: j serrano,
+    j serr; jamón cocido: j cocido; aceituna rellena: aceit rell, aceit rellena; pechuga: pech,
+    pchga; filetes: filet, fil, flte; pollo: poll; ternera: tern; vacuno: vac, vacu; hamburguesa:
+    hamb, hambur, hamburg; burger: burg, burguer; vacuno y cerdo: va ce, vac cer, vac cerd;
     boví i porc: bo por, bov porc; lonchas: lonch, lon, lonc; salchichas: salch; longaniza: long,
     longa; solomillo: solom; contramuslo: contram; bacalao: bac, bacal; salmón: salm; mejillones:
     mejill, mej; langostino: lang, langost; boquerones: boq; manzana: manz, mzna; tomate: tom,

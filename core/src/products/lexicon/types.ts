@@ -50,5 +50,7 @@ export interface Equivalences {
   synonyms: Table;
   /** `words: words that go without saying beside any of those` */
   implied: Table;
+  /** Words of praise or pack size, which say nothing beside a noun unless a staple needs them. */
+  puffery: List;
   stapleGroups: readonly StapleGroup[];
 }
