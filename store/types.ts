@@ -1,11 +1,4 @@
-import type {
-  Store,
-  ThunkAction,
-  ThunkDispatch,
-  UnknownAction,
-  Action,
-  UnsubscribeListener,
-} from '@reduxjs/toolkit';
+import type { Store, UnknownAction, Action, UnsubscribeListener } from '@reduxjs/toolkit';
 
 import type { Platform } from '@/services/platform/types';
 
@@ -20,9 +13,17 @@ export interface Services {
   links: AccountLinks;
 }
 
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = (
+  dispatch: AppDispatch,
+  getState: () => RootState,
+  services: Services,
+) => Result;
 
-export type AppDispatch = ((action: Action<'listenerMiddleware/add'>) => UnsubscribeListener) &
-  ThunkDispatch<RootState, Services, UnknownAction>;
+/** Spelled out, because the dispatch that `ThunkAction` hands a thunk knows nothing of listeners. */
+export interface AppDispatch {
+  (action: Action<'listenerMiddleware/add'>): UnsubscribeListener;
+  <Result>(thunk: AppThunk<Result>): Result;
+  <Plain extends UnknownAction>(action: Plain): Plain;
+}
 
 export type AppStore = { dispatch: AppDispatch } & Store<RootState>;

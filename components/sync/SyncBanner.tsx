@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ProgressBar } from '@/components/ui';
-import { space } from '@/constants/scales';
+import { radius, space } from '@/constants/scales';
 import { useRequest } from '@/hooks/useRequest';
+import { useTheme } from '@/hooks/useTheme';
 import {
   selectConnection,
   selectFailedItems,
@@ -71,11 +72,18 @@ function Unreachable(place: Placed) {
 
 function FirstSync(place: Placed) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const share = useAppSelector(selectFetchedShare) ?? 1;
   return (
-    <Strip {...place} tone="info" icon="cloud-download-outline" title={t('sync.firstSync')}>
-      <View style={styles.progress}>
-        <ProgressBar share={share} label={t('sync.firstSync')} />
+    <Strip
+      {...place}
+      tone="info"
+      icon="cloud-download-outline"
+      title={t('sync.firstSync')}
+      detail={t('sync.firstSyncHint')}
+    >
+      <View style={[styles.progress, { borderColor: colors.info }]}>
+        <ProgressBar share={share} swatch={colors.info} label={t('sync.firstSync')} />
       </View>
     </Strip>
   );
@@ -139,5 +147,5 @@ export function SyncBanner() {
 const styles = StyleSheet.create({
   // The button's text, not its edge, lines up with the screen's margin.
   action: { marginRight: -space.gap },
-  progress: { width: '25%' },
+  progress: { width: '20%', borderWidth: 1, borderRadius: radius.pill },
 });

@@ -9,6 +9,7 @@ export const sync = {
   both: '{{scans}} and {{changes}}',
   waiting: '{{work}} waiting to be sent',
   firstSync: 'Fetching your history',
+  firstSyncHint: 'Totals are not complete yet.',
   storageFull: {
     title: 'This device is out of space',
     hint: 'Free some space so that your changes are kept.',

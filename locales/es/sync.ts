@@ -11,13 +11,14 @@ export const sync: typeof english = {
   both: '{{scans}} y {{changes}}',
   waiting: '{{work}} por enviar',
   firstSync: 'Descargando tu historial',
+  firstSyncHint: 'Aún faltan tickets en los totales.',
   storageFull: {
     title: 'No queda espacio en este dispositivo',
     hint: 'Libera espacio para conservar tus cambios.',
   },
   failed: {
-    banner_one: '{{count}} elemento no se ha podido enviar',
-    banner_other: '{{count}} elementos no se han podido enviar',
+    banner_one: '{{count}} envío ha fallado',
+    banner_other: '{{count}} envíos han fallado',
     open: 'Ver por qué',
     title: 'Sin enviar',
     hint: 'El servidor los ha rechazado. Seguirán en este dispositivo hasta que decidas.',

@@ -12,11 +12,9 @@ import { json, ofType, send, status } from './http';
 import type { AccountApi, ScanUpload } from './types';
 
 const MINUTE_MS = 60_000;
-const TRANSFER_TIMEOUT_MS = MINUTE_MS;
-const READING_TIMEOUT_MS = 2 * MINUTE_MS;
-const EXPORT_TIMEOUT_MS = 120 * MINUTE_MS;
-/** The slowest upload that is still waited for: one bar of signal at the back of a shop. */
-const SLOWEST_BYTES_PER_MS = 10;
+/** For what the server must first read, draw or erase. */
+const SLOW_WORK_MS = 2 * MINUTE_MS;
+const EXPORT_MS = 120 * MINUTE_MS;
 
 const someRecordsSchema = recordsSchema.partial();
 
@@ -28,9 +26,6 @@ function formOf({ id, imageHash, files }: ScanUpload): FormData {
   return form;
 }
 
-const uploadTimeout = (files: Blob[]) =>
-  READING_TIMEOUT_MS + files.reduce((bytes, file) => bytes + file.size, 0) / SLOWEST_BYTES_PER_MS;
-
 export function createAccountApi(endpoint: AccountEndpoint): AccountApi {
   const authorized = createAuthorizer(endpoint);
 
@@ -39,7 +34,6 @@ export function createAccountApi(endpoint: AccountEndpoint): AccountApi {
       authorized.send({
         method: 'GET',
         path: cursor === null ? '/sync' : `/sync?since=${encodeURIComponent(cursor)}`,
-        timeoutMs: TRANSFER_TIMEOUT_MS,
         read: json(pullReplySchema),
       }),
 
@@ -48,7 +42,6 @@ export function createAccountApi(endpoint: AccountEndpoint): AccountApi {
         method: 'POST',
         path: '/sync',
         json: someRecordsSchema.encode(records),
-        timeoutMs: TRANSFER_TIMEOUT_MS,
         read: json(pushReplySchema),
       }),
 
@@ -57,7 +50,7 @@ export function createAccountApi(endpoint: AccountEndpoint): AccountApi {
         method: 'POST',
         path: '/receipts',
         form: formOf(scan),
-        timeoutMs: uploadTimeout(scan.files),
+        answerMs: SLOW_WORK_MS,
         onProgress: scan.onProgress,
         read: json(scanReplySchema),
       }),
@@ -66,6 +59,7 @@ export function createAccountApi(endpoint: AccountEndpoint): AccountApi {
       authorized.send({
         method: 'GET',
         path: `/receipts/${receiptId}/image-url`,
+        answerMs: SLOW_WORK_MS,
         read: json(imageLinksSchema),
       }),
 
@@ -76,7 +70,6 @@ export function createAccountApi(endpoint: AccountEndpoint): AccountApi {
         {
           method: 'GET',
           path: link,
-          timeoutMs: TRANSFER_TIMEOUT_MS,
           read: (response) => ofType('image/', response).arrayBuffer(),
         },
       ),
@@ -85,7 +78,8 @@ export function createAccountApi(endpoint: AccountEndpoint): AccountApi {
       authorized.send({
         method: 'GET',
         path: `/export?part=${part}`,
-        timeoutMs: EXPORT_TIMEOUT_MS,
+        answerMs: SLOW_WORK_MS,
+        downloadMs: EXPORT_MS,
         read: (response) =>
           read(
             ofType('application/zip', response),
@@ -102,6 +96,12 @@ export function createAccountApi(endpoint: AccountEndpoint): AccountApi {
       });
     },
 
-    deleteAccount: () => authorized.send({ method: 'DELETE', path: '/account', read: status(204) }),
+    deleteAccount: () =>
+      authorized.send({
+        method: 'DELETE',
+        path: '/account',
+        answerMs: SLOW_WORK_MS,
+        read: status(204),
+      }),
   };
 }

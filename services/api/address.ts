@@ -3,7 +3,7 @@ import ipaddr from 'ipaddr.js';
 import { AppError, coded } from '../errors';
 
 const PRIVATE_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal', 'carrierGradeNat'];
-const PRIVATE_NAME = /^[^.]+$|\.(local|localhost|lan|internal|home\.arpa)$/;
+const PRIVATE_NAME = /^[^.]+$|\.(local|localhost|lan|home|internal|home\.arpa)$/;
 const SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
 const HOST = /^([\p{L}\p{N}_.-]+|\[[\da-f:.]+\])$/u;
 const SERVER_PORT = '4180';

@@ -4,7 +4,10 @@ import type { z } from 'zod';
 import { AppError, coded, knownCode } from '../errors';
 import type { Transport } from './types';
 
-const DEFAULT_TIMEOUT_MS = 20_000;
+const ANSWER_MS = 15_000;
+const DOWNLOAD_MS = 120_000;
+/** The slowest upload that is still waited for: one bar of signal at the back of a shop. */
+const SLOWEST_BYTES_PER_MS = 10;
 const PAYLOAD_TOO_LARGE = 413;
 
 export interface Endpoint {
@@ -22,8 +25,10 @@ export interface Call<T> {
   json?: unknown;
   form?: FormData;
   accessToken?: string;
-  /** Covers reading the answer too. */
-  timeoutMs?: number;
+  /** How long the answer may take to begin, beyond the time that sending needs. */
+  answerMs?: number;
+  /** How long it may then take to arrive whole. */
+  downloadMs?: number;
   onProgress?: (fraction: number) => void;
   /** Throws on an answer that is not the server's, such as a captive portal's page. */
   read: (response: Response) => T | Promise<T>;
@@ -59,12 +64,20 @@ const headersOf = (call: Call<unknown>): Record<string, string> => ({
   ...(call.accessToken && { Authorization: `Bearer ${call.accessToken}` }),
 });
 
+function sizeOf(body: string | FormData = ''): number {
+  if (typeof body === 'string') return body.length;
+  let bytes = 0;
+  body.forEach((part) => (bytes += typeof part === 'string' ? part.length : part.size));
+  return bytes;
+}
+
 /** Makes one call. Whatever goes wrong comes back as an `AppError`. */
 export async function send<T>(endpoint: Endpoint, call: Call<T>): Promise<T> {
   const { signal, onReach } = endpoint;
   const controller = new AbortController();
   const abort = () => controller.abort();
-  const timer = setTimeout(abort, call.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+  const body = call.json === undefined ? call.form : JSON.stringify(call.json);
+  let timer = setTimeout(abort, (call.answerMs ?? ANSWER_MS) + sizeOf(body) / SLOWEST_BYTES_PER_MS);
   const stopIfEnded = () => {
     if (signal?.aborted) throw new AppError('unauthorized');
   };
@@ -74,10 +87,12 @@ export async function send<T>(endpoint: Endpoint, call: Call<T>): Promise<T> {
     const response = await endpoint.transport(endpoint.server + call.path, {
       method: call.method,
       headers: headersOf(call),
-      body: call.json === undefined ? call.form : JSON.stringify(call.json),
+      body,
       signal: controller.signal,
       onProgress: call.onProgress,
     });
+    clearTimeout(timer);
+    timer = setTimeout(abort, call.downloadMs ?? DOWNLOAD_MS);
     if (!response.ok) throw await errorOf(response);
     const answer = await call.read(response);
     stopIfEnded();

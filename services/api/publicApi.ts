@@ -11,8 +11,8 @@ export function createPublicApi(endpoint: Endpoint): PublicApi {
     send(endpoint, { method: 'POST', path, json: body, read });
 
   return {
-    async health(timeoutMs) {
-      await send(endpoint, { method: 'GET', path: '/health', timeoutMs, read: json(healthSchema) });
+    async health(answerMs) {
+      await send(endpoint, { method: 'GET', path: '/health', answerMs, read: json(healthSchema) });
     },
     register: (registration) => post('/auth/register', registration, json(signedInSchema)),
     login: (login) => post('/auth/login', login, json(signedInSchema)),

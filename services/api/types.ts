@@ -24,7 +24,7 @@ export type Transport = (url: string, request: TransportRequest) => Promise<Resp
 
 /** The calls that need no sign-in. Every call rejects with an `AppError`. */
 export interface PublicApi {
-  health(timeoutMs?: number): Promise<void>;
+  health(answerMs?: number): Promise<void>;
   register(registration: Registration): Promise<SignedIn>;
   login(login: Login): Promise<SignedIn>;
   refresh(refreshToken: string): Promise<Tokens>;

@@ -92,9 +92,9 @@ export const keepInSync =
         if (isInFront) run();
         else plan();
       }),
+      dispatch(addAppListener({ actionCreator: syncWanted, effect: run })),
+      dispatch(addAppListener({ predicate: becameUnreachable, effect: plan })),
     ];
-    dispatch(addAppListener({ actionCreator: syncWanted, effect: run }));
-    dispatch(addAppListener({ predicate: becameUnreachable, effect: plan }));
     run();
 
     return () => {

@@ -51,6 +51,14 @@ test('backs off while the server is down, and recovers by itself', async () => {
   await until(() => !app.selectHasUnsentWork(phone.state));
 });
 
+test('a connection that carries nothing soon counts as unreachable', async () => {
+  phone.meddle = (_send, _route, { signal }) =>
+    new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+  await phone.scan({ total: 240 });
+  await vi.advanceTimersByTimeAsync(MINUTE / 3);
+  expect(app.selectConnection(phone.state)).toBe('unreachable');
+});
+
 test('polls gently in the foreground, rests in the background and syncs on return', async () => {
   const tablet = await Device.signedIn(server, phone.login);
   const first = await tablet.typeIn(100);

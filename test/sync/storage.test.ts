@@ -9,7 +9,7 @@ import * as app from '@/store';
 import { createAppStore } from '@/store/createAppStore';
 
 import { Device } from './support/device';
-import { MINUTE, startMemoryServer } from './support/server';
+import { startMemoryServer } from './support/server';
 
 const KB = 1024;
 const server = startMemoryServer();
