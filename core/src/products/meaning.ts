@@ -2,7 +2,7 @@ import type { Size } from '../entities';
 import { keysOf, type Lexicon } from './lexicon';
 import type { Word } from './lexicon/types';
 import type { Reading } from './reading';
-import { findStaple, isThing, type StapleMatch } from './staples';
+import { findStaple, isThing, straysOf, type StapleMatch } from './staples';
 
 /** What a name's words come to. */
 export interface Meaning {
