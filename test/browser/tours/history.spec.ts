@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { inventHistory } from '../../../dev/demo/history';
 import { button, field, openTab, screen } from '../support/fixtures';
 import { swipeLeft } from '../support/gestures';
-import { recordsOf } from '../support/receipts';
+import { recordsOf } from '../../support/receipts';
 import { tour } from '../support/tour';
 
 tour('an empty account', async ({ page, enter, t, shot }) => {

@@ -8,7 +8,7 @@ import {
 } from '../../../dev/receipts/invented';
 import { renderReceipt } from '../../../dev/receipts/render';
 import { button, field, screen } from '../support/fixtures';
-import { recordsOf } from '../support/receipts';
+import { recordsOf } from '../../support/receipts';
 import { openScan, scanFile, spendScans } from '../support/scanning';
 import { tour } from '../support/tour';
 
