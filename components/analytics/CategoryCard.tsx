@@ -13,21 +13,24 @@ import { CategoryRow } from './CategoryRow';
 import { useOpenHistory } from './useOpenHistory';
 
 const FIRST_ROWS = 5;
+/** The donut's hole cannot grow with the system's type. The rows beneath it do. */
+const FITTED = { maxFontSizeMultiplier: 1.15, align: 'center' } as const;
 
 function Centre({ summary, touched }: { summary: PeriodSummary; touched?: Portion<CategoryKey> }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <>
-      <Text variant="caption" align="center" numberOfLines={2}>
+      <Text {...FITTED} variant="caption" numberOfLines={2}>
         {touched ? format.category(touched.key) : t('analytics.total')}
       </Text>
       <Money
+        {...FITTED}
         variant="subtitle"
         amount={touched?.amount ?? summary.groceryTotal}
         currency={summary.currency}
       />
-      <Text variant="caption">
+      <Text {...FITTED} variant="caption">
         {touched
           ? format.percent(touched.share, 1)
           : t('analytics.receipts', { count: summary.groceries.length })}

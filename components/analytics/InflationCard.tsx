@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ChartCard } from '@/components/charts/ChartCard';
 import { FigureRow } from '@/components/charts/FigureRow';
 import { usePriceWords } from '@/components/compare/usePriceWords';
-import { CategoryIcon, Divider, IconBox, Inline, Notice, Stack, Tag, Text } from '@/components/ui';
+import { CategoryIcon, Divider, IconBox, Inline, Stack, Tag, Text } from '@/components/ui';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useFormat } from '@/hooks/useFormat';
 import { useShowMore } from '@/hooks/useShowMore';
@@ -79,7 +79,12 @@ export function InflationCard({ summary: { period, currency } }: { summary: Peri
     });
     return (
       <ChartCard {...card}>
-        <Notice tone="accent" message={tooFew} />
+        <Inline gap="gap" align="flex-start">
+          <IconBox icon="timer-sand" />
+          <Stack grow>
+            <Text variant="small">{tooFew}</Text>
+          </Stack>
+        </Inline>
       </ChartCard>
     );
   }

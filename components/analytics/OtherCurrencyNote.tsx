@@ -1,7 +1,7 @@
 import { USER_CURRENCIES, type Receipt } from '@capazo/core/entities';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Inline, Notice } from '@/components/ui';
+import { Chip, Icon, Inline, Notice, Stack, Text } from '@/components/ui';
 import { usePreferenceChange } from '@/hooks/usePreferenceChange';
 
 interface OtherCurrencyNoteProps {
@@ -21,13 +21,15 @@ export function OtherCurrencyNote({ leftOut, currency, offerSwitch }: OtherCurre
   const currencies = [...new Set(leftOut.map((receipt) => receipt.currency))];
   const likely = USER_CURRENCIES.find((each) => currencies.includes(each));
   const others = currencies.join(', ');
-  return (
-    <Notice
-      tone="info"
-      icon="cash-multiple"
-      message={t('analytics.otherCurrency', { count: leftOut.length, currency, others })}
-    >
-      {offerSwitch && likely && (
+  const message = t('analytics.otherCurrency', { count: leftOut.length, others });
+
+  if (offerSwitch && likely) {
+    return (
+      <Notice
+        tone="info"
+        icon="cash-multiple"
+        message={`${message} ${t('analytics.onlyCurrency', { currency })}`}
+      >
         <Inline>
           <Chip
             icon="swap-horizontal"
@@ -35,7 +37,15 @@ export function OtherCurrencyNote({ leftOut, currency, offerSwitch }: OtherCurre
             onPress={() => change({ currency: likely })}
           />
         </Inline>
-      )}
-    </Notice>
+      </Notice>
+    );
+  }
+  return (
+    <Inline align="flex-start">
+      <Icon name="information-outline" size={16} color="muted" />
+      <Stack grow>
+        <Text variant="caption">{message}</Text>
+      </Stack>
+    </Inline>
   );
 }

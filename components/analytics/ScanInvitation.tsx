@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Illustration } from '@/components/art/Illustration';
 import { Button, EmptyState, Rise, type IconName } from '@/components/ui';
+import { space } from '@/constants/scales';
 
 /** The empty state of a screen that only more receipts can fill. */
 export function ScanInvitation({
@@ -16,7 +17,7 @@ export function ScanInvitation({
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Rise>
+    <Rise style={{ paddingVertical: space.lg }}>
       <EmptyState plain art={<Illustration icon={icon} />} {...words}>
         <Button
           icon="line-scan"

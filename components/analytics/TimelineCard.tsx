@@ -80,6 +80,7 @@ export function TimelineCard({
       ) : (
         <LineChart
           fromZero
+          guide={elapsed.length > 1 ? average : undefined}
           label={t('analytics.time.chart', { period: titleOf(period, period.unit) })}
           series={[{ key: 'groceries', color: colors.accent, points }]}
           xDomain={[0, buckets.length - 1]}

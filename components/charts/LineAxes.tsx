@@ -9,23 +9,28 @@ import { CHART_HEIGHT, TICK_FONT_SIZE, type Tick } from './lineLayout';
 
 interface LineAxesProps {
   width: number;
-  layout: { xTicks: Tick[]; yTicks: Tick[]; axisWidth: number };
+  layout: { xTicks: Tick[]; yTicks: Tick[]; axisWidth: number; guide?: number };
 }
 
 /** A line chart's grid and labels. */
-export function LineAxes({ width, layout: { xTicks, yTicks, axisWidth } }: LineAxesProps) {
+export function LineAxes({ width, layout }: LineAxesProps) {
+  const { xTicks, yTicks, axisWidth, guide } = layout;
+  const across = (y: number) => ({ x1: axisWidth + space.xs, x2: width, y1: y, y2: y });
   const { colors } = useTheme();
   const type = { fontFamily: figureFonts.medium, fontSize: TICK_FONT_SIZE, fill: colors.muted };
   return (
     <Svg width={width} height={CHART_HEIGHT}>
       {yTicks.map(({ at, label }) => (
         <Fragment key={at}>
-          <Line x1={axisWidth + space.xs} x2={width} y1={at} y2={at} stroke={colors.border} />
+          <Line {...across(at)} stroke={colors.border} />
           <Text {...type} y={at + space.xs}>
             {label}
           </Text>
         </Fragment>
       ))}
+      {guide !== undefined && (
+        <Line {...across(guide)} stroke={colors.muted} strokeDasharray={[4, 4]} />
+      )}
       {xTicks.map(({ at, label }) => (
         <Text key={at} {...type} x={at} y={CHART_HEIGHT - space.sm} textAnchor="middle">
           {label}

@@ -26,6 +26,8 @@ export interface LineData<Datum> {
   formatY: (value: number) => string;
   /** For amounts: the axis takes in zero, and the line is shaded down to it. */
   fromZero?: boolean;
+  /** A value to rule a dashed line at, such as the average. */
+  guide?: number;
 }
 
 export const CHART_HEIGHT = 188;
@@ -89,7 +91,9 @@ export function layOutLines<Datum>(data: LineData<Datum>, width: number) {
     data.xTicks.map((tick) => ({ ...tick, at: x(tick.at) })),
     width,
   );
-  return { lines, marks, markAt, xTicks, yTicks, axisWidth, top: MARGIN.top, bottom, zero: y(0) };
+  const guide = data.guide === undefined ? undefined : y(data.guide);
+  const levels = { top: MARGIN.top, bottom, zero: y(0), guide };
+  return { lines, marks, markAt, xTicks, yTicks, axisWidth, ...levels };
 }
 
 export type LineLayout<Datum> = ReturnType<typeof layOutLines<Datum>>;

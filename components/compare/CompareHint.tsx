@@ -7,17 +7,19 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { ScanInvitation } from '@/components/analytics/ScanInvitation';
+import { Notice } from '@/components/ui';
 
 /** Says what Compare needs, and which part of it the user's receipts still lack. */
 export function CompareHint({ comparison }: { comparison: Comparison }) {
   const { t } = useTranslation();
   const missing = missingForComparison(comparison);
   if (!missing) return null;
-  return (
-    <ScanInvitation
-      icon="scale-balance"
-      title={t('compare.missing.title')}
-      hint={t(`compare.missing.${missing}`, { times: REGULAR_TIMES, days: RECENT_DAYS })}
-    />
+
+  const title = t('compare.missing.title');
+  const hint = t(`compare.missing.${missing}`, { times: REGULAR_TIMES, days: RECENT_DAYS });
+  return missing === 'regulars' ? (
+    <ScanInvitation icon="scale-balance" title={title} hint={hint} />
+  ) : (
+    <Notice tone="info" icon="scale-balance" title={title} message={hint} />
   );
 }

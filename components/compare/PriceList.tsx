@@ -1,40 +1,41 @@
-import { isCheapest, pricesOf, type Ranking, type StorePrice } from '@capazo/core/compare';
+import { isCheapest, lacksSize, type Ranking, type StorePrice } from '@capazo/core/compare';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Stack, Text } from '@/components/ui';
+import { Stack } from '@/components/ui';
 
 import { PriceRow, type PriceNote } from './PriceRow';
 
+/** A longer list, if `brief`, gives the pack of the cheapest price only. */
+const SHORT_LIST = 3;
+
 interface PriceListProps {
   ranking: Ranking;
-  stale?: readonly StorePrice[];
-  /** Stores past this many are only counted. */
-  most?: number;
+  prices: readonly StorePrice[];
+  brief?: boolean;
   renderAction?: (price: StorePrice) => ReactNode;
 }
 
-export function PriceList({ ranking, stale = [], most = Infinity, renderAction }: PriceListProps) {
-  const { t } = useTranslation();
-  const prices = [...pricesOf(ranking), ...stale];
-  const noteFor = (price: StorePrice): PriceNote | undefined => {
-    if (isCheapest(price, ranking)) return 'cheapest';
-    if (stale.includes(price)) return 'stale';
-    return ranking.verdict && ranking.unranked.includes(price) ? 'notCompared' : undefined;
-  };
+function noteFor(price: StorePrice, ranking: Ranking): PriceNote | undefined {
+  if (ranking.ranked.includes(price)) return isCheapest(price, ranking) ? 'cheapest' : undefined;
+  if (!ranking.unranked.includes(price)) return 'notCompared';
+  if (!ranking.verdict) return undefined;
+  return lacksSize(price) ? 'sizeNeeded' : 'notCompared';
+}
+
+export function PriceList({ ranking, prices, brief, renderAction }: PriceListProps) {
   return (
     <Stack gap="xxs">
-      {prices.slice(0, most).map((price, place) => (
+      {prices.map((price, place) => (
         // Keyed by place, so that a recycled card keeps its rows.
-        <PriceRow key={place} price={price} note={noteFor(price)}>
+        <PriceRow
+          key={place}
+          price={price}
+          note={noteFor(price, ranking)}
+          brief={brief && prices.length > SHORT_LIST && !isCheapest(price, ranking)}
+        >
           {renderAction?.(price)}
         </PriceRow>
       ))}
-      {prices.length > most && (
-        <Text variant="caption" align="center">
-          {t('compare.moreStores', { count: prices.length - most })}
-        </Text>
-      )}
     </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Field, IconButton } from '@/components/ui';
+import { SearchField } from '@/components/ui';
 
 interface ProductSearchProps {
   typed: string;
@@ -11,27 +11,8 @@ interface ProductSearchProps {
 
 export function ProductSearch({ typed, onType, found }: ProductSearchProps) {
   const { t } = useTranslation();
-  const clear = typed !== '' && (
-    <IconButton
-      plain
-      icon="close"
-      color="muted"
-      label={t('compare.search.clear')}
-      onPress={() => onType('')}
-    />
-  );
+  const hint = found === 0 ? t('compare.search.nothing') : undefined;
   return (
-    <Field
-      hideLabel
-      icon="magnify"
-      label={t('compare.search.label')}
-      placeholder={t('compare.search.label')}
-      hint={found === 0 ? t('compare.search.nothing') : undefined}
-      value={typed}
-      onChangeText={onType}
-      autoCorrect={false}
-      enterKeyHint="search"
-      trailing={clear}
-    />
+    <SearchField label={t('compare.search.label')} hint={hint} text={typed} onChange={onType} />
   );
 }

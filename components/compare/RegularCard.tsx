@@ -1,4 +1,4 @@
-import { standingOf, type Regular } from '@capazo/core/compare';
+import { lacksSize, pricesOf, standingOf, type Regular } from '@capazo/core/compare';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +25,7 @@ export const RegularCard = memo(function RegularCard({ regular }: { regular: Reg
   const format = useFormat();
   const { product, times, verdict, last } = regular;
   const standing = standingOf(regular);
+  const prices = pricesOf(regular);
   const facts = [
     t('compare.bought', { count: times }),
     verdict && t(`compare.basis.${verdict.cheapest.basis}`),
@@ -60,8 +61,15 @@ export const RegularCard = memo(function RegularCard({ regular }: { regular: Reg
           <Icon name="chevron-right" color="muted" />
         )}
       </Inline>
-      {standing !== 'noPrice' && <PriceList ranking={regular} most={MOST_STORES} />}
-      {standing === 'needsSize' && (
+      {prices.length > 0 && (
+        <PriceList brief ranking={regular} prices={prices.slice(0, MOST_STORES)} />
+      )}
+      {prices.length > MOST_STORES && (
+        <Text variant="caption" align="center">
+          {t('compare.moreStores', { count: prices.length - MOST_STORES })}
+        </Text>
+      )}
+      {standing === 'unlike' && prices.some(lacksSize) && (
         <Inline>
           <Tag tone="warning" icon="scale" label={t('compare.size.prompt')} />
         </Inline>

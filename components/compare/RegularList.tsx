@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { OtherCurrencyNote } from '@/components/analytics/OtherCurrencyNote';
 import { Stack, Text } from '@/components/ui';
 import { space } from '@/constants/scales';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useToday } from '@/hooks/useToday';
@@ -25,6 +26,8 @@ import { RegularCard } from './RegularCard';
 
 /** A list longer than this gets a search field. */
 const SHORT_LIST = 8;
+/** As many as show beneath the header on opening. The rest follow the first frame. */
+const FIRST_ROWS = 3;
 const KEEP_OFFSET = { disabled: true };
 
 /** A product, or the heading of those that follow. */
@@ -60,6 +63,7 @@ export function RegularList() {
   const today = useToday();
   const comparison = useFocusedSelector((state) => selectComparison(state, today));
   const { regulars, leftOut, currency } = comparison;
+  const isDrawn = useAfterPaint(true);
   const [typed, setTyped] = useState('');
   const rows = useMemo(() => {
     const matches = namedLike(typed);
@@ -79,7 +83,7 @@ export function RegularList() {
   );
   return (
     <FlashList
-      data={rows}
+      data={isDrawn ? rows : rows.slice(0, FIRST_ROWS)}
       renderItem={renderRow}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.product.id)}
       getItemType={(row) => typeof row}

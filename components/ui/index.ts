@@ -19,6 +19,7 @@ export * from './OptionSheet';
 export * from './ProgressBar';
 export * from './Rise';
 export * from './Screen';
+export * from './SearchField';
 export * from './Section';
 export * from './Segments';
 export * from './Sheet';

@@ -63,9 +63,8 @@ export const analytics = {
     title: 'No spending to show yet',
     hint: 'Scan and save a receipt to see where your money goes: by category, by store and over time.',
   },
-  otherCurrency_one:
-    '{{count}} receipt in another currency ({{others}}) is not included in your {{currency}} totals.',
-  otherCurrency_other:
-    '{{count}} receipts in another currency ({{others}}) are not included in your {{currency}} totals.',
+  otherCurrency_one: '{{count}} receipt in another currency ({{others}}) is not included.',
+  otherCurrency_other: '{{count}} receipts in another currency ({{others}}) are not included.',
+  onlyCurrency: 'Totals are in {{currency}} only, with no conversion.',
   switchCurrency: 'Switch to {{currency}}',
 };

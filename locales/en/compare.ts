@@ -2,7 +2,7 @@ export const compare = {
   hero: {
     label: 'Potential saving',
     aMonth: 'a month',
-    how: 'If you buy each regular product where it is cheapest.',
+    how: 'By buying your regulars where they cost least.',
     nothing: 'You already pay the best prices that you have seen.',
     leader: '{{store}} is cheapest for {{wins}} of {{compared}} products',
   },
@@ -16,13 +16,16 @@ export const compare = {
       'Compare needs prices from at least 2 stores in the last {{days}} days, and yours are older. Scan some recent receipts.',
   },
   groups: {
-    saving: { title: 'Where you could save', hint: 'Latest prices of the last {{days}} days.' },
+    saving: {
+      title: 'Where you could save',
+      hint: 'Each store’s latest price, from the last {{days}} days.',
+    },
     best: {
       title: 'Already at the best price',
       hint: 'On average you pay no more than the cheapest.',
     },
-    needsSize: {
-      title: 'Sizes needed',
+    unlike: {
+      title: 'Not like for like',
       hint: 'These prices look to be for different packs or units, so they are not ranked.',
     },
     oneStore: { title: 'Seen at one store', hint: 'Buy these at a second store to compare them.' },
@@ -36,7 +39,7 @@ export const compare = {
   moreStores_other: 'and {{count}} more stores',
   pack: '{{price}} for {{size}}',
   offer: '{{price}} on offer',
-  notes: { cheapest: 'Cheapest', notCompared: 'Check size', stale: 'Not compared' },
+  notes: { cheapest: 'Cheapest', sizeNeeded: 'Size needed', notCompared: 'Not compared' },
   basis: { kg: 'per\u00A0kg', l: 'per\u00A0litre', each: 'per\u00A0piece', item: 'per\u00A0item' },
   per: { kg: '{{price}}/kg', l: '{{price}}/L', each: '{{price}}/pc', item: '{{price}}' },
   quantity: {
@@ -46,7 +49,7 @@ export const compare = {
     each_other: '{{amount}} pieces',
     item: '{{amount}}',
   },
-  search: { label: 'Search products', clear: 'Clear search', nothing: 'No product matches.' },
+  search: { label: 'Search products', nothing: 'No product matches.' },
   suggest: {
     title: 'Same product?',
     hint: 'Merge them to compare their prices',
@@ -83,7 +86,7 @@ export const compare = {
     hint: 'Hold for the price, tap for its receipt',
     chart: 'Line chart: price history, {{range}}. The purchases are listed below',
     range: 'Lowest to highest',
-    steady: 'The only price so far',
+    steady: 'No change so far',
     leftOut_one: '{{count}} price is not drawn, as its size is unknown or in another unit.',
     leftOut_other: '{{count}} prices are not drawn, as their size is unknown or in another unit.',
   },

@@ -10,7 +10,7 @@ export const analytics: typeof english = {
     title: 'Elige un periodo',
     from: 'Desde',
     to: 'Hasta',
-    lastDays: 'Últimos {{days}} días',
+    lastDays: '{{days}} días',
     allTime: 'Todo',
     apply: 'Aplicar',
   },
@@ -23,7 +23,7 @@ export const analytics: typeof english = {
   receipts_one: '{{count}} ticket',
   receipts_other: '{{count}} tickets',
   discounts: 'Ahorro en ofertas',
-  touchHint: 'Mantén para ver el importe, toca para ver sus tickets',
+  touchHint: 'Toca para ver los tickets, o mantén para ver el importe',
   rowHint: 'Toca una fila para ver sus tickets',
   categories: {
     title: 'Por categoría',
@@ -65,9 +65,8 @@ export const analytics: typeof english = {
     title: 'Aún no hay gastos que mostrar',
     hint: 'Escanea y guarda un ticket para ver en qué se va tu dinero: por categoría, por tienda y a lo largo del tiempo.',
   },
-  otherCurrency_one:
-    '{{count}} ticket en otra moneda ({{others}}) no se incluye en tus totales en {{currency}}.',
-  otherCurrency_other:
-    '{{count}} tickets en otra moneda ({{others}}) no se incluyen en tus totales en {{currency}}.',
+  otherCurrency_one: '{{count}} ticket en otra moneda ({{others}}) no se incluye.',
+  otherCurrency_other: '{{count}} tickets en otra moneda ({{others}}) no se incluyen.',
+  onlyCurrency: 'Los totales van solo en {{currency}}, sin conversión.',
   switchCurrency: 'Cambiar a {{currency}}',
 };

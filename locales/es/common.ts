@@ -4,6 +4,7 @@ export const common: typeof english = {
   back: 'Atrás',
   cancel: 'Cancelar',
   choose: 'Elegir',
+  clearSearch: 'Borrar la búsqueda',
   close: 'Cerrar',
   delete: 'Eliminar',
   done: 'Listo',

@@ -20,14 +20,14 @@ export const compare: typeof english = {
   groups: {
     saving: {
       title: 'Dónde puedes ahorrar',
-      hint: 'Precios más recientes de los últimos {{days}} días.',
+      hint: 'Precios de los últimos {{days}} días.',
     },
     best: {
       title: 'Ya al mejor precio',
       hint: 'De media no pagas más que en la tienda más barata.',
     },
-    needsSize: {
-      title: 'Faltan tamaños',
+    unlike: {
+      title: 'No son equiparables',
       hint: 'Estos precios parecen de envases o unidades distintos, así que no se comparan.',
     },
     oneStore: {
@@ -44,7 +44,7 @@ export const compare: typeof english = {
   moreStores_other: 'y {{count}} tiendas más',
   pack: '{{size}} a {{price}}',
   offer: '{{price}} en oferta',
-  notes: { cheapest: 'Más barato', notCompared: 'Revisa el tamaño', stale: 'Sin comparar' },
+  notes: { cheapest: 'Más barato', sizeNeeded: 'Falta el tamaño', notCompared: 'Sin comparar' },
   basis: {
     kg: 'por\u00A0kg',
     l: 'por\u00A0litro',
@@ -61,7 +61,6 @@ export const compare: typeof english = {
   },
   search: {
     label: 'Buscar productos',
-    clear: 'Borrar la búsqueda',
     nothing: 'Ningún producto coincide.',
   },
   suggest: {
@@ -97,10 +96,10 @@ export const compare: typeof english = {
   },
   history: {
     title: 'Historial de precios',
-    hint: 'Mantén para ver el precio, toca para ver su ticket',
+    hint: 'Toca para ver el ticket, o mantén para ver el precio',
     chart: 'Gráfico de líneas: historial de precios, {{range}}. Las compras se detallan debajo',
     range: 'Del más bajo al más alto',
-    steady: 'El único precio hasta ahora',
+    steady: 'Sin cambios hasta ahora',
     leftOut_one: 'No se dibuja {{count}} precio: su tamaño no se conoce o va en otra unidad.',
     leftOut_other: 'No se dibujan {{count}} precios: su tamaño no se conoce o va en otra unidad.',
   },

@@ -1,8 +1,9 @@
 import { signIn } from '../../dev/browser/accounts';
+import { inventHistory } from '../../dev/demo/history';
 import { sainsburysRows } from '../../dev/receipts/invented';
 import { renderReceipt } from '../../dev/receipts/render';
 import { item, recordsOf, visit } from '../core/support/shopping';
-import { card, chartIn, daysAgo, fixToday } from './support/figures';
+import { card, chartIn, daysAgo, fixToday, TODAY } from './support/figures';
 import { button, expect, field, openTab, screen, test } from './support/fixtures';
 import { scanFile } from './support/scanning';
 
@@ -29,8 +30,8 @@ test('acceptance 8: the cheaper store is highlighted and the saving is shown', a
   await button(screen(page), 'Save').click();
   await openTab(page, 'Compare');
 
-  await expect(cheapest(page)).toHaveText(/Tesco£1\.2518 Sep.*Cheapest/);
-  await expect(screen(page).getByTestId('store-price')).toHaveText(/Sainsbury's£1\.7522 Sep/);
+  await expect(cheapest(page)).toHaveText(/Tesco18 Sep£1\.25Cheapest/);
+  await expect(screen(page).getByTestId('store-price')).toHaveText(/Sainsbury's22 Sep£1\.75/);
   await expect(saving(page)).toHaveText('£0.50');
 
   await openProduct(page, 'milk');
@@ -60,7 +61,7 @@ test('a wide gap asks for the size, and then the larger pack can win', async ({ 
   await field(page, 'Amount').fill('0,25');
   await button(page, 'Save').click();
 
-  await expect(cheapest(page)).toContainText('Aldi£8.00/L');
+  await expect(cheapest(page)).toContainText(/Aldi.*£8\.00\/L/);
   await button(page, 'Back').click();
   await expect(saving(page)).toHaveText('£1.00');
 });
@@ -121,4 +122,13 @@ test('a product can be renamed, recategorised, separated and merged while offlin
   await openTab(page, 'Analytics');
   await expect(card(page, 'By category').getByRole('button')).toHaveText([/Drinks£4\.00/]);
   await expect(card(page, 'Top products').getByRole('button')).toHaveText([/Blue top.*£4\.00/]);
+});
+
+test('a long list of products can be searched', async ({ page, enter }) => {
+  await enter(inventHistory({ country: 'uk', today: TODAY, receipts: 60 }));
+  await openTab(page, 'Compare');
+  await field(screen(page), 'Search products').pressSequentially('BANANA');
+  await expect(screen(page).getByRole('button', { name: 'Bought' })).toHaveText([/Bananas/]);
+  await button(page, 'Clear search').click();
+  await expect(saving(page)).toBeVisible();
 });

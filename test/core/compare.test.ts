@@ -64,7 +64,7 @@ describe('which store is cheapest', () => {
     ['a weight and a count', ['APPLES 600G', 1.8], ['APPLES 6PK', 1.5]],
   ])('%s are not ranked', (_, tesco, aldi) => {
     const comparison = compare(...rivals(tesco, aldi));
-    expect([standingOf(comparison.regulars[0]), comparison.saving]).toEqual(['needsSize', 0]);
+    expect([standingOf(comparison.regulars[0]), comparison.saving]).toEqual(['unlike', 0]);
   });
 
   test('a size that the user gives settles it', () => {

@@ -1,4 +1,10 @@
-import { REGULAR_TIMES, standingOf, type ProductProfile } from '@capazo/core/compare';
+import {
+  lacksSize,
+  pricesOf,
+  REGULAR_TIMES,
+  standingOf,
+  type ProductProfile,
+} from '@capazo/core/compare';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
@@ -15,13 +21,15 @@ export function Advice({ profile }: { profile: ProductProfile }) {
   const { verdict, currency, times } = profile;
   const words = usePriceWords(currency);
 
-  if (standingOf(profile) === 'needsSize') {
+  if (standingOf(profile) === 'unlike') {
     return (
       <Notice
         tone="warning"
         icon="scale"
-        title={t('compare.size.prompt')}
-        message={t('compare.groups.needsSize.hint')}
+        title={t(
+          pricesOf(profile).some(lacksSize) ? 'compare.size.prompt' : 'compare.groups.unlike.title',
+        )}
+        message={t('compare.groups.unlike.hint')}
       />
     );
   }

@@ -12,10 +12,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ChartCard } from '@/components/charts/ChartCard';
 import { Chip } from '@/components/ui';
+import { useShowMore } from '@/hooks/useShowMore';
 import { useStoreLookup } from '@/hooks/useStoreLookup';
 
 import { PriceList } from '../PriceList';
 import { SizeSheet } from './SizeSheet';
+
+const FIRST_ROWS = 6;
 
 export function LatestPrices({ profile }: { profile: ProductProfile }) {
   const { t } = useTranslation();
@@ -23,6 +26,7 @@ export function LatestPrices({ profile }: { profile: ProductProfile }) {
   const [sizing, setSizing] = useState<StorePrice>();
   const { product, verdict, unranked, stale } = profile;
   const prices = [...pricesOf(profile), ...stale];
+  const { shown, more } = useShowMore(prices, FIRST_ROWS);
   if (prices.length === 0) return null;
 
   const sizeChip = (price: StorePrice) => {
@@ -45,7 +49,8 @@ export function LatestPrices({ profile }: { profile: ProductProfile }) {
 
   return (
     <ChartCard title={t('compare.product.latest')} hint={hint}>
-      <PriceList ranking={profile} stale={stale} renderAction={sizeChip} />
+      <PriceList ranking={profile} prices={shown} renderAction={sizeChip} />
+      {more}
       {sizing && (
         <SizeSheet
           productId={sizeKeeperId(product, sizing)}

@@ -10,15 +10,18 @@ import { LineLegend, withDashes } from '@/components/charts/LineLegend';
 import { Text } from '@/components/ui';
 import { storeColor } from '@/constants/swatches';
 import { useFormat } from '@/hooks/useFormat';
+import { useShowMore } from '@/hooks/useShowMore';
 import { useStoreLookup } from '@/hooks/useStoreLookup';
 
 import { usePriceWords } from '../usePriceWords';
 
 /** Over more days than this, dates on the axis name their month and year. */
 const LONG_SPAN_DAYS = 120;
+/** Those of the stores last shopped at. More are hard to tell apart. */
+const FIRST_LINES = 6;
 const TICK_PLACES = [0, 0.5, 1];
 
-function reachOf({ lines }: PriceHistory) {
+function reachOf(lines: PriceHistory['lines']) {
   const prices = lines.flatMap((line) => line.prices);
   const [first = '', last = ''] = extent(prices, (price) => price.day);
   const [lowest = 0, highest = 0] = extent(prices, (price) => price.price);
@@ -31,10 +34,11 @@ export function PriceHistoryCard({ profile: { history, currency } }: { profile: 
   const format = useFormat();
   const words = usePriceWords(currency);
   const lookUp = useStoreLookup();
-  const { basis, lines, leftOut } = history;
+  const { basis, leftOut } = history;
+  const { shown: lines, more } = useShowMore(history.lines, FIRST_LINES);
   if (lines.length === 0) return null;
 
-  const { first, days, lowest, highest } = reachOf(history);
+  const { first, days, lowest, highest } = reachOf(lines);
   const series = withDashes(
     lines.map(({ storeId, prices }) => ({
       key: storeId,
@@ -72,6 +76,7 @@ export function PriceHistoryCard({ profile: { history, currency } }: { profile: 
         onOpen={({ receipt }) => navigation.navigate('Receipt', { id: receipt.id })}
       />
       <LineLegend series={series} />
+      {more}
       {leftOut > 0 && (
         <Text variant="caption">{t('compare.history.leftOut', { count: leftOut })}</Text>
       )}

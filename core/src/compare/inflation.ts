@@ -1,13 +1,13 @@
-import { group, groups, sum } from 'd3-array';
+import { groups, sum } from 'd3-array';
 
 import { groceriesOf, purchasesIn } from '../analytics';
 import type { Product } from '../entities';
-import { sumOf, type Minor } from '../money';
+import type { Minor } from '../money';
 import type { Purchase } from '../receipts';
 import { addDays, dayOf, daysBetween, type Day } from '../time';
 import { couldBeSamePack } from './basis';
-import { quotesByStore, type Quote } from './prices';
-import { sightingsByProduct, type Products } from './sightings';
+import { isQuote, type Quote } from './prices';
+import { isSameSize, sightingsByProduct, type Products, type Sighting } from './sightings';
 
 const YEAR_DAYS = 365;
 /** Prices closer together than this show a passing offer rather than a trend. */
@@ -15,14 +15,17 @@ const LEAST_DAYS_APART = 28;
 /** A rate that rests on fewer products says more about them than about prices. */
 export const LEAST_PRODUCTS = 3;
 
-/** How one pack's printed price moved at one store. */
-export interface PriceMove {
-  product: Product;
+/** The purchases of one pack at one store. */
+interface Run {
   first: Quote;
   last: Quote;
-  /** 0.1 is a rise of 10%. */
-  change: number;
   spent: Minor;
+}
+
+export interface PriceMove extends Run {
+  product: Product;
+  /** Of the printed price: 0.1 is a rise of 10%. */
+  change: number;
 }
 
 export interface Inflation {
@@ -33,17 +36,31 @@ export interface Inflation {
   risers: PriceMove[];
 }
 
-const packOf = ({ line, size }: Quote) => `${line.unit} ${size?.amount} ${size?.unit}`;
+const isSameShelf = (a: Quote, b: Quote): boolean =>
+  a.receipt.storeId === b.receipt.storeId &&
+  a.line.unit === b.line.unit &&
+  (a.size && b.size ? isSameSize(a.size, b.size) : a.size === b.size);
 
-function moveOf(product: Product, quotes: readonly Quote[]): PriceMove | [] {
-  const [last] = quotes;
-  const alike = quotes.filter((quote) => last && couldBeSamePack(quote, last));
-  const first = alike.at(-1);
-  if (!first || !last) return [];
-  const days = daysBetween(dayOf(first.receipt.purchasedAt), dayOf(last.receipt.purchasedAt));
-  if (days < LEAST_DAYS_APART) return [];
-  const change = last.line.unitPrice / first.line.unitPrice - 1;
-  return { product, first, last, change, spent: sumOf(alike, ({ line }) => line.lineTotal) };
+const spansEnough = ({ first, last }: Run): boolean =>
+  first !== last &&
+  daysBetween(dayOf(first.receipt.purchasedAt), dayOf(last.receipt.purchasedAt)) >=
+    LEAST_DAYS_APART;
+
+function movesOf(product: Product, sightings: readonly Sighting[]): PriceMove[] {
+  const runs: Run[] = [];
+  for (const quote of sightings.filter(isQuote)) {
+    const run = runs.find(({ last }) => isSameShelf(last, quote));
+    if (!run) runs.push({ first: quote, last: quote, spent: quote.line.lineTotal });
+    else if (couldBeSamePack(quote, run.last)) {
+      run.first = quote;
+      run.spent += quote.line.lineTotal;
+    }
+  }
+  return runs.filter(spansEnough).map((run) => ({
+    ...run,
+    product,
+    change: run.last.line.unitPrice / run.first.line.unitPrice - 1,
+  }));
 }
 
 /** How prices moved in the year up to a day: the same pack of a product at the same store. */
@@ -54,11 +71,7 @@ export function inflationOf(
 ): Inflation {
   const span = { from: addDays(until, 1 - YEAR_DAYS), to: until };
   const bought = sightingsByProduct(groceriesOf(purchasesIn(purchases, span), currency), products);
-  const moves = [...bought].flatMap(([product, sightings]) =>
-    quotesByStore(sightings)
-      .flatMap((quotes) => [...group(quotes, packOf).values()])
-      .flatMap((quotes) => moveOf(product, quotes)),
-  );
+  const moves = [...bought].flatMap(([product, sightings]) => movesOf(product, sightings));
   moves.sort((a, b) => b.change - a.change);
 
   const steepest = groups(moves, (move) => move.product.id).flatMap(([, [move]]) => move ?? []);

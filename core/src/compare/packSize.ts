@@ -42,3 +42,5 @@ export function sizeKeeperId(product: Product, { receipt, line, size }: Sighting
   const isInherited = size !== null && !suppliedSize(product, receipt);
   return isInherited ? (line.productId ?? product.id) : product.id;
 }
+
+export const lacksSize = (sighting: Sighting): boolean => takesSize(sighting) && !sighting.size;

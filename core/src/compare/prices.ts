@@ -1,5 +1,3 @@
-import { group } from 'd3-array';
-
 import { minorToMills, roundHalfAway, type Mills } from '../money';
 import { dayOf, type Day } from '../time';
 import { amountIn, type Basis } from './basis';
@@ -20,16 +18,18 @@ export interface StorePrice extends Quote {
   offerPrice: Mills | null;
 }
 
-const isQuote = (sighting: Sighting): sighting is Quote =>
+export const isQuote = (sighting: Sighting): sighting is Quote =>
   sighting.receipt.storeId !== null && showsShelfPrice(sighting);
 
-/** Each store's shelf prices, newest first; the store last shopped at comes first. */
-export const quotesByStore = (sightings: readonly Sighting[]): Quote[][] => [
-  ...group(sightings.filter(isQuote), (quote) => quote.receipt.storeId).values(),
-];
-
-export const latestQuotes = (sightings: readonly Sighting[]): Quote[] =>
-  quotesByStore(sightings).flatMap(([quote]) => quote ?? []);
+/** Each store's latest shelf price, the newest first. */
+export function latestQuotes(sightings: readonly Sighting[]): Quote[] {
+  const latest = new Map<string, Quote>();
+  for (const quote of sightings) {
+    if (isQuote(quote) && !latest.has(quote.receipt.storeId))
+      latest.set(quote.receipt.storeId, quote);
+  }
+  return [...latest.values()];
+}
 
 /** Not rounded, since it is yet to be multiplied or compared. */
 export const exactPrice = (sighting: Sighting, basis: Basis): number =>

@@ -7,7 +7,7 @@ import { canonicalProductId, correctionId } from '../products';
 import type { Purchase } from '../receipts';
 import { dayOf, type Day } from '../time';
 import { chooseYardstick, ownBasis, type Basis } from './basis';
-import { latestQuotes, quotesByStore, storePrice, type StorePrice } from './prices';
+import { isQuote, latestQuotes, storePrice, type StorePrice } from './prices';
 import { pricesOf, rankStores, type Ranking } from './ranking';
 import { recentSpan } from './regulars';
 import { isRefund, sightingsByProduct, type Products, type Sighting } from './sightings';
@@ -48,7 +48,7 @@ function historyOf(sightings: readonly Sighting[], { ranked }: Ranking): PriceHi
   const basis = ranked[0]?.basis ?? chooseYardstick(latestQuotes(sightings)).basis;
   const fits = ({ line, size }: Sighting) =>
     basis === 'item' ? line.unit === 'each' : size?.unit === basis;
-  const quotes = quotesByStore(sightings).flat();
+  const quotes = sightings.filter(isQuote);
   const prices = quotes.filter(fits).map((quote) => storePrice(quote, basis));
   const byStore = groups(prices, (price) => price.storeId);
   return {

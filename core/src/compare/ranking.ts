@@ -68,12 +68,12 @@ export const isCheapest = (price: StorePrice, { ranked, verdict }: Ranking): boo
   price.price === verdict?.cheapest.price &&
   ranked.some((rival) => rival.price > price.price);
 
-/** What a ranking has to tell, from the most to the least. */
-export const STANDINGS = ['saving', 'best', 'needsSize', 'oneStore', 'noPrice'] as const;
+/** What a ranking has to tell, from the most to the least. `unlike` prices cannot be ranked. */
+export const STANDINGS = ['saving', 'best', 'unlike', 'oneStore', 'noPrice'] as const;
 export type Standing = (typeof STANDINGS)[number];
 
 export function standingOf({ ranked, unranked, verdict }: Ranking): Standing {
   if (verdict) return verdict.saving > 0 ? 'saving' : 'best';
-  if (unranked.length > 0) return 'needsSize';
+  if (unranked.length > 0) return 'unlike';
   return ranked.length > 0 ? 'oneStore' : 'noPrice';
 }

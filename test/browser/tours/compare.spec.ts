@@ -56,4 +56,45 @@ tour('compare with questions for the user', async ({ page, enter, country, t, sh
   await page.getByRole('button', { name: t('compare.size.add') }).click();
   await button(page, t('common.save')).click();
   await shot('product-size');
+
+  await button(page, t('common.close')).click();
+  await button(page, t('common.back')).click();
+  await button(page, t('compare.suggest.yes')).click();
+  await scrollTo(screen(page).getByText(t('compare.hero.label')));
+  await shot('compare-merged');
+  await screen(page).getByTestId('cheapest-price').click();
+  await shot('product-per-item');
 });
+
+tour(
+  'products bought once, long ago and at 30 stores',
+  async ({ page, enter, country, t, shot }) => {
+    const money = { currency: country === 'uk' ? 'GBP' : 'EUR' };
+    const visits = Array.from({ length: 90 }, (_, index) => {
+      const price = 1 + ((index * 7) % 30) / 25 - Math.floor(index / 30) / 20;
+      return visit(
+        `Village Store ${index % 30}`,
+        daysAgo(100 + index * 9),
+        [item('BREAD', price)],
+        money,
+      );
+    });
+    const once = item(
+      'EXTRA MATURE WEST COUNTRY FARMHOUSE CHEDDAR WITH CARAMELISED ONION 350G',
+      4.5,
+    );
+    const records = recordsOf([...visits, visit('Lidl', daysAgo(1), [once], money)]);
+    await fixToday(page);
+    await enter(records);
+    await openTab(page, t('common.tabs.Compare'));
+    await page.getByText(t('compare.missing.title')).waitFor();
+    await shot('compare-old');
+
+    await screen(page).getByRole('button', { name: 'Bread' }).click();
+    await scrollTo(card(page, t('compare.history.title')));
+    await shot('product-many-stores');
+    await page.goto(`/product/${encodeURIComponent(records.products[1].id)}`);
+    await card(page, t('compare.history.title')).waitFor();
+    await shot('product-once');
+  },
+);
