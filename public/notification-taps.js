@@ -1,5 +1,3 @@
-/* global self */
-
 // Part of the service worker, which is where a tap on a notification arrives.
 async function handToApp(data) {
   const [open] = await self.clients.matchAll({ type: 'window' });

@@ -5,6 +5,7 @@ import { Inline, Sheet, Stack, Tag, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 import { BadgeProgress } from './BadgeProgress';
+import { Confetti } from './Confetti';
 import { Medal } from './Emblems';
 import { Pop } from './Pop';
 import { useBadgeState } from './useBadgeState';

@@ -8,7 +8,7 @@ import { IconButton, Inline, Stack, Text } from '@/components/ui';
 import { radius, space } from '@/constants/scales';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
-import { capitalize, localDay, noonOf } from '@/locales/format';
+import { capitalize, noonOf } from '@/locales/format';
 
 const DAY_SIZE = 32;
 /** Seven columns leave no room for larger type; the calendar's label says it all in words. */
@@ -106,7 +106,13 @@ export function StreakCalendar({ activeDays, today }: DaysProps) {
           <View key={week[0]} style={styles.week}>
             {week.map((day) => (
               <View key={day} style={styles.cell}>
-                {isInMonth(day) && <DayCell day={day} activeDays={shown} today={today} />}
+                {isInMonth(day) && (
+                  <DayCell
+                    day={day}
+                    activeDays={shown.filter((active) => week.includes(active))}
+                    today={today}
+                  />
+                )}
               </View>
             ))}
           </View>

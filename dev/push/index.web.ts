@@ -8,6 +8,9 @@ import { getToken } from './token';
 /** Both are missing on plain http, and the first in an iPhone's browser tab. */
 const isAvailable = 'Notification' in window && 'serviceWorker' in navigator;
 
+const LOOK_EVERY_MS = 60_000;
+const STALE_AFTER_MS = 3 * 3_600_000;
+
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
 
 /** What public/notification-taps.js posts. */
@@ -37,6 +40,17 @@ async function show({ id, title, body, data }: PushPayload): Promise<void> {
   await worker.showNotification(title, { body, data, tag: id, icon: '/icons/icon-192.png' });
 }
 
+/** Timers stand still while a computer sleeps, so a long wait keeps an eye on the clock. */
+function showAt(time: number, payload: PushPayload): void {
+  const wait = time - Date.now();
+  if (wait > 0) {
+    const timer = setTimeout(() => showAt(time, payload), Math.min(wait, LOOK_EVERY_MS));
+    timers.set(payload.id, timer);
+  } else if (-wait < STALE_AFTER_MS) {
+    show(payload).catch(reportError);
+  }
+}
+
 function cancel(id: string): void {
   clearTimeout(timers.get(id));
   timers.delete(id);
@@ -64,9 +78,7 @@ export const pushGateway: PushGateway = {
 
   scheduleLocal(_type, time, payload) {
     cancel(payload.id);
-    const wait = Date.parse(time) - Date.now();
-    const timer = setTimeout(() => void show(payload).catch(reportError), wait);
-    timers.set(payload.id, timer);
+    showAt(Date.parse(time), payload);
     return Promise.resolve();
   },
 

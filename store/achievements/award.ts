@@ -1,6 +1,8 @@
 import {
   badgesToAward,
   earnedBadges,
+  rankOf,
+  tallyOf,
   type Badge,
   type Level,
   type Measure,
@@ -8,25 +10,29 @@ import {
 
 import { readClock } from '../rewards/clock';
 import { levelSeen } from '../rewards/slice';
+import { selectPurchases } from '../selectors/records';
 import { saveRecords } from '../thunks/records';
 import type { AppThunk } from '../types';
-import { MEASURE_SELECTORS, selectRank, selectUserBadges } from './selectors';
+import { MEASURE_SELECTORS, selectUserBadges } from './selectors';
 
 export type Milestone = { badge: Badge } | { level: Level };
 
 /** Stores the badges that the history deserves, and resolves to whatever is new on this device. */
 export const awardAchievements =
   (): AppThunk<Promise<Milestone[]>> => async (dispatch, getState) => {
+    const state = getState();
     const { now, today } = dispatch(readClock());
-    const measure = (what: Measure) => MEASURE_SELECTORS[what](getState(), today);
-    const userBadges = badgesToAward(measure, selectUserBadges(getState()), now);
-    if (userBadges.length > 0) await dispatch(saveRecords({ userBadges }));
-    const badges = earnedBadges(userBadges).map((badge) => ({ badge }));
+    const held = selectUserBadges(state);
+    const measure = (what: Measure) => MEASURE_SELECTORS[what](state, today);
+    const awarded = badgesToAward(measure, held, now);
+    const { level } = rankOf(tallyOf(selectPurchases(state), [...held, ...awarded]));
 
-    const { level } = selectRank(getState());
-    const { highestLevel } = getState().rewards;
-    if (level <= highestLevel) return badges;
     dispatch(levelSeen(level));
+    if (awarded.length > 0) await dispatch(saveRecords({ userBadges: awarded }));
+
+    const { highestLevel } = state.rewards;
     // A device's first look at an account only finds out where things stand.
-    return highestLevel === 0 ? [] : [...badges, { level }];
+    if (highestLevel === 0) return [];
+    const badges = earnedBadges(awarded).map((badge) => ({ badge }));
+    return level > highestLevel ? [...badges, { level }] : badges;
   };

@@ -50,6 +50,8 @@ test('acceptance 9: a streak of 3 that was last active yesterday becomes 4', asy
   await expect(screen(page)).toContainText(/Rank 2 of 5\s*Market regular\s*110 points/);
   await expect(badge(page, 'First scan')).toHaveAccessibleName(/Earned/);
   await expect(badge(page, '7-day streak')).toHaveAccessibleName(/Locked 4 of 7/);
+  await badge(page, 'First scan').click();
+  await expect(page.getByRole('dialog')).toContainText('Earned on');
 });
 
 test('a badge earned offline is celebrated once, and takes no taps', async ({
@@ -95,7 +97,7 @@ test('with no permission, a tip is listed, opens its product and stays read', as
 test('denied permission shows the switches off and says why', async ({ page, context, enter }) => {
   await context.grantPermissions([]);
   await enter();
-  await page.goto('/settings');
+  await button(page, 'Settings').click();
   await expect(screen(page)).toContainText('Your browser has blocked them');
   await toggle(page, 'Allow notifications').click();
   await expect(page.getByRole('switch', { checked: false })).toHaveCount(4);

@@ -8,11 +8,13 @@ import { tour } from '../support/tour';
 
 const heading = (page, name) => screen(page).getByRole('heading', { name, exact: true });
 
+const openFromHome = (page, name) => screen(page).getByRole('button', { name }).first().click();
+
 const scrollTo = (page, name) => heading(page, name).evaluate((node) => node.scrollIntoView());
 
 tour('achievements of a new account', async ({ page, context, enter, t, shot }) => {
   await enter();
-  await page.goto('/achievements');
+  await openFromHome(page, t('achievements.title'));
   await heading(page, t('achievements.rank.names.level1')).waitFor();
   await shot('achievements-new');
   await scrollTo(page, t('achievements.badges.title'));
@@ -42,7 +44,7 @@ tour('achievements', async ({ page, context, enter, country, t, shot }) => {
     }),
   ];
   await enter({ ...history, notifications });
-  await page.goto('/achievements');
+  await openFromHome(page, t('achievements.title'));
   await expect(page.getByLabel(t('achievements.badges.earned')).first()).toBeAttached();
   await shot('achievements');
   await scrollTo(page, t('achievements.badges.title'));
