@@ -3,8 +3,8 @@ import type { User } from '@capazo/core/entities';
 
 import type { RootState } from '../reducer';
 
-export const selectUser = ({ session, users }: RootState): User | null =>
-  (session.account && users[session.account.userId]) ?? null;
+export const selectUser = ({ session, status, users }: RootState): User | null =>
+  session.account && !status.storingSession ? (users[session.account.userId] ?? null) : null;
 
 /** Null until a language has been chosen, in which case the system's applies. */
 export const selectLocale = (state: RootState) => (selectUser(state) ?? state.device).locale;

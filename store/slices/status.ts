@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { sessionEnded } from './session';
+import { sessionEnded, sessionStarted } from './session';
 import { historyCompleted, pagePulled } from './sync';
 
 export type Connection = 'online' | 'offline' | 'unreachable';
@@ -17,6 +17,8 @@ interface Status {
   hasNetwork: boolean;
   connection: Connection;
   historyLoading: boolean;
+  /** A sign-in is not shown until it is on disk, where a reload cannot lose it. */
+  storingSession: boolean;
   storageFull: boolean;
   pulled: { received: number; total: number | null };
   upload: { receiptId: string; progress: ScanProgress } | null;
@@ -27,6 +29,7 @@ const initialState: Status = {
   hasNetwork: true,
   connection: 'online',
   historyLoading: true,
+  storingSession: false,
   storageFull: false,
   pulled: { received: 0, total: null },
   upload: null,
@@ -51,6 +54,9 @@ export const statusSlice = createSlice({
     historyLoaded(status) {
       status.historyLoading = false;
     },
+    sessionStored(status) {
+      status.storingSession = false;
+    },
     storageTried(status, { payload: written }: PayloadAction<boolean>) {
       status.storageFull = !written;
     },
@@ -66,6 +72,9 @@ export const statusSlice = createSlice({
         pulled.received += payload.received;
         pulled.total = pulled.received + payload.remaining;
       })
+      .addCase(sessionStarted, (status) => {
+        status.storingSession = true;
+      })
       .addCase(historyCompleted, forgetPull)
       .addCase(sessionEnded, forgetPull);
   },
@@ -76,6 +85,7 @@ export const {
   networkChanged,
   serverTried,
   historyLoaded,
+  sessionStored,
   storageTried,
   uploadChanged,
 } = statusSlice.actions;

@@ -70,7 +70,11 @@ const upload =
     showState(change, id, 'processing');
     dispatch(change.action());
 
-    const { originals = [], pictures = [] } = getState().photos[id] ?? {};
+    // A scan's files are named after it, so they are found even if the row naming them is damaged.
+    const { originals, pictures } = getState().photos[id] ?? {
+      originals: (await photoFiles.names()).filter((name) => name.includes(id)).sort(),
+      pictures: [],
+    };
     const names = originals.length > 0 ? originals : pictures.slice(0, LIMITS.photosPerReceipt);
     if (names.length === 0) throw new AppError('photo_missing');
     const files = await Promise.all(names.map((name) => photoFiles.open(name)));

@@ -11,6 +11,7 @@ import { accountCleared } from '../reducer';
 import { selectUser } from '../selectors/account';
 import { lookChosen } from '../slices/device';
 import { sessionStarted } from '../slices/session';
+import { sessionStored } from '../slices/status';
 import { historyCompleted } from '../slices/sync';
 import { tablesPatched } from '../slices/tables';
 import { renewAllowance, serverNow } from '../sync/clock';
@@ -46,8 +47,10 @@ const startSession =
     if (isNew) dispatch(historyCompleted());
     dispatch(renewAllowance());
     dispatch(sessionStarted(account));
-    dispatch(syncWanted());
-    await persistence.saved();
+    await persistence.saved().finally(() => {
+      dispatch(sessionStored());
+      dispatch(syncWanted());
+    });
   };
 
 export const register =

@@ -11,8 +11,8 @@ import type { AppThunk } from '../types';
 const RECEIPTS_TO_EVICT = 30;
 
 /** A name starts with the time it was made, which tells a leftover from a file in the making. */
-export const newFileName = (platform: Platform, extension: 'jpg' | 'pdf'): string =>
-  `${platform.now()}-${platform.newId()}.${extension}`;
+export const newFileName = (platform: Platform, stem: string, extension: 'jpg' | 'pdf'): string =>
+  `${platform.now()}-${stem}.${extension}`;
 
 const namesIn = (photos: Photos | null) =>
   photos ? [...photos.originals, ...photos.pictures] : [];
@@ -36,8 +36,9 @@ export const removeUnusedFiles =
 /** Removes what a kill left behind. A fresh file may be a scan that another tab is queueing. */
 export const sweepFiles =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { platform }) => {
-    const isOld = (name: string) => Number.parseInt(name, 10) < platform.now() - millisecondsInDay;
+  async (dispatch, getState, { platform }) => {
+    const before = getState().session.account ? platform.now() - millisecondsInDay : Infinity;
+    const isOld = (name: string) => Number.parseInt(name, 10) < before;
     await dispatch(removeUnusedFiles((await platform.photoFiles.names()).filter(isOld)));
   };
 

@@ -15,7 +15,10 @@ export const downloadPictures =
         const pictures: string[] = [];
         try {
           for (const link of (await api.imageLinks(id)).urls) {
-            const [name, bytes] = [newFileName(platform, 'jpg'), await api.image(link)];
+            const [name, bytes] = [
+              newFileName(platform, platform.newId(), 'jpg'),
+              await api.image(link),
+            ];
             pictures.push(name);
             await platform.photoFiles.write(name, bytes);
           }

@@ -20,9 +20,9 @@ const keepScan =
   (files: readonly ScanFile[]): AppThunk<Promise<string>> =>
   async (dispatch, getState, { platform }) => {
     const id = platform.newId();
-    const copies = files.map((file) => ({
+    const copies = files.map((file, index) => ({
       ...file,
-      name: newFileName(platform, isPdf(file) ? 'pdf' : 'jpg'),
+      name: newFileName(platform, `${id}-${index}`, isPdf(file) ? 'pdf' : 'jpg'),
     }));
     const originals = copies.map(({ name }) => name);
     try {

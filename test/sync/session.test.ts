@@ -29,6 +29,16 @@ function expectWiped({ phone: { storage, files, keychain }, login, state }) {
   expect([files.size, keychain.size, app.selectUser(state)]).toEqual([0, 0, null]);
 }
 
+test('a sign-in is on disk by the time that it shows', async () => {
+  const tablet = await Device.open(server);
+  let onDisk;
+  tablet.app.store.subscribe(() => {
+    if (app.selectUser(tablet.state)) onDisk ??= [...tablet.phone.storage.values.values()].join();
+  });
+  await tablet.run(app.signIn(phone.login));
+  expect(onDisk).toContain(phone.login.email);
+});
+
 describe('tokens', () => {
   test('calls that meet a 401 together share one refresh', async () => {
     const ids = [await phone.scan({ total: 1 }), await phone.scan({ total: 2 })];

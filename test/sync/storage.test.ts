@@ -142,28 +142,33 @@ describe('what cannot be read', () => {
     return device;
   }
 
-  test.each(['receipts/2026-01', 'receipts/open', 'outbox', 'users', 'slices', 'manifest'])(
-    'damage to %s loses no receipt',
-    async (table) => {
-      const device = await deviceWithUnsentWork();
-      const key = keyOf(device, table);
-      const truncated = device.phone.storage.values.get(key).slice(0, -9);
-      device.phone.storage.values.set(key, truncated);
-      await device.restart();
-      expect(device.phone.reported).toHaveLength(1);
-      await device.enter(device.login);
-      await device.restart();
+  test.each([
+    'receipts/2026-01',
+    'receipts/open',
+    'outbox',
+    'photos',
+    'users',
+    'slices',
+    'manifest',
+  ])('damage to %s loses no receipt', async (table) => {
+    const device = await deviceWithUnsentWork();
+    const key = keyOf(device, table);
+    const truncated = device.phone.storage.values.get(key).slice(0, -9);
+    device.phone.storage.values.set(key, truncated);
+    await device.restart();
+    expect(device.phone.reported).toHaveLength(1);
+    await device.enter(device.login);
+    await device.restart();
 
-      for (const { state } of [device, await Device.signedIn(server, device.login)]) {
-        expect(app.selectReceipts(state).map(({ total }) => total)).toEqual([300, 200, 100]);
-      }
-      expect(device.phone.reported).toEqual([]);
-      if (key === MANIFEST_KEY) return;
-      expect(device.phone.storage.values.get(key), 'it is kept').toBe(truncated);
-      await device.run(app.signOut());
-      expect(device.phone.storage.values.has(key)).toBe(false);
-    },
-  );
+    for (const { state } of [device, await Device.signedIn(server, device.login)]) {
+      expect(app.selectReceipts(state).map(({ total }) => total)).toEqual([300, 200, 100]);
+    }
+    expect(device.phone.reported).toEqual([]);
+    if (key === MANIFEST_KEY) return;
+    expect(device.phone.storage.values.get(key), 'it is kept').toBe(truncated);
+    await device.run(app.signOut());
+    expect(device.phone.storage.values.has(key)).toBe(false);
+  });
 
   test.each([
     ['newer_release', (storage) => storage.values.set(MANIFEST_KEY, '{"format":99}')],
