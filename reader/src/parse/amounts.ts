@@ -46,7 +46,7 @@ const MINUS_AFTER = /^\s?€?\s?-(?![-\d])/;
 const LONGEST_TAIL = 8;
 const COLUMN_WIDTH = 0.06;
 const COLUMN_REACH = 0.1;
-const LARGEST: Minor = 99_999_999;
+export const LARGEST_AMOUNT: Minor = 99_999_999;
 
 /** The shapes of a spelt amount, each with the cost of the damage that it supposes. */
 const SHAPES: [shape: RegExp, cost: number][] = [
@@ -55,7 +55,7 @@ const SHAPES: [shape: RegExp, cost: number][] = [
   [/^x*(\d*)\.(\d\d)\d$/, 0.8],
   [/^x*(\d+)[.x]{1,2}(\d\d)x*$/, 1.5],
   [/^x*(\d{0,3})(\d\d)x*$/, 2],
-  [/^x+()\.(\d\d)x*$/, 2],
+  [/^x+()\.(\d\d)x*$/, 3.5],
   [/^x*(\d+)\.(\d)$/, 2.5],
 ];
 
@@ -71,12 +71,14 @@ export function moneyReadings(print: Print, mayHideSign: boolean): Reading[] {
       const cost = spelling.cost + damage;
       readings.push({ value: Number(digits), cost });
       if (mayHideSign && whole.length > 1 && /^\d/.test(spelling.value)) {
-        readings.push({ value: Number(digits.slice(1)), cost: cost + signAsDigitCost });
+        readings.push({ value: Number(digits.slice(1)), cost: cost + signAsDigitCost + damage });
       }
       break;
     }
   }
-  return ranked(readings.filter(({ value, cost }) => value <= LARGEST && Number.isFinite(cost)));
+  return ranked(
+    readings.filter(({ value, cost }) => value <= LARGEST_AMOUNT && Number.isFinite(cost)),
+  );
 }
 
 const spanOf = (match: RegExpExecArray): Span => ({
@@ -89,9 +91,10 @@ const soundSpans = (text: string): Span[] =>
 
 /** Every well-formed amount of a row, as first read. */
 export const valuesIn = (text: string): Minor[] =>
-  soundSpans(text).map(({ start, end }) =>
-    Number(text.slice(start, end).replaceAll('O', '0').replace(/\D/g, '')),
-  );
+  soundSpans(text)
+    .map(({ start, end }) => text.slice(start, end).replaceAll('O', '0'))
+    .filter((number) => !/\d{3}$/.test(number))
+    .map((number) => Number(number.replace(/\D/g, '')));
 
 const endsRow = (print: Print, { end }: Span) =>
   print.text.slice(end).replace(/\s/g, '').length <= LONGEST_TAIL;

@@ -40,7 +40,7 @@ const COUNTRIES: Country[] = [
     currency: 'EUR',
     language: 'es',
     words: phrases(`iva, igic, cif, nif, factura, simplificada, gracias, gràcies, tarjeta, targeta,
-      efectivo, efectiu, cambio, canvi, importe, cuota, fecha, descripción, a pagar, teléfono`),
+      efectivo, efectiu, cambio, canvi, importe, cuota, fecha, a pagar, teléfono`),
     signs: [/\b[ABF]-?\d{8}\b/, /\w\.es\b/],
   },
   IRELAND,

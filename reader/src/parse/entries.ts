@@ -93,3 +93,10 @@ export function entriesOf(rows: readonly RereadRow[], wording?: Wording): Entry[
   reunite(entries);
   return entries;
 }
+
+/** Words with no amount, which may be a product's name or part of it. */
+export const couldName = (entry: Entry): boolean =>
+  !entry.amount &&
+  !entry.nameless &&
+  !is(entry, 'note', 'columns', 'void', 'taxTable') &&
+  (!entry.plain || is(entry, 'department'));

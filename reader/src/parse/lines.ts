@@ -3,9 +3,10 @@ import type { Mills, Minor } from '@capazo/core/money';
 
 import type { Ledger, Posting } from '../reconcile';
 import { applyDiscount } from './discounts';
-import { couldName, type Item } from './items';
+import { couldName } from './entries';
+import type { Item } from './items';
 import type { Layout } from './layout';
-import { best } from './lists';
+import { best, take } from './lists';
 import { nameOf } from './names';
 import { likeness, wordsOf } from './phrases';
 import { concat, leftOf, meanConfidence, pitchOf } from './print';
@@ -77,27 +78,44 @@ const repeatsOf = ({ amount: value }: Draft, footer: readonly Item[], layout: La
     .filter((item) => item.amount.value === value && !item.plain && item.section !== 'list')
     .map((item) => draftOf({ item, effect: 'takes', value, cost: 0 }, layout, true));
 
+/** Takes a voided product off the bill. A saving that the till has not taken back stays on it. */
+function cancel(line: Draft, row: Draft, lines: Draft[]): void {
+  if (line.amount > row.amount) {
+    line.amount -= row.amount;
+    line.quantity -= row.quantity;
+  } else {
+    take(lines, line);
+    if (line.discount > 0) lines.push(asBasketDiscount(line, line.discount));
+  }
+}
+
+/** A saving has no negative quantity, and cannot come before anything was bought. */
+function isRefund({ item }: Draft, lines: readonly Draft[]): boolean {
+  if ([item, ...item.unused].some((row) => is(row, 'refund'))) return true;
+  const negativeQuantity = /^-\d+\s(?!%)/.test(item.entry.label.text);
+  return !item.role && (negativeQuantity || lines.every((line) => line.amount < 0));
+}
+
 /** Enters a row that takes from the bill: a void, a refund or a saving. */
 function deduct(row: Draft, lines: Draft[], layout: Layout, footer: readonly Item[]): void {
   const cancelled = cancelledBy(row, lines);
-  const returned =
-    [row.item, ...row.item.unused].some((one) => is(one, 'refund')) ||
-    (!row.item.role &&
-      (/^-\d/.test(row.item.entry.label.text) || lines.every((line) => line.amount < 0)));
-  if (cancelled?.amount === row.amount && cancelled.discount === 0) {
-    lines.splice(lines.indexOf(cancelled), 1);
-  } else if (cancelled?.amount === row.amount) {
-    Object.assign(cancelled, asBasketDiscount(cancelled, cancelled.discount));
-  } else if (cancelled) {
-    cancelled.amount -= row.amount;
-    cancelled.quantity -= row.quantity;
-  } else if (returned) {
+  if (cancelled) return cancel(cancelled, row, lines);
+  if (isRefund(row, lines)) {
     lines.push({ ...row, quantity: -row.quantity, amount: -row.amount });
-  } else if (
-    ![row, ...repeatsOf(row, footer, layout)].some((one) => applyDiscount(one, lines, layout))
-  ) {
+    return;
+  }
+  const wordings = [row, ...repeatsOf(row, footer, layout)];
+  if (!wordings.some((offer) => applyDiscount(offer, lines, layout))) {
     lines.push(asBasketDiscount(row, row.amount));
   }
+}
+
+/** Enters a row that adds to the bill: a product, or a voided product's saving taken back. */
+function add(row: Draft, lines: Draft[]): void {
+  const last = lines.at(-1);
+  const takenBack = is(row.item, 'discount') && last?.amount === 0 && last.discount === row.amount;
+  if (takenBack) lines.pop();
+  else lines.push(row);
 }
 
 const asBasketDiscount = (row: Draft, discount: Minor): Draft => ({
@@ -133,9 +151,10 @@ export function linesOf({ postings, footer, balanced, total }: Ledger, layout: L
     )
       continue;
     const draft = draftOf(posting, layout, balanced);
+    if (mismatched && lines.length > 0 && effect === 'adds')
+      lines.push(...unpricedAbove(posting, layout));
     if (effect === 'takes') deduct(draft, lines, layout, footer);
-    else
-      lines.push(...(mismatched && lines.length > 0 ? unpricedAbove(posting, layout) : []), draft);
+    else add(draft, lines);
   }
   // The lines do not add up, and nothing says which is at fault.
   const allInDoubt = mismatched && !lines.some((line) => line.uncertain);

@@ -15,3 +15,9 @@ export const shareOf = <T>(items: readonly T[], test: (item: T) => boolean): num
 
 export const median = (values: readonly number[]): number | undefined =>
   values.toSorted((a, b) => a - b)[values.length >> 1];
+
+/** Removes an item from its list, and gives it back. */
+export function take<T>(items: T[], item: T | undefined): T | undefined {
+  if (item !== undefined) items.splice(items.indexOf(item), 1);
+  return item;
+}

@@ -6,6 +6,7 @@ export interface Words {
   letters: string;
   /** The positions in `letters` at which a word starts or ends. */
   breaks: Set<number>;
+  alphabet: number;
 }
 
 export interface Phrase {
@@ -13,7 +14,7 @@ export interface Phrase {
   /** How many wrong, lost or added letters are forgiven. */
   slips: number;
   /** One more than `slips`, so that any match holds at least one of them intact. */
-  pieces: { letters: string; offset: number }[];
+  pieces: { letters: string; offset: number; alphabet: number }[];
   openStart: boolean;
   openEnd: boolean;
 }
@@ -44,13 +45,22 @@ const SHORTEST_LOOSE_PHRASE = 8;
 /** A shorter phrase must be whole words: `cash` is not found in `cashew`. */
 const SHORTEST_INSIDE_WORD = 7;
 
+/** A bit for each letter used, which rules out most phrases without a search. */
+function alphabetOf(letters: string): number {
+  let bits = 0;
+  for (let at = 0; at < letters.length; at++) bits |= 1 << letters.charCodeAt(at);
+  return bits;
+}
+
 export function wordsOf(text: string): Words {
   const words = foldWords(text)
     .replace(/[0q1l58vwm]/g, (char) => TWINS[char] ?? char)
     .split(' ');
+  const letters = words.join('');
   let length = 0;
   return {
-    letters: words.join(''),
+    letters,
+    alphabet: alphabetOf(letters),
     breaks: new Set([0, ...words.map((word) => (length += word.length))]),
   };
 }
@@ -65,10 +75,10 @@ function compile(text: string): Phrase {
   const exact = openStart && letters.length < SHORTEST_LOOSE_PHRASE;
   const slips = exact ? 0 : SLIP_LENGTHS.filter((length) => letters.length >= length).length;
   const cut = (piece: number) => Math.round((piece * letters.length) / (slips + 1));
-  const pieces = Array.from({ length: slips + 1 }, (_, piece) => ({
-    letters: letters.slice(cut(piece), cut(piece + 1)),
-    offset: cut(piece),
-  }));
+  const pieces = Array.from({ length: slips + 1 }, (_, at) => {
+    const piece = letters.slice(cut(at), cut(at + 1));
+    return { letters: piece, offset: cut(at), alphabet: alphabetOf(piece) };
+  });
   return { letters, slips, pieces, openStart, openEnd };
 }
 
@@ -84,6 +94,8 @@ export const phrases = (list: string): Phrase[] => split(list).map((text) => com
 function matchNear({ letters, breaks }: Words, phrase: Phrase, near: number): Match | undefined {
   const { slips, openStart, openEnd } = phrase;
   const { length } = phrase.letters;
+  const window = letters.slice(Math.max(0, near), near + length);
+  if (distance(window, phrase.letters) > 2 * slips) return undefined;
   let closest: Match | undefined;
   for (let start = Math.max(0, near - slips); start <= near + slips; start++) {
     // One stray character at either end is dirt or a currency sign.
@@ -105,6 +117,7 @@ function matchNear({ letters, breaks }: Words, phrase: Phrase, near: number): Ma
 
 export function find(words: Words, phrase: Phrase): Match | undefined {
   for (const piece of phrase.pieces) {
+    if (piece.alphabet & ~words.alphabet) continue;
     let at = words.letters.indexOf(piece.letters);
     for (; at >= 0; at = words.letters.indexOf(piece.letters, at + 1)) {
       const match = matchNear(words, phrase, at - piece.offset);

@@ -1,5 +1,12 @@
 import { LIMITS, type Unit } from '@capazo/core/entities';
-import { costOf, minorToMills, roundHalfAway, type Mills, type Minor } from '@capazo/core/money';
+import {
+  costOf,
+  minorToMills,
+  roundHalfAway,
+  toMills,
+  type Mills,
+  type Minor,
+} from '@capazo/core/money';
 
 import type { Item } from './items';
 import type { Layout } from './layout';
@@ -24,6 +31,7 @@ const LONG_CODE = /^(?=(?:[A-Z]?\d){6})\w+\s/;
 const MISREAD_ONE = /^[^\s\d]\s|^[Il|!](?=\p{Lu})/u;
 const COUNT_LAST = /\s(?:(\d)8|(\d\d?)|[Il])\s?[A-D]?$/;
 const PRICE_COLUMN = /\t\D{0,2}\d+[.,]\d\d\D{0,2}$/;
+const PER_UNIT = /\/\s*(kg|l)\W*$/i;
 const SURE_DIGIT = 0.9;
 
 /** Splits the quantity from the start of a title. `expected` is what the unit price implies. */
@@ -62,65 +70,68 @@ function trailingCount(title: Print) {
   return { name: strip(title, COUNT_LAST), quantity };
 }
 
-/** The figures that end a title, if they are its quantity and price rather than a pack size. */
-function inlineMeasure(title: Print, layout: Layout, amount: Minor) {
+/** A title without the measure in it, and what that measure comes to. */
+interface Figures {
+  title: Print;
+  measure?: Measure;
+  fit?: Fit;
+}
+
+const upTo = (title: Print, end: number) => strip(slice(title, 0, end), /\s+[^\s\dA-WYZ]?$/);
+
+/** Splits off the figures that end a title, if they are its quantity and price and no pack size. */
+function inlineFigures(title: Print, layout: Layout, amount: Minor): Figures {
   const found = measureOf(title);
-  if (!found) return undefined;
-  const perUnit = /\/\s*(kg|l)\W*$/i.test(title.text);
+  if (!found) return { title };
+  const perUnit = PER_UNIT.test(title.text);
   const onlyPrice = layout.quantityColumn === 'before' && !perUnit;
   const measure = onlyPrice ? { factors: found.factors.slice(-1), explicit: false } : found;
-  const fit = fitOf(measure, amount);
   const column = title.text.search(PRICE_COLUMN);
-  if (fit) {
-    const counted = title.text.startsWith(String(fit.quantity));
-    const believable = !fit.divided || fit.quantity === 1 || counted || column >= 0;
-    if (
-      believable &&
-      (fit.quantity !== 1 || /[.,]\d\d\W*$|\d\s+1$/.test(title.text) || !fit.divided)
-    ) {
-      return { measure, fit, start: fit.start };
-    }
+
+  // `COLA 0,50` at 1,50 is one bottle, unless the row starts with a 3 or sets the 0,50 apart.
+  const fit = fitOf(measure, amount);
+  const counted = fit?.quantity === 1 || title.text.startsWith(String(fit?.quantity));
+  if (fit && (!fit.divided || counted || column >= 0)) {
+    return { title: upTo(title, fit.start), measure, fit };
   }
-  if (!perUnit && column < 0) return undefined;
-  const factors = measure.factors.slice(-2).filter(({ start }) => {
-    return perUnit || /\t\D{0,2}$/.test(title.text.slice(0, start));
-  });
-  return { measure: { ...measure, factors }, fit: undefined, start: factors[0]?.start ?? column };
+  if (!perUnit && column < 0) return { title };
+
+  const factors = measure.factors
+    .slice(-2)
+    .filter(({ start }) => perUnit || /\t\D{0,2}$/.test(title.text.slice(0, start)));
+  return { title: upTo(title, factors[0]?.start ?? column), measure: { ...measure, factors } };
 }
 
-function figuresOf(item: Item, layout: Layout, amount: Minor) {
+function figuresOf(item: Item, layout: Layout, amount: Minor): Figures {
   const title = strip(item.title, layout.lead ?? LONG_CODE);
-  if (item.measure) return { title, measure: item.measure, fit: fitOf(item.measure, amount) };
-  const inline = inlineMeasure(title, layout, amount);
-  if (!inline) return { title };
-  return { ...inline, title: strip(slice(title, 0, inline.start), /\s+[^\s\d]?$/) };
+  const { measure } = item;
+  return measure
+    ? { title, measure, fit: fitOf(measure, amount) }
+    : inlineFigures(title, layout, amount);
 }
 
-const impliedCount = (fit?: Fit) => fit && (Number.isInteger(fit.quantity) ? fit.quantity : 1);
+/** Splits the quantity column, if there is one, from a title. */
+function countOf({ title, fit }: Figures, item: Item, layout: Layout) {
+  const stillThere = item.measure !== undefined || !fit || fit.divided;
+  if (layout.quantityColumn === 'after' && stillThere) return trailingCount(title);
+  // A weighed product counts as one.
+  const implied = fit && (Number.isInteger(fit.quantity) ? fit.quantity : 1);
+  const leads = layout.quantityColumn === 'before' || fit?.divided;
+  return leadingCount(title, item, layout, leads ? implied : undefined);
+}
 
 /** Works out a product's name, quantity and unit price, supposing that it cost `amount`. */
 export function pricingOf(item: Item, layout: Layout, amount: Minor): Pricing {
-  const figures: { title: Print; measure?: Measure; fit?: Fit } = figuresOf(item, layout, amount);
-  const { title, measure, fit } = figures;
-  const countedTwice = fit?.divided || layout.quantityColumn === 'before';
-  const { name, quantity: counted } =
-    layout.quantityColumn === 'after' && (item.measure || !fit || fit.divided)
-      ? trailingCount(title)
-      : leadingCount(title, item, layout, countedTwice ? impliedCount(fit) : undefined);
-
-  const printed = measure && !fit ? asPrinted(measure) : {};
-  const stated = printed.unitPrice || measure?.explicit || measure?.unit ? printed.quantity : 0;
-  const quantity = Math.min(fit?.quantity ?? (stated || counted || 1), LIMITS.quantity);
-  const price =
-    printed.unitPrice && costOf(quantity, printed.unitPrice) === amount
-      ? printed.unitPrice
-      : fit?.unitPrice;
-  const weighed = !Number.isInteger(quantity);
-  return {
-    name,
-    quantity,
-    unit: weighed || item.measure ? (measure?.unit ?? (weighed ? 'kg' : 'each')) : 'each',
-    unitPrice: price ?? roundHalfAway(minorToMills(amount) / quantity),
-    agrees: price ? true : printed.unitPrice ? false : undefined,
-  };
+  const figures = figuresOf(item, layout, amount);
+  const { measure, fit } = figures;
+  const { name, quantity: counted } = countOf(figures, item, layout);
+  const printed = fit ?? (measure && asPrinted(measure));
+  const quantity = Math.min(printed?.quantity || counted || 1, LIMITS.quantity);
+  const price = printed?.unitPrice;
+  const agrees = price === undefined ? undefined : !!fit || costOf(quantity, price) === amount;
+  const unit = Number.isInteger(quantity)
+    ? (item.measure?.unit ?? 'each')
+    : (measure?.unit ?? 'kg');
+  const unitPrice = agrees && price ? price : roundHalfAway(minorToMills(amount) / quantity);
+  return { name, quantity, unit, unitPrice: Math.min(unitPrice, toMills(LIMITS.amount)), agrees };
 }

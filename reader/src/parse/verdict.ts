@@ -30,6 +30,8 @@ const ADVERT_WORDS = phrases(`menu, starters, mains, main courses, sides, desser
 
 type Sign = [present: unknown, worth: number];
 
+/** A quantity of one before the name, or a tax class after the amount. */
+const TILL_COLUMN = /^1\s|[.,]\d\d\s?[A-D]$/;
 const ENOUGH = 4;
 const MOST_WORDS = 3;
 const CONTRARY_WORD = -1.5;
@@ -47,10 +49,10 @@ const isTidy = ({ item: { amount, entry }, name }: Draft) =>
   entry.row.height < LARGE_PRINT;
 
 /** Products one under another, with their amounts in a column and little else between them. */
-function isTillList({ lines, chain, stamp }: Receipt): boolean {
-  const shortest = chain || stamp?.time ? SHORTEST_HEADED_LIST : SHORTEST_LIST;
+function isTillList({ lines, chain, stamp }: Receipt, columns: boolean): boolean {
+  const shortest = chain || stamp?.time || columns ? SHORTEST_HEADED_LIST : SHORTEST_LIST;
   const rows = (lines.at(-1)?.item.entry.index ?? 0) - (lines[0]?.item.entry.index ?? 0);
-  return lines.filter(isTidy).length >= Math.max(shortest, 0.7 * lines.length, 0.3 * rows);
+  return lines.filter(isTidy).length >= Math.max(shortest, 0.6 * lines.length, 0.3 * rows);
 }
 
 /** A menu rounds its prices, writes its dishes out, and sells nothing twice or by weight. */
@@ -60,7 +62,11 @@ const signsOfList = (lines: Draft[]): Sign[] => [
   [shareOf(lines, ({ name }) => name === name.toUpperCase()) > 0.7, 1],
   [shareOf(lines, ({ amount }) => amount < SMALL_PRICE) > 0.5, 0.5],
   [new Set(lines.map(({ name, amount }) => name + amount)).size < lines.length, 1],
-  [lines.some(({ item, discount }) => item.measure?.explicit || discount > 0), 1.5],
+  [
+    lines.some(({ item, unit, discount }) => item.measure?.explicit || unit === 'kg' || discount),
+    1.5,
+  ],
+  [shareOf(lines, ({ item }) => TILL_COLUMN.test(item.entry.print.text)) > 0.5, 2],
 ];
 
 /**
@@ -74,6 +80,7 @@ export function isReceipt(receipt: Receipt): boolean {
 
   const closed = entries.some((entry) => isPlainly(entry, 'due', 'total'));
   if (lines.length === 0 && !ledger.total && !closed) return false;
+  const columns = entries.some((entry) => is(entry, 'columns'));
   const totalled = ledger.total?.item.role !== undefined;
   const said = (list: typeof TILL_WORDS) => Math.min(countMentions(page.words, list), MOST_WORDS);
   const signs: Sign[] = [
@@ -83,9 +90,9 @@ export function isReceipt(receipt: Receipt): boolean {
     [totalled && lines.length > 0, 1],
     [paid && (closed || lines.length > 0), 2],
     [chain, 1.5],
-    [stamp, stamp?.time ? 1.5 : 0.5],
-    [entries.some((entry) => is(entry, 'columns')), 1],
-    ...(isTillList(receipt) ? signsOfList(lines) : []),
+    [stamp, stamp?.time ? 2 : 0.5],
+    [columns, 1],
+    ...(isTillList(receipt, columns) ? signsOfList(lines) : []),
     [true, said(TILL_WORDS)],
     [true, said(LIST_WORDS) * CONTRARY_WORD * (stamp?.time ? 1 : 3)],
     [!ledger.balanced || lines.length < 2, said(ADVERT_WORDS) * CONTRARY_WORD],

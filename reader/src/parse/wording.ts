@@ -69,7 +69,8 @@ export const WORDING = {
   void: `*item cancelled*, *item is cancelled*, cancelled item*, cancelled, void, item void*,
     voided item*, line void, error correct*, anulacion*, anulado, anullacio*, linea anulada, storno`,
   /** The headings over the products. */
-  columns: `*description*, qty*, item price*, item qty*, your items, *descripcio*, articulo,
+  columns: `*description*, qty*, qty item*, *price total, *price amount, *precio total, *pvp total,
+    item price*, item qty*, your items, *descripcio*, articulo,
     cant articulo*, *kg articulo*, uds articulo*, articulo cant*, articulo importe, article quant*,
     concepto*, *cantidad precio*, *precio importe, *pvp importe, *preu import, productos vendidos*,
     products sold*, descrizione*, omschrijving*, designation*`,

@@ -36,9 +36,10 @@ interface Path {
 }
 
 /** With enough unlikely readings any sum can be reached, so that reaching it proves nothing. */
-const BUDGET = 6;
+const BUDGET = 5;
 /** Lines a few cents out raise no warning, so there it is worth trying unlikelier readings. */
 const NEAR_MISS_BUDGET = 8;
+const UNLABELLED_BUDGET = 1;
 const UNBALANCED_COST = 7;
 /** Two explanations closer than this cannot be told apart. */
 const CLEAR_MARGIN = 0.8;
@@ -75,9 +76,11 @@ function advance(paths: readonly Path[], options: readonly Option[]): Path[] {
   return [...next.values()].sort((a, b) => a.cost - b.cost).slice(0, MOST_PATHS);
 }
 
-function pathTo(total: Minor, paths: readonly Path[]): Path | undefined {
+function pathTo({ value: total, item }: Claim, paths: readonly Path[]): Path | undefined {
   const path = paths.find(({ sum }) => sum === total);
   if (!path?.step || (total === 0 && path.products === 0)) return undefined;
+  // Only the sum says that such a row is the total, and so the sum must need no repair.
+  if (!item.role) return path.cost <= UNLABELLED_BUDGET ? path : undefined;
   if (Math.abs((paths[0]?.sum ?? 0) - total) <= MISMATCH_TOLERANCE) return path;
   return path.cost <= BUDGET && path.rival - path.cost >= CLEAR_MARGIN ? path : undefined;
 }
@@ -102,7 +105,7 @@ export function reconcile(
     stages.push(advance(stages.at(-1) ?? [], options));
 
   const outcomes = claimsOf(items, subtotalMayStand)
-    .map((total) => ({ total, path: pathTo(total.value, stages[total.end] ?? []) }))
+    .map((total) => ({ total, path: pathTo(total, stages[total.end] ?? []) }))
     .filter(({ total, path }) => path ?? total.stated);
   const { total, path } =
     best(

@@ -1,4 +1,4 @@
-import type { Minor } from '@capazo/core/money';
+import { sumOf, type Minor } from '@capazo/core/money';
 
 import type { Item } from '../parse/items';
 import type { Layout } from '../parse/layout';
@@ -28,14 +28,20 @@ const DISAGREEMENT_COST = 4;
 /** Above this, a price is the less likely the higher it is. */
 const ORDINARY_PRICE: Minor = 600;
 
+const hasOfferWords = ({ entry }: Item) => OFFER_WORDS.test(entry.label.text);
+
 export const changeOf = ({ effect, value }: Option): Minor => SIGNS[effect] * value;
 
-function effectsOfNegative(item: Item): Effects {
+/** `sumsOthers`: it equals all the other savings together, and so may be their sum. */
+function effectsOfNegative(item: Item, sumsOthers: boolean): Effects {
   if (isPlainly(item, 'due', 'total', 'subtotal', 'change')) return { none: 0 };
   if (is(item, 'tender', 'tax') && item.section !== 'list') return { none: 0, takes: 1 };
-  // Some tills repeat a saving after the total, and a speck can pass for a minus.
-  if (item.section === 'tally') return { takes: 0, none: 1.5 };
-  return item.role || item.voided ? { takes: 0, none: 3 } : { takes: 0, none: 3, adds: 3 };
+  if (sumsOthers) return { takes: 0, none: 1 };
+  // Some tills list savings that the prices already include.
+  if (item.section === 'tally' || item.amount.astray) return { takes: 0, none: 2 };
+  const isOffer = item.role || item.voided || item.section === 'offers' || hasOfferWords(item);
+  // A speck can pass for a minus.
+  return isOffer ? { takes: 0 } : { takes: 0, adds: 2.5 };
 }
 
 function effectsOfPlain(item: Item): Effects {
@@ -46,8 +52,8 @@ function effectsOfPlain(item: Item): Effects {
   return item.section === 'list' ? { none: 0, adds: 3 } : { none: 0 };
 }
 
-/** `amidProducts`: there is a product after it, and no total yet. */
-function effectsOfPositive(item: Item, amidProducts: boolean): Effects {
+/** `outside`: how many items it stands above the first clear product or below the last. */
+function effectsOfPositive(item: Item, outside: number): Effects {
   const { amount, section, title } = item;
   if (item.plain) return effectsOfPlain(item);
   if (item.voided) return { takes: 0, adds: 1, none: 1 };
@@ -56,16 +62,18 @@ function effectsOfPositive(item: Item, amidProducts: boolean): Effects {
     return section === 'list' ? { adds: 0, takes: 0.3, none: 1 } : { takes: 0, none: 0.5, adds: 1 };
   }
   if (item.role && !is(item, 'charge')) {
-    return amidProducts ? { adds: 0, none: 1 } : { none: 0, adds: 0.5 };
+    return outside === 0 ? { adds: 0, none: 1 } : { none: 0, adds: 0.5 };
   }
   if (section === 'tally') {
     return amount.astray || !title.text ? { none: 0, adds: 1 } : { adds: 0, takes: 1, none: 0.5 };
   }
+  const doubts = [amount.astray, !amount.sound, !title.text || !isLegible(title)].filter(Boolean);
   if (!amount.sound || !title.text) {
-    return amidProducts && !amount.astray ? { adds: 0, none: 1 } : { none: 0, adds: 0.5 };
+    const strangeness = outside + doubts.length - 1;
+    return strangeness > 0 ? { none: 0, adds: strangeness } : { adds: 0, none: 2 };
   }
-  if (amount.astray || !isLegible(title)) return { adds: 0, none: 1 };
-  return OFFER_WORDS.test(title.text) ? { adds: 0, takes: 1.5 } : { adds: 0 };
+  if (doubts.length > 0) return { adds: 0, none: amount.astray ? 0.7 : 2 };
+  return hasOfferWords(item) ? { adds: 0, takes: 1.5 } : { adds: 0 };
 }
 
 /** A product's readings, weighed by how usual the price is and by its quantity and unit price. */
@@ -85,18 +93,21 @@ function productReadings(item: Item, layout: Layout): Reading[] {
 export function optionsOf(items: readonly Item[], layout: Layout): Option[][] {
   const isListed = (item: Item) => item.section === 'list' && !item.role && item.amount.sound;
   const [first, last] = [items.findIndex(isListed), items.findLastIndex(isListed)];
-  const itemised = items.some(
+  const savings = items.filter(
     (item) => item.amount.negative && item.section !== 'foot' && !is(item, 'savings', 'tender'),
   );
+  const saved = sumOf(savings, (item) => item.amount.value);
   const effectsOf = (item: Item, at: number): Effects => {
-    const { negative } = item.amount;
+    const { negative, value } = item.amount;
     if (item.section === 'head' || item.section === 'foot') {
       return { none: 0, [negative ? 'takes' : 'adds']: is(item, 'tax', 'taxTable') ? 1 : 2 };
     }
     if (is(item, 'savings') && (item.plain || item.section !== 'list')) {
-      return itemised || !negative ? { none: 0, takes: 0.5 } : { takes: 0, none: 0.5 };
+      return saved > 0 || !negative ? { none: 0, takes: 0.5 } : { takes: 0, none: 0.5 };
     }
-    return negative ? effectsOfNegative(item) : effectsOfPositive(item, first <= at && at <= last);
+    return negative
+      ? effectsOfNegative(item, saved === 2 * value)
+      : effectsOfPositive(item, first < 0 ? 0 : Math.max(0, first - at, at - last));
   };
 
   return items.map((item, at) =>

@@ -1,0 +1,45 @@
+import type { Item } from './items';
+import { is, isPlainly, type Caption } from './roles';
+
+/**
+ * The parts of a receipt, in order: above the column headings, the products, under a heading of
+ * savings, after a total, and from the payment or tax table on.
+ */
+export type Section = 'head' | 'list' | 'offers' | 'tally' | 'foot';
+
+/** With more products than this above them, headings are those of a later page or table. */
+const MOST_AMOUNTS_IN_HEAD = 2;
+
+export const isClearProduct = ({ plain, amount, title }: Item): boolean =>
+  !plain && amount.sound && !amount.negative && title.text !== '';
+
+function sectionAfter(section: Section, row: Caption, priced: boolean): Section {
+  if (section === 'foot' || (priced && isPlainly(row, 'tender', 'change'))) return 'foot';
+  if (is(row, 'taxTable') && (row.plain || !priced)) return 'foot';
+  if (isPlainly(row, 'savings') && !priced) return 'offers';
+  return isPlainly(row, 'due', 'total', 'subtotal') ? 'tally' : section;
+}
+
+function listStart(items: readonly Item[]): number {
+  const headed = items.findIndex(({ unused }) => unused.some((row) => is(row, 'columns')));
+  const head = items.slice(0, Math.max(0, headed));
+  const firstProduct = head.findIndex(isClearProduct);
+  const totalled = firstProduct >= 0 && head.slice(firstProduct).some((item) => item.plain);
+  return totalled || head.filter(isClearProduct).length > MOST_AMOUNTS_IN_HEAD ? 0 : head.length;
+}
+
+export function markSections(items: readonly Item[]): void {
+  const start = listStart(items);
+  for (const item of items.slice(0, start)) item.section = 'head';
+
+  // Apps put the total and the payment above the first product, where they close nothing.
+  const first = items.findIndex((item, at) => at >= start && !item.plain && item.amount.sound);
+  let section: Section = 'list';
+  for (const item of first < 0 ? [] : items.slice(first + 1)) {
+    for (const row of item.unused) section = sectionAfter(section, row, false);
+    item.section = section;
+    // Products can go on after a subtotal, and even after a balance.
+    const resumes = !item.role && isClearProduct(item) && !item.amount.astray;
+    section = section === 'tally' && resumes ? 'list' : sectionAfter(section, item, true);
+  }
+}
