@@ -38,6 +38,9 @@ const NUMBER =
   /(?:\d+|(?<!\p{L})[OoIl](?=[.,]))(?: ?[.,:;] ?\d(?: \d(?![\d.,])|[\dO]*))?|(?<![\p{L}.])[.,]\d+/gu;
 const MEASURE_WORDS =
   /(?<!\p{L})(?:precio\s*unitario|preu\s*unitari|x?(?:euros?|eur|gbp|chf|usd)|each|kgs?x?|kilos?|lbs?|litr[eo]s?|ltrs?|u[dn]s?x?|unid(?:ad(?:es)?)?|unitats?|stk|pcs|net|per|qty|peso|pvp)(?!\p{L})/giu;
+const WORD = /\p{L}[\p{L}0]0?\p{L}|\p{L}{2}[ ./&]+\p{L}{2}/u;
+/** Such as `7UP`, `J2O` or `M&M`, at the start of a row or after its quantity. */
+const SHORT_NAME = /^(?:\d+\s)?(?:\d?[A-WYZ]{2}|[A-WYZ][\d&][A-WYZ])(?![\d.,]*[.,]\d)/;
 const OPERATOR = /[@×]|(?<![a-fh-mo-z])[x*](?!\p{L})|\/\s*(?:k|l|u)|each|unitari/iu;
 const UNIT_PATTERNS: [Unit, RegExp][] = [
   ['kg', /(?<!\p{L})(?:k[gq9]|kilo)/iu],
@@ -55,8 +58,10 @@ const LEFT_OVER_COST = 0.5;
 const HIGHEST_FIT_COST = 5;
 
 /** Holds figures, units and signs, but nothing that could name a product. */
-export const isNameless = (text: string): boolean =>
-  !/\p{L}{3}|\p{L}{2}[ ./&]+\p{L}{2}/u.test(text.replace(MEASURE_WORDS, '#'));
+export function isNameless(text: string): boolean {
+  const rest = text.replace(MEASURE_WORDS, '#');
+  return !WORD.test(rest) && !SHORT_NAME.test(rest);
+}
 
 function factorOf(print: Print, start: number, explicit: boolean): Factor {
   const spellings = spellingsOf(print);
@@ -163,10 +168,13 @@ export function fitOf({ factors, unit }: Measure, amount: Minor): Fit | undefine
 const isWeight = ({ text }: Factor) => /[.,] ?\d{3}/.test(text);
 
 /** A measure at its face value, for when no amount bears it out. */
-export function asPrinted({ factors }: Measure): { quantity?: number; unitPrice?: Mills } {
+export function asPrinted({ factors, explicit, unit }: Measure): {
+  quantity?: number;
+  unitPrice?: Mills;
+} {
   const [last, previous] = factors.toReversed();
   if (last && (isWeight(last) || !last.prices[0]) && !previous?.text.match(/[.,]/)) {
-    return { quantity: last.quantities[0]?.value };
+    return explicit || unit || isWeight(last) ? { quantity: last.quantities[0]?.value } : {};
   }
   const [counted, priced] = last?.prices[0] ? [previous, last] : [last, previous];
   return { quantity: counted?.quantities[0]?.value, unitPrice: priced?.prices[0]?.value };
