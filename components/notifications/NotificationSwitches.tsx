@@ -19,8 +19,7 @@ export function NotificationSwitches() {
   const { permission, ask } = usePushPermission();
   if (!user) return null;
 
-  const isDenied = permission === 'denied';
-  const isOn = user.notifyEnabled && !isDenied;
+  const isOn = user.notifyEnabled && permission !== 'denied';
   const switchAll = (notifyEnabled: boolean) => {
     if (notifyEnabled !== user.notifyEnabled) change({ notifyEnabled });
     if (notifyEnabled) ask();
@@ -35,7 +34,7 @@ export function NotificationSwitches() {
           onChange={switchAll}
         />
       </ListGroup>
-      {(isOn || isDenied) && <PermissionNotice permission={permission} ask={ask} />}
+      {user.notifyEnabled && <PermissionNotice permission={permission} ask={ask} />}
       <ListGroup>
         {TYPES.map((type) => (
           <SwitchRow

@@ -49,7 +49,9 @@ export const keepRewardsCurrent =
 
     function refreshAfter(wait: number): void {
       clearTimeout(timer);
-      timer = setTimeout(refresh, wait + SETTLE_MS);
+      // The first look is silent, so it must be over before the user can earn anything.
+      const isFirstLook = getState().rewards.highestLevel === 0;
+      timer = setTimeout(refresh, isFirstLook ? wait : wait + SETTLE_MS);
     }
 
     function refresh(): void {

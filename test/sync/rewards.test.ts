@@ -124,6 +124,15 @@ describe('celebrations', () => {
     expect(shopper.celebrated).toEqual(['first_scan', 2]);
   });
 
+  test('a receipt saved moments after registering is celebrated', async () => {
+    const shopper = await join();
+    await shopper.does(signOut());
+    await shopper.enter();
+    await vi.advanceTimersByTimeAsync(100);
+    await shopper.saves();
+    expect(shopper.celebrated).toEqual(['first_scan']);
+  });
+
   test('what a sync brings is awarded in silence', async () => {
     const other = await Device.signedIn(server);
     const early = await join({ login: other.login });

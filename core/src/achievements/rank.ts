@@ -20,7 +20,7 @@ export function rankOf({ receipts, days, badges }: Record<PointSource, number>):
   return { points, level: reached.at(-1) ?? 1 };
 }
 
-export interface NextRank {
+interface NextRank {
   level: Level;
   pointsToGo: number;
   /** How much of the way from the present level is done, from 0 to 1. */

@@ -19,7 +19,7 @@ export interface LocalClock {
   instantAt(localTime: WallClock): Instant;
 }
 
-export interface Situation {
+interface Situation {
   preferences: NotifyPreferences;
   activeDays: readonly Day[];
   tips: readonly Tip[];
@@ -50,7 +50,7 @@ function savings({ tips, sent }: Situation, clock: LocalClock): Notification[] {
   return [...todays, ...tipOn(tomorrow, morning, [...sent, ...todays])];
 }
 
-export interface Plan {
+interface Plan {
   /** What was scheduled and has come due since. The system has shown these already. */
   delivered: Notification[];
   /** What was scheduled and no longer applies. */
