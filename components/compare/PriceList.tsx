@@ -1,5 +1,4 @@
 import { isCheapest, lacksSize, type Ranking, type StorePrice } from '@capazo/core/compare';
-import type { ReactNode } from 'react';
 
 import { Stack } from '@/components/ui';
 
@@ -12,7 +11,6 @@ interface PriceListProps {
   ranking: Ranking;
   prices: readonly StorePrice[];
   brief?: boolean;
-  renderAction?: (price: StorePrice) => ReactNode;
 }
 
 function noteFor(price: StorePrice, ranking: Ranking): PriceNote | undefined {
@@ -22,7 +20,7 @@ function noteFor(price: StorePrice, ranking: Ranking): PriceNote | undefined {
   return lacksSize(price) ? 'sizeNeeded' : 'notCompared';
 }
 
-export function PriceList({ ranking, prices, brief, renderAction }: PriceListProps) {
+export function PriceList({ ranking, prices, brief }: PriceListProps) {
   return (
     <Stack gap="xxs">
       {prices.map((price, place) => (
@@ -32,9 +30,7 @@ export function PriceList({ ranking, prices, brief, renderAction }: PriceListPro
           price={price}
           note={noteFor(price, ranking)}
           brief={brief && prices.length > SHORT_LIST && !isCheapest(price, ranking)}
-        >
-          {renderAction?.(price)}
-        </PriceRow>
+        />
       ))}
     </Stack>
   );

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OtherCurrencyNote } from '@/components/analytics/OtherCurrencyNote';
-import { Stack, Text } from '@/components/ui';
+import { ListCell, Stack, Text } from '@/components/ui';
 import { space } from '@/constants/scales';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
@@ -87,6 +87,7 @@ export function RegularList() {
       renderItem={renderRow}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.product.id)}
       getItemType={(row) => typeof row}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListFooterComponent={<View style={styles.row}>{footer}</View>}
       maintainVisibleContentPosition={KEEP_OFFSET}

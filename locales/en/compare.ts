@@ -108,8 +108,7 @@ export const compare = {
   },
   size: {
     prompt: 'Add the pack size to compare',
-    add: 'Add size',
-    change: 'Change size',
+    at: 'Size at {{store}}',
     forget: 'Remove size',
     title: 'Pack size',
     question: 'How much is in “{{name}}”, {{price}} at {{store}}? You only need to say once.',

@@ -122,8 +122,7 @@ export const compare: typeof english = {
   },
   size: {
     prompt: 'Añade el tamaño para comparar',
-    add: 'Añadir tamaño',
-    change: 'Cambiar tamaño',
+    at: 'Tamaño en {{store}}',
     forget: 'Quitar tamaño',
     title: 'Tamaño del envase',
     question: '¿Cuánto trae «{{name}}», a {{price}} en {{store}}? Basta con decirlo una vez.',

@@ -54,7 +54,7 @@ test('a wide gap asks for the size, and then the larger pack can win', async ({ 
   await enter(rivals(item('OLIVE OIL', 2.5), item('OLIVE OIL 1L', 8)));
   await openTab(page, 'Compare');
   await openProduct(page, 'Add the pack size');
-  await button(page, 'Add size: Tesco').click();
+  await button(page, 'Size at Tesco').click();
   await field(page, 'Amount').fill('0');
   await button(page, 'Save').click();
   await expect(page.getByText('Enter a number above zero.')).toBeVisible();

@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartCard } from '@/components/charts/ChartCard';
-import { Chip } from '@/components/ui';
+import { Chip, Inline } from '@/components/ui';
 import { useShowMore } from '@/hooks/useShowMore';
 import { useStoreLookup } from '@/hooks/useStoreLookup';
 
@@ -29,19 +29,17 @@ export function LatestPrices({ profile }: { profile: ProductProfile }) {
   const { shown, more } = useShowMore(prices, FIRST_ROWS);
   if (prices.length === 0) return null;
 
-  const sizeChip = (price: StorePrice) => {
-    if (!takesSize(price)) return null;
-    const text = t(price.size ? 'compare.size.change' : 'compare.size.add');
-    return (
+  const sizeChips = shown
+    .filter(takesSize)
+    .map((price) => (
       <Chip
+        key={price.storeId}
         icon={price.size ? 'pencil-outline' : 'plus'}
-        text={text}
-        label={`${text}: ${lookUp(price.storeId).name}`}
+        text={t('compare.size.at', { store: lookUp(price.storeId).name })}
         state={!price.size && unranked.length > 0 ? 'missing' : 'plain'}
         onPress={() => setSizing(price)}
       />
-    );
-  };
+    ));
   const someSize = prices.find((price) => price.size)?.size;
   const hint = t(`compare.product.comparedBy.${verdict?.cheapest.basis ?? 'nothing'}`, {
     days: RECENT_DAYS,
@@ -49,8 +47,13 @@ export function LatestPrices({ profile }: { profile: ProductProfile }) {
 
   return (
     <ChartCard title={t('compare.product.latest')} hint={hint}>
-      <PriceList ranking={profile} prices={shown} renderAction={sizeChip} />
+      <PriceList ranking={profile} prices={shown} />
       {more}
+      {sizeChips.length > 0 && (
+        <Inline wrap style={{ rowGap: 0 }}>
+          {sizeChips}
+        </Inline>
+      )}
       {sizing && (
         <SizeSheet
           productId={sizeKeeperId(product, sizing)}

@@ -22,8 +22,9 @@ export function latestSpendingDay(
   purchases: readonly Purchase[],
   { currency, today }: Viewpoint,
 ): Day | null {
-  const own = purchases.filter((purchase) => purchase.currency === currency);
-  const candidates = own.length > 0 ? own : purchases;
+  const reachable = purchasesIn(purchases, BROWSABLE);
+  const own = reachable.filter((purchase) => purchase.currency === currency);
+  const candidates = own.length > 0 ? own : reachable;
   const latest = candidates.find((each) => dayOf(each.purchasedAt) <= today) ?? candidates[0];
   return latest ? dayOf(latest.purchasedAt) : null;
 }

@@ -1,7 +1,6 @@
 import { groups } from 'd3-array';
 
 import { isWithin, type Viewpoint } from '../analytics';
-import type { Product } from '../entities';
 import { sumOf } from '../money';
 import { canonicalProductId, correctionId } from '../products';
 import type { Purchase } from '../receipts';

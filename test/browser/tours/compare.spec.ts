@@ -53,14 +53,14 @@ tour('compare with questions for the user', async ({ page, enter, country, t, sh
   await page.getByText(t('compare.size.prompt')).click();
   await card(page, t('compare.product.latest')).waitFor();
   await shot('product-needs-size');
-  await page.getByRole('button', { name: t('compare.size.add') }).click();
+  await button(page, t('compare.size.at', { store: 'Aldi' })).click();
   await button(page, t('common.save')).click();
   await shot('product-size');
 
   await button(page, t('common.close')).click();
   await button(page, t('common.back')).click();
   await button(page, t('compare.suggest.yes')).click();
-  await scrollTo(screen(page).getByText(t('compare.hero.label')));
+  await screen(page).getByTestId('compare-saving').waitFor();
   await shot('compare-merged');
   await screen(page).getByTestId('cheapest-price').click();
   await shot('product-per-item');
