@@ -3,10 +3,11 @@ import JSZip from 'jszip';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
+import { renderPdf } from '../../dev/receipts/pdf';
 import { renderReceipt } from '../../dev/receipts/render';
 import { Client, refusal, signUp } from './support/client';
 import { filesHolding, tempFolder, uploadedFiles } from './support/folders';
-import { at, DAY, MINUTE, pdf, photo, TILL_ROWS, wireReceipt } from './support/samples';
+import { at, DAY, MINUTE, photo, TILL_ROWS, wireReceipt } from './support/samples';
 import { eventually, holdNextCall, serverWithUser } from './support/server';
 
 async function withLinks(options?) {
@@ -134,7 +135,7 @@ describe('with the real reader', () => {
 
   it('shows a PDF as a picture for each page, and exports it as the one file that it was', async () => {
     const { user } = await serverWithUser({ reader });
-    const file = pdf([TILL_ROWS, ['Thank you for shopping with us']]);
+    const file = renderPdf([{ rows: TILL_ROWS }, { rows: ['Thank you for shopping with us'] }]);
     const { body } = await user.upload(file);
     expect(body.total).toBe(5.45);
     const pages = await Promise.all(
@@ -147,7 +148,7 @@ describe('with the real reader', () => {
 
   it('refuses an eleven-page PDF for free', async () => {
     const { user } = await serverWithUser({ reader });
-    expect(await user.upload(pdf(Array(11).fill(TILL_ROWS)))).toMatchObject(
+    expect(await user.upload(renderPdf(Array(11).fill({ rows: TILL_ROWS })))).toMatchObject(
       refusal(413, 'too_many_pages'),
     );
     expect(await user.scansLeft()).toBe(10);

@@ -1,5 +1,6 @@
 import type { Allowance } from '@capazo/core/api';
 import { LIMITS, type Receipt } from '@capazo/core/entities';
+import { isEdited } from '@capazo/core/sync';
 import { addDays, instantOf, type Day, type Instant } from '@capazo/core/time';
 import { tz } from '@date-fns/tz';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
@@ -55,8 +56,7 @@ export function refundScan({ usage, scans }: Context, scan: ScanKey): void {
 
 /** Acts on the user's answer to a duplicate warning: discarding refunds, keeping does not. */
 export function settleDuplicate(context: Context, receipt: Receipt): void {
-  const kept = receipt.state === 'confirmed';
-  if (!kept && !receipt.deleted) return;
+  if (!isEdited(receipt)) return;
   const wasRefundable = context.scans.closeRefund.run(receipt).changes > 0;
-  if (wasRefundable && !kept) refundScan(context, receipt);
+  if (wasRefundable && receipt.state !== 'confirmed') refundScan(context, receipt);
 }

@@ -3,6 +3,8 @@ import { LIMITS, UNEDITED, userSchema, type Receipt } from '@capazo/core/entitie
 import {
   admittedStamp,
   COLLECTIONS,
+  decodeRecord,
+  isEdited,
   isUnread,
   stampAfter,
   type Collection,
@@ -19,7 +21,7 @@ import { ApiError } from '../errors';
 import { invalidRequest, validated } from '../http/input';
 import { settleDuplicate } from '../scans/allowance';
 import type { StoredRecord } from './queries';
-import { fromBody, SCHEMAS, toBody, userOf, writeRecord } from './records';
+import { fromBody, toBody, userOf, writeRecord } from './records';
 
 type Outcome = Pick<PushResult, 'status' | 'updatedAt' | 'error'>;
 
@@ -70,7 +72,7 @@ function receiptStampToBeat(sent: Receipt, stored: StoredRecord): Instant | null
   const storedIsUnread = () => isUnread(fromBody('receipts', stored.body));
   if (isUnread(sent)) return storedIsUnread() ? stored.updatedAt : null;
   // No edit is older than the receipt that it changed. Such a stamp marks a stale copy.
-  const isEdit = (sent.deleted || sent.state === 'confirmed') && sent.updatedAt >= sent.createdAt;
+  const isEdit = isEdited(sent) && sent.updatedAt >= sent.createdAt;
   return isEdit || storedIsUnread() ? (stored.editedAt ?? UNEDITED) : stored.updatedAt;
 }
 
@@ -97,10 +99,10 @@ function apply(context: Context, userId: string, collection: Collection, sent: u
       case 'users':
         return offerPreferences(context, userId, sent);
       case 'receipts':
-        return offerReceipt(context, userId, SCHEMAS.receipts.parse(sent));
+        return offerReceipt(context, userId, decodeRecord(collection, sent));
       default:
         return offer(context, userId, collection, {
-          ...SCHEMAS[collection].parse(sent),
+          ...decodeRecord(collection, sent),
           userId,
         });
     }

@@ -1,17 +1,14 @@
 import type { Catalogue, User } from '@capazo/core/entities';
-import { RECORD_SCHEMAS, type Collection, type RecordOf } from '@capazo/core/sync';
-import type { z } from 'zod';
+import { decodeRecord, encodeRecord, type Collection, type RecordOf } from '@capazo/core/sync';
 
 import type { Tables } from '../context';
 import { accountDeleted } from '../errors';
 
-export const SCHEMAS: { [C in Collection]: z.ZodType<RecordOf<C>> } = RECORD_SCHEMAS;
-
 export const toBody = <C extends Collection>(collection: C, record: RecordOf<C>): string =>
-  JSON.stringify(SCHEMAS[collection].encode(record));
+  JSON.stringify(encodeRecord(collection, record));
 
 export const fromBody = <C extends Collection>(collection: C, body: string): RecordOf<C> =>
-  SCHEMAS[collection].parse(JSON.parse(body));
+  decodeRecord(collection, JSON.parse(body));
 
 export function readRecord<C extends Collection>(
   { records }: Tables,

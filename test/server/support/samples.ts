@@ -69,30 +69,6 @@ export const wireReceipt = (changes = {}) => ({
   ...changes,
 });
 
-/** A PDF with one page for each list of text rows. */
-export function pdf(pages) {
-  const objects = [
-    '<</Type/Catalog/Pages 2 0 R>>',
-    `<</Type/Pages/Count ${pages.length}/Kids[${pages.map((_, n) => `${4 + 2 * n} 0 R`).join(' ')}]>>`,
-    '<</Type/Font/Subtype/Type1/BaseFont/Courier>>',
-    ...pages.flatMap((rows, n) => {
-      const text = `BT /F 10 Tf 14 TL 20 380 Td ${rows.map((row) => `(${row})'`).join(' ')} ET`;
-      return [
-        `<</Type/Page/Parent 2 0 R/MediaBox[0 0 270 400]/Resources<</Font<</F 3 0 R>>>>/Contents ${5 + 2 * n} 0 R>>`,
-        `<</Length ${text.length}>>\nstream\n${text}\nendstream`,
-      ];
-    }),
-  ];
-  let body = '%PDF-1.4\n';
-  let table = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
-  objects.forEach((object, index) => {
-    table += `${String(body.length).padStart(10, '0')} 00000 n \n`;
-    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
-  });
-  const trailer = `trailer\n<</Size ${objects.length + 1}/Root 1 0 R>>\nstartxref\n${body.length}\n%%EOF`;
-  return Buffer.from(body + table + trailer);
-}
-
 /** An invented till roll for the real reader. */
 export const TILL_ROWS = [
   '                TESCO',
