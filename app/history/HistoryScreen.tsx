@@ -5,9 +5,8 @@ import { FilterBar } from '@/components/history/FilterBar';
 import { NoResults } from '@/components/history/NoResults';
 import { ProductResults } from '@/components/history/ProductResults';
 import { ReceiptResults } from '@/components/history/ReceiptResults';
-import { SearchField } from '@/components/history/SearchField';
 import { HISTORY_VIEWS, useHistoryQuery } from '@/components/history/useHistoryQuery';
-import { Screen, Segments, Stack } from '@/components/ui';
+import { Screen, SearchField, Segments, Stack } from '@/components/ui';
 import { space } from '@/constants/scales';
 
 import type { TabScreen } from '../navigation/routes';
@@ -34,7 +33,11 @@ export function HistoryScreen({ route }: TabScreen<'History'>) {
   return (
     <Screen title={t('common.tabs.History')} scroll={false}>
       <Stack style={styles.control}>
-        <SearchField text={query.text} onChange={(text) => change({ text })} />
+        <SearchField
+          label={t('history.search')}
+          text={query.text}
+          onChange={(text) => change({ text })}
+        />
       </Stack>
       <Results
         hits={hits}

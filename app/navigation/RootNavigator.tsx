@@ -25,6 +25,7 @@ import { ScanScreen } from '../scan/ScanScreen';
 import { ChangePasswordScreen } from '../settings/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { covering } from './covering';
 import { guardScreen } from './guardScreen';
 import { linking, type StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -62,7 +63,10 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
       {userId && <SyncBanner />}
       {/* Measures the insets anew, since a banner above takes up the status bar's. */}
       <SafeAreaProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, presentation: covering.presentation }}
+          screenLayout={guardScreen}
+        >
           {userId ? (
             <Stack.Group navigationKey={userId}>
               <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -4,8 +4,12 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { ScreenFailure } from '@/components/shell/Failure';
 import { reportError } from '@/services/crashReports';
 
+import { covering } from './covering';
+
 export const guardScreen = ({ children }: { children: ReactElement }) => (
-  <ErrorBoundary FallbackComponent={ScreenFailure} onError={reportError}>
-    {children}
-  </ErrorBoundary>
+  <covering.Wrapper>
+    <ErrorBoundary FallbackComponent={ScreenFailure} onError={reportError}>
+      {children}
+    </ErrorBoundary>
+  </covering.Wrapper>
 );

@@ -2,13 +2,16 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
-import { showErrorToast } from '@/components/ui';
+import { ListCell, showErrorToast } from '@/components/ui';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useRequest } from '@/hooks/useRequest';
 import { syncNow, useAppDispatch } from '@/store';
 
 /** Otherwise the list follows a row of the last results to wherever it stands in the new ones. */
 const FREE_SCROLL = { disabled: true };
+
+/** A phone's default. The web's is twice that, and every row drawn is redrawn on each keystroke. */
+const DRAW_DISTANCE = 250;
 
 interface ResultListProps<Item> extends FlashListProps<Item> {
   /** What the rows answer. The list returns to its top when this changes. */
@@ -22,12 +25,15 @@ export function ResultList<Item>({ question, ...props }: ResultListProps<Item>) 
   const refresh = useRequest(() => dispatch(syncNow()), showErrorToast);
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToOffset({ offset: 0, animated: false });
   }, [question]);
 
   return (
     <FlashList
       ref={list}
+      CellRendererComponent={ListCell}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FREE_SCROLL}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -22,9 +23,9 @@ export function SwipeToDelete({ id, onPress, onDelete, children }: SwipeToDelete
   const { t } = useTranslation();
   const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
-  const [swipedId, setSwipedId] = useState<string>();
-  const isSwiped = swipedId === id;
-  if (swipedId && !isSwiped) setSwipedId(undefined);
+  const [isSwiped, setSwiped] = useRecyclingState(false, [id]);
+  const onOpen = useCallback(() => setSwiped(true), [setSwiped]);
+  const onClose = useCallback(() => setSwiped(false), [setSwiped]);
   useEffect(() => {
     if (isSwiped) return row.current?.reset;
   }, [isSwiped]);
@@ -52,8 +53,8 @@ export function SwipeToDelete({ id, onPress, onDelete, children }: SwipeToDelete
       ref={row}
       overshootFriction={8}
       renderRightActions={action}
-      onSwipeableOpenStartDrag={() => setSwipedId(id)}
-      onSwipeableClose={() => setSwipedId(undefined)}
+      onSwipeableOpenStartDrag={onOpen}
+      onSwipeableClose={onClose}
       containerStyle={styles.row}
     >
       <TouchableCard

@@ -1,8 +1,10 @@
-import { createSearcher, filtersSchema, findHits, type Filters } from '@capazo/core/history';
+import { filtersSchema, findHits, type Filters } from '@capazo/core/history';
 import { useCallback, useMemo, useState } from 'react';
 
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { selectCatalogue, selectReceipts } from '@/store';
+
+import { useSearchIndex } from './useSearchIndex';
 
 export const HISTORY_VIEWS = ['receipts', 'products'] as const;
 
@@ -30,11 +32,11 @@ export function useHistoryQuery(params: object | undefined) {
 
   const receipts = useFocusedSelector(selectReceipts);
   const catalogue = useFocusedSelector(selectCatalogue);
-  const [searchFor] = useState(() => createSearcher());
+  const index = useSearchIndex(receipts);
   const { text, filters } = query;
   const hits = useMemo(
-    () => findHits(receipts, filters, searchFor(text, catalogue)),
-    [receipts, filters, searchFor, text, catalogue],
+    () => findHits(receipts, filters, index.search(text, catalogue)),
+    [receipts, filters, index, text, catalogue],
   );
 
   const change = useCallback(

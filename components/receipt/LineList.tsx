@@ -3,15 +3,13 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ListCell } from '@/components/ui';
 import { space } from '@/constants/scales';
 
 const keyOf = (line: UnfiledLine) => line.id;
 
 /** Otherwise a notice that appears above the lines is scrolled out of sight to keep them still. */
 const FREE_SCROLL = { disabled: true };
-
-/** About a screen, so that a fling does not show gaps in the paper. */
-const DRAW_DISTANCE = 700;
 
 /** A screen made of a receipt's lines, of which there may be a thousand. */
 export function LineList<Item extends UnfiledLine>(
@@ -20,7 +18,7 @@ export function LineList<Item extends UnfiledLine>(
   return (
     <FlashList
       keyExtractor={keyOf}
-      drawDistance={DRAW_DISTANCE}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={FREE_SCROLL}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets

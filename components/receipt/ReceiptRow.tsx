@@ -31,7 +31,10 @@ interface ReceiptGlanceProps {
 }
 
 /** A receipt's store, date, item count, total and state. */
-export function ReceiptGlance({ receipt, amount = receipt.total }: ReceiptGlanceProps) {
+export const ReceiptGlance = memo(function ReceiptGlance({
+  receipt,
+  amount = receipt.total,
+}: ReceiptGlanceProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const shortDay = useShortDay();
@@ -70,7 +73,7 @@ export function ReceiptGlance({ receipt, amount = receipt.total }: ReceiptGlance
       </Stack>
     </Inline>
   );
-}
+});
 
 /** A card that opens its receipt. */
 export const ReceiptRow = memo(function ReceiptRow({ receipt }: { receipt: Receipt }) {

@@ -1,6 +1,5 @@
 export const history = {
   search: 'Search products or stores',
-  clearSearch: 'Clear search',
   show: 'Show',
   views: { receipts: 'Receipts', products: 'Products' },
   awaiting: 'Awaiting review',

@@ -2,7 +2,6 @@ import type { history as english } from '../en/history';
 
 export const history: typeof english = {
   search: 'Busca producto o tienda',
-  clearSearch: 'Borrar búsqueda',
   show: 'Mostrar',
   views: { receipts: 'Tickets', products: 'Productos' },
   awaiting: 'Pendientes',

@@ -1,6 +1,5 @@
 import { NO_STORE, periodAround, summarisePeriod } from '@capazo/core/analytics';
 import {
-  createSearcher,
   filtersSchema,
   findHits,
   groupByMonth,
@@ -9,6 +8,7 @@ import {
   leftOutOf,
   productsOfHits,
   savingsOf,
+  SearchIndex,
   storesByVisits,
   totalOfHits,
   totalOfMatches,
@@ -59,7 +59,7 @@ function catalogueOf({ stores, products }) {
 }
 
 const find = (text, filters = {}, records = SHOPPING) =>
-  findHits(records.receipts, filters, createSearcher()(text, catalogueOf(records)));
+  findHits(records.receipts, filters, new SearchIndex().search(text, catalogueOf(records)));
 
 const places = (hits) => hits.map((hit) => SHOPPING.receipts.indexOf(hit.receipt));
 const names = (hits) => hits.flatMap((hit) => hit.lines?.map((line) => line.rawName) ?? []);
@@ -124,6 +124,11 @@ describe('filters', () => {
     [{ to: '2026-02-14' }, [4]],
   ])('%j', (filters, expected) => {
     expect(places(find('', filters))).toEqual(expected);
+  });
+
+  test('a search and a category must meet in the same line', () => {
+    expect(names(find('pea', { categoryId: 'frozen' }))).toEqual(['GARDEN PEAS']);
+    expect(find('pea', { categoryId: 'dairy' })).toEqual([]);
   });
 
   test('one that makes no sense is dropped, and the rest stay', () => {

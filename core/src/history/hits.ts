@@ -20,8 +20,10 @@ export function findHits(receipts: readonly Receipt[], filters: Filters, search:
   const hits: Hit[] = [];
   for (const receipt of receipts) {
     if (!passesFilters(receipt, filters)) continue;
-    const lines = search(receipt, categoryId ? receipt.lines.filter(isInCategory) : receipt.lines);
-    if (!lines) continue;
+    const found = search(receipt);
+    if (!found) continue;
+    const lines = categoryId ? found.filter(isInCategory) : found;
+    if (lines.length === 0 && found !== receipt.lines) continue;
     hits.push({
       receipt,
       amount: categoryId ? (categorySplit(receipt).get(categoryId) ?? 0) : receipt.total,

@@ -29,47 +29,74 @@ const formsOf = (term: string): string[] =>
     ? [term, term.replace(/s$/, ' '), term.replace(/es$/, ' ')]
     : [term];
 
-/**
- * Gives the lines of a receipt that a query finds, out of the given ones. They are returned as
- * they are where the store's name answers the whole query, and null where nothing does.
- */
-export type Search = (receipt: Receipt, lines: readonly Line[]) => readonly Line[] | null;
+const termsOf = (query: string): string[][] =>
+  query.split(/\s+/).map(foldWords).filter(Boolean).slice(0, MOST_TERMS).map(formsOf);
+
+const termsIn = (text: string, terms: string[][]): TermBits =>
+  terms.reduce(
+    (bits, forms, at) => (forms.some((form) => text.includes(form)) ? bits | (1 << at) : bits),
+    0,
+  );
+
+/** What all the lines with the same names and the same product have in common. */
+interface Entry {
+  serial: number;
+  text: string;
+  productId: string | null;
+}
 
 /**
- * Makes searches that are blind to case and accents. Every term must be in the store's name or
- * in one line's names. Names repeat from receipt to receipt, so each is folded only once.
+ * Gives the lines of a receipt that a query finds: `receipt.lines` itself where the store's name
+ * answers the whole query, and null where nothing does.
  */
-export function createSearcher(): (query: string, catalogue: Catalogue) => Search {
-  const folded = remembering(searchable);
+export type Search = (receipt: Receipt) => readonly Line[] | null;
 
-  return (query, catalogue) => {
-    const terms = query
-      .split(/\s+/)
-      .map(foldWords)
-      .filter(Boolean)
-      .slice(0, MOST_TERMS)
-      .map(formsOf);
+/** People buy the same things again and again, so a query tries each distinct line only once. */
+export class SearchIndex {
+  private readonly folded = remembering(searchable);
+  private readonly entriesOfProduct = remembering(() => new Map<string, Entry>());
+  private readonly entriesOfReceipt = new WeakMap<Receipt, Entry[]>();
+  private size = 0;
+
+  private entryOf({ rawName, name, productId }: Line): Entry {
+    const names = name === null ? rawName : `${rawName} ${name}`;
+    const entries = this.entriesOfProduct(productId ?? '');
+    let entry = entries.get(names);
+    if (!entry)
+      entries.set(names, (entry = { serial: this.size++, text: searchable(names), productId }));
+    return entry;
+  }
+
+  /** A search adds the receipts it meets. Adding them beforehand makes the first one quicker. */
+  add(receipt: Receipt): Entry[] {
+    let entries = this.entriesOfReceipt.get(receipt);
+    if (!entries) {
+      entries = receipt.lines.map((line) => this.entryOf(line));
+      this.entriesOfReceipt.set(receipt, entries);
+    }
+    return entries;
+  }
+
+  /** Blind to case and accents. Every term must be in the store's name or in one line's names. */
+  search(query: string, catalogue: Catalogue): Search {
+    const terms = termsOf(query);
     const everyTerm: TermBits = 2 ** terms.length - 1;
-
-    const inText = remembering((name): TermBits => {
-      const text = folded(name);
-      return terms.reduce(
-        (bits, forms, at) => (forms.some((form) => text.includes(form)) ? bits | (1 << at) : bits),
-        0,
-      );
-    });
-    const inProduct = remembering((id) =>
-      inText(catalogue.product(canonicalProductId(id, catalogue))?.displayName ?? ''),
+    const inName = (name: string | null | undefined) => termsIn(this.folded(name ?? ''), terms);
+    const inStore = remembering(
+      (id) => inName(catalogue.store(id)?.name) | inName(catalogue.store(id)?.chainKey),
     );
-    const inLine = ({ rawName, name, productId }: Line) =>
-      inText(rawName) | (name ? inText(name) : 0) | (productId ? inProduct(productId) : 0);
+    const inProduct = remembering((id) =>
+      inName(catalogue.product(canonicalProductId(id, catalogue))?.displayName),
+    );
+    const tried = new Array<TermBits>(this.size);
+    const inEntry = ({ serial, text, productId }: Entry) =>
+      (tried[serial] ??= termsIn(text, terms) | inProduct(productId ?? ''));
 
-    return ({ storeId }, lines) => {
-      const store = storeId ? catalogue.store(storeId) : undefined;
-      const inStore = inText(store?.name ?? '') | inText(store?.chainKey ?? '');
-      if (inStore === everyTerm) return lines;
-      const found = lines.filter((line) => (inStore | inLine(line)) === everyTerm);
-      return found.length > 0 ? found : null;
+    return (receipt) => {
+      const wanted = everyTerm & ~inStore(receipt.storeId ?? '');
+      if (wanted === 0) return receipt.lines;
+      const isFound = this.add(receipt).map((entry) => (inEntry(entry) & wanted) === wanted);
+      return isFound.includes(true) ? receipt.lines.filter((_line, at) => isFound[at]) : null;
     };
-  };
+  }
 }

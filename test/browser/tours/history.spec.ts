@@ -44,7 +44,7 @@ tour('home and history', async ({ page, enter, country, t, shot }) => {
   await shot('history-search');
   await field(page, t('history.search')).fill('xylophone');
   await shot('history-no-match');
-  await button(page, t('history.clearSearch')).click();
+  await button(page, t('common.clearSearch')).click();
 
   await button(page, t('history.filters.storeId')).click();
   await shot('history-stores');
