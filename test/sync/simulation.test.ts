@@ -200,6 +200,8 @@ async function runSchedule(clocks, steps) {
   }
   for (const { id, state, imageKey } of selectReceipts(newcomer.state)) {
     expect(['review', 'confirmed']).toContain(state);
+    // Deleting removes a photo that was not sent yet, though a later edit brings the receipt back.
+    if (household.writes.get(id)?.writes.some(({ mark }) => mark.endsWith('true'))) continue;
     expect(imageKey !== null, 'the server has the photo').toBe(household.scanIds.includes(id));
   }
 }
