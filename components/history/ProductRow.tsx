@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useStoreOf } from '@/components/receipt/useStoreOf';
-import { dotted, useShortDay } from '@/components/receipt/wording';
+import { dotted, shortDay } from '@/components/receipt/wording';
 import { CategoryIcon, Inline, Stack, Text, TouchableCard } from '@/components/ui';
 import { space } from '@/constants/scales';
 import { useFormat } from '@/hooks/useFormat';
@@ -13,7 +13,6 @@ import { useFormat } from '@/hooks/useFormat';
 export function ProductRow({ total: { product, times, last } }: { total: ProductTotal }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const shortDay = useShortDay();
   const navigation = useNavigation();
   const { receipt, line } = last;
   const store = useStoreOf(receipt);
@@ -39,7 +38,7 @@ export function ProductRow({ total: { product, times, last } }: { total: Product
         <Inline justify="space-between" wrap gap="xxs">
           <Text variant="caption">{t('history.products.times', { count: times })}</Text>
           <Text variant="caption" numberOfLines={1}>
-            {dotted(store?.name, shortDay(receipt.purchasedAt))}
+            {dotted(store?.name, shortDay(receipt.purchasedAt, format))}
           </Text>
         </Inline>
       </Stack>

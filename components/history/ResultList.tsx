@@ -13,6 +13,8 @@ const FREE_SCROLL = { disabled: true };
 /** A phone's default. The web's is twice that, and every row drawn is redrawn on each keystroke. */
 const DRAW_DISTANCE = 250;
 
+const FIRST_SCREEN = { initialDrawBatchSize: 8 };
+
 interface ResultListProps<Item> extends FlashListProps<Item> {
   /** What the rows answer. The list returns to its top when this changes. */
   question: unknown;
@@ -33,6 +35,7 @@ export function ResultList<Item>({ question, ...props }: ResultListProps<Item>) 
     <FlashList
       ref={list}
       CellRendererComponent={ListCell}
+      overrideProps={FIRST_SCREEN}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FREE_SCROLL}
       keyboardShouldPersistTaps="handled"

@@ -12,7 +12,7 @@ import { selectCurrency, useAppSelector } from '@/store';
 import { STATE_LOOKS, StateTag } from './StateTag';
 import { useOpenReceipt } from './useOpenReceipt';
 import { useStoreOf } from './useStoreOf';
-import { dotted, useShortDay } from './wording';
+import { dotted, shortDay } from './wording';
 
 /** What a receipt is called while nothing has been read from it. */
 const UNREAD_TITLES = {
@@ -37,7 +37,6 @@ export const ReceiptGlance = memo(function ReceiptGlance({
 }: ReceiptGlanceProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const shortDay = useShortDay();
   const store = useStoreOf(receipt);
   const { state, total, currency, lines } = receipt;
   const isForeign = useAppSelector(selectCurrency) !== currency;
@@ -52,7 +51,7 @@ export const ReceiptGlance = memo(function ReceiptGlance({
         </Text>
         <Text variant="caption">
           {dotted(
-            shortDay(receipt.purchasedAt ?? localDay(receipt.createdAt)),
+            shortDay(receipt.purchasedAt ?? localDay(receipt.createdAt), format),
             lines.length > 0 && t('receipt.items', { count: itemCountOf(lines) }),
             receipt.kind === 'other' && t('common.otherSpending'),
             state === 'confirmed' && isForeign && t('receipt.notInTotals'),

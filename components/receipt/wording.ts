@@ -1,17 +1,12 @@
 import type { Day } from '@capazo/core/time';
-import { isSameYear } from 'date-fns/isSameYear';
+import { isThisYear } from 'date-fns/isThisYear';
 
-import { useFormat } from '@/hooks/useFormat';
-import { useToday } from '@/hooks/useToday';
-import { noonOf } from '@/locales/format';
+import { noonOf, type Formats } from '@/locales/format';
 
 /** Short facts in one caption. */
 export const dotted = (...facts: (string | false | undefined)[]): string =>
   facts.filter(Boolean).join(' · ');
 
-/** Writes a day with its year only where that is not this one. */
-export function useShortDay(): (day: Day) => string {
-  const format = useFormat();
-  const today = useToday();
-  return (day) => format.day(day, isSameYear(noonOf(day), noonOf(today)) ? 'short' : 'medium');
-}
+/** A day with its year only where that is not this one. */
+export const shortDay = (day: Day, format: Formats): string =>
+  format.day(day, isThisYear(noonOf(day)) ? 'short' : 'medium');

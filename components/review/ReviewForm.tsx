@@ -4,11 +4,14 @@ import { blankLine, checkDraft } from '@capazo/core/review';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { DeleteButton } from '@/components/receipt/DeleteButton';
 import { LineList } from '@/components/receipt/LineList';
 import { PhotoThumb } from '@/components/receipt/PhotoThumb';
 import { Button, IconButton, Inline, Notice, Screen, Stack } from '@/components/ui';
+import { space } from '@/constants/scales';
 import { useMessages } from '@/hooks/useMessages';
 import { useReceiptImages } from '@/hooks/useReceiptImages';
 import { newId } from '@/services/ids';
@@ -24,6 +27,10 @@ import { ReviewLine, type OpenLine } from './ReviewLine';
 import { Suggestion } from './Suggestion';
 import { useDraft } from './useDraft';
 import { useSaveReceipt } from './useSaveReceipt';
+
+const aboveKeyboard = (props: ScrollViewProps) => (
+  <KeyboardAwareScrollView {...props} bottomOffset={space.xxl} />
+);
 
 interface ReviewFormProps {
   /** Absent for a new receipt that is entered by hand. */
@@ -122,6 +129,7 @@ export function ReviewForm({ receipt, title, onFinish }: ReviewFormProps) {
       {receipt && docked && <PhotoDock id={receipt.id} uris={images.uris} />}
       <LineList
         ref={list}
+        renderScrollComponent={aboveKeyboard}
         data={lines}
         renderItem={renderLine}
         ListHeaderComponent={head}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useRequest } from '@/hooks/useRequest';
+import { errorCodeOf } from '@/services/errors';
 import { haptics } from '@/services/haptics';
 import {
   chooseDocuments,
@@ -49,6 +50,10 @@ export function useCapture(onQueued: (receiptIds: string[]) => void) {
       }
     } catch (failure) {
       setError(failure);
+      // A photo from the camera exists nowhere else, so it is held until there is room for it.
+      if (errorCodeOf(failure) === 'storage_full') {
+        setTray((held) => held ?? { files: receipts.flat(), grouping: 'together' });
+      }
       throw failure;
     }
     onQueued(ids);
