@@ -9,8 +9,14 @@ const PAUSE_MS = 150;
 export function useAfterPaint<Value>(value: Value): Value | undefined {
   const [drawn, setDrawn] = useState<Value>();
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setDrawn(value)), PAUSE_MS);
-    return () => clearTimeout(timer);
+    let timer: ReturnType<typeof setTimeout>;
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => startTransition(() => setDrawn(value)), PAUSE_MS);
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [value]);
   return drawn;
 }

@@ -15,7 +15,7 @@ interface LineAxesProps {
 /** A line chart's grid and labels. */
 export function LineAxes({ width, layout }: LineAxesProps) {
   const { xTicks, yTicks, axisWidth, guide } = layout;
-  const across = (y: number) => ({ x1: axisWidth + space.xs, x2: width, y1: y, y2: y });
+  const across = (y: number) => ({ x1: axisWidth + space.sm, x2: width, y1: y, y2: y });
   const { colors } = useTheme();
   const type = { fontFamily: figureFonts.medium, fontSize: TICK_FONT_SIZE, fill: colors.muted };
   return (

@@ -35,7 +35,7 @@ export const TICK_FONT_SIZE = 11;
 
 const LETTER_WIDTH = 0.6 * TICK_FONT_SIZE;
 const MARGIN = { top: 10, right: 10, bottom: 28 };
-const LABEL_GAP = 12;
+const LABEL_GAP = 14;
 const GRID_BANDS = 4;
 /** Room above and below lines that are not drawn from zero, as a share of the highest value. */
 const HEADROOM = 0.04;

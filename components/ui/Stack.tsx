@@ -14,7 +14,9 @@ interface StackProps extends ViewProps {
 /** Children one under another. */
 export function Stack({ gap, align, justify, grow, wrap, style, ...props }: StackProps) {
   const flow: FlexStyle = {
-    gap: gap && space[gap],
+    // Not `gap`, which on the web would override a style sheet's `rowGap`.
+    rowGap: gap && space[gap],
+    columnGap: gap && space[gap],
     alignItems: align,
     justifyContent: justify,
     flex: grow ? 1 : undefined,

@@ -1,6 +1,6 @@
 import { categorySplit, periodAround, summarisePeriod, timelineOf } from '@capazo/core/analytics';
 import { CATEGORY_KEYS } from '@capazo/core/categories';
-import { findHits, totalOfHits } from '@capazo/core/history';
+import { findHits, SearchIndex, totalOfHits } from '@capazo/core/history';
 import { sumOfLines } from '@capazo/core/receipts';
 import { addDays } from '@capazo/core/time';
 import fc from 'fast-check';
@@ -9,7 +9,7 @@ import { expect, test } from 'vitest';
 import { coupon, item, libraryOf } from './support/shopping';
 
 const today = '2026-03-18';
-const RUNS = { numRuns: 300 };
+const RUNS = { seed: 1, numRuns: 400 };
 
 const mostly = (usual, ...rare) => fc.constantFrom(usual, usual, usual, usual, ...rare);
 const pounds = (most) => fc.nat(most * 100).map((pence) => pence / 100);
@@ -90,15 +90,13 @@ test('category, store and time totals each add up to the grocery total', () => {
 });
 
 test('every figure is what History adds up to under the filter that it opens', () => {
+  const noSearch = new SearchIndex().search('', { store: () => undefined });
   fc.assert(
     fc.property(receipts, period, (all, span) => {
       const { byCategory, byStore, byTime, otherTotal } = figuresOf(all, span);
       const inHistory = (filter) => {
         const filters = { kind: 'grocery', from: span.from, to: span.to, ...filter };
-        return totalOfHits(
-          findHits(all, filters, (_, lines) => lines),
-          'GBP',
-        );
+        return totalOfHits(findHits(all, filters, noSearch), 'GBP');
       };
       for (const { key, amount } of byCategory) expect(inHistory({ categoryId: key })).toBe(amount);
       for (const { key, amount } of byStore) expect(inHistory({ storeId: key })).toBe(amount);

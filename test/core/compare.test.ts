@@ -166,6 +166,7 @@ describe('the saving', () => {
           records.receipts.reduce((sum, each) => sum + Math.max(0, each.total), 0),
         );
       }),
+      { seed: 1, numRuns: 300 },
     );
   });
 });

@@ -11,6 +11,7 @@ tour('analytics', async ({ page, enter, country, t, shot }) => {
   await enter(inventHistory({ country, today: TODAY }));
   await openTab(page, t('common.tabs.Analytics'));
   await card(page, t('analytics.inflation.title')).waitFor();
+  await page.mouse.move(0, 0);
   await shot('analytics');
 
   for (const part of ['categories', 'stores', 'top']) {
@@ -19,6 +20,13 @@ tour('analytics', async ({ page, enter, country, t, shot }) => {
   }
   await scrollTo(card(page, t('common.otherSpending')));
   await shot('analytics-other');
+
+  await page.getByRole('radio', { name: t('analytics.units.week') }).click();
+  await scrollTo(card(page, t('analytics.time.title')));
+  await shot('analytics-week');
+  await button(page, t('analytics.time.showList')).click();
+  await shot('analytics-week-list');
+  await button(page, t('analytics.time.showChart')).click();
 
   await page.getByRole('radio', { name: t('analytics.units.year') }).click();
   await scrollTo(card(page, t('analytics.time.title')));
