@@ -2,7 +2,7 @@ import type { CategoryKey } from '../categories';
 import { KEY_LENGTH, LIMITS, UNEDITED, type Catalogue, type Product, type Size } from '../entities';
 import { foldWords } from '../text';
 import { displayNameOf } from './display';
-import { meaningOf } from './meaning';
+import { meaningOf, type Meaning } from './meaning';
 import { readName } from './reading';
 import { piecesOf, splitSize } from './size';
 
@@ -12,14 +12,21 @@ export interface ProductIdentity {
   size: Size | null;
 }
 
+/** `TORTILLA TRI` is as English as it is Spanish, but only in Spanish does it name something. */
+function likeliestMeaning(name: string, size: Size | null): Meaning {
+  const [likelier, other] = readName(name);
+  const meaning = meaningOf(likelier, size);
+  const rival = other && !meaning.certain ? meaningOf(other, size) : undefined;
+  return rival?.certain ? rival : meaning;
+}
+
 function readIdentity(tillName: string): ProductIdentity {
   const printed = tillName.trim().slice(0, LIMITS.nameLength) || '?';
   const { size, rest } = splitSize(printed);
-  const reading = readName(rest);
-  const { key, words, count } = meaningOf(reading, size);
+  const { key, shown, count } = likeliestMeaning(rest, size);
   // A name that is all label and size, such as `TESCO 500G`, can only stand for itself.
   const normalizedName = key || foldWords(printed) || printed;
-  const displayName = (key && displayNameOf(words, reading.lexicon.language)) || printed;
+  const displayName = (key && displayNameOf(shown)) || printed;
   return {
     normalizedName: normalizedName.slice(0, KEY_LENGTH),
     displayName: displayName.slice(0, LIMITS.nameLength).trim(),

@@ -7,6 +7,8 @@ import type { Role } from './lexicon/types';
 /** How likely a product is to stay the same when its name gains a word of each role. */
 const WITH_EXTRA: Record<Role, number> = {
   filler: 1,
+  pack: 1,
+  label: 1,
   unknown: 0.8,
   brand: 0.75,
   qualifier: 0.65,

@@ -1,16 +1,19 @@
 import type { Size } from '../entities';
 import { keysOf, type Lexicon } from './lexicon';
+import { isFiller, isThing } from './lexicon/dictionary';
 import type { Word } from './lexicon/types';
 import type { Reading } from './reading';
-import { findStaple, isThing, straysOf, type StapleMatch } from './staples';
+import { findStaple, rewordStaple, type StapleMatch } from './staples';
 
 /** What a name's words come to. */
 export interface Meaning {
   /** The same for every wording of one product. Empty where the words say nothing. */
   key: string;
   /** The words to show for it. */
-  words: readonly Word[];
-  /** The number in `6 Brioche Rolls`. */
+  shown: Reading;
+  /** It is an everyday product, and no word had to be overlooked to see that. */
+  certain: boolean;
+  /** The number in `6 Teacakes`. */
   count: number | null;
 }
 
@@ -24,14 +27,17 @@ const GRADED = new Set(['chocolate', 'lindt', 'mince', 'aptamil', 'dodot', 'hugg
 /** A number after one of these words is part of the name. */
 const NUMBERED = /^(size|stage|talla|etapa|spf|fps|factor|no|num|numero)$/;
 
+/** No synonym reaches across these: `leche con avena` is not `leche de avena`. */
+const JOINS_TWO = new Set(['with', 'con', 'amb']);
+
 const isNumber = (word: Word | undefined): boolean => /^[1-9]\d*$/.test(word?.key ?? '');
 
 const isBranded = (words: readonly Word[]) => words.some(({ role }) => role === 'brand');
 const isGraded = (words: readonly Word[]) => words.some(({ key }) => GRADED.has(key));
 
-/** Any staple can be organic or have a maker, and is then another product. */
+/** Any staple can be organic or have a maker or a capacity, and is then another product. */
 const isRange = ({ key, role }: Word): boolean =>
-  role === 'brand' || key === 'organic' || key === 'ecologico';
+  role === 'brand' || /^(organic|ecologico|\d+l)$/.test(key);
 
 function applySynonyms(words: readonly Word[], { synonyms }: Lexicon): Word[] {
   const result: Word[] = [];
@@ -44,9 +50,16 @@ function applySynonyms(words: readonly Word[], { synonyms }: Lexicon): Word[] {
   return result;
 }
 
-/** A weight or volume whose unit the till cut off, or an article number. */
+/** The words that say something, in the wording that the lexicon prefers. */
+function reword(words: readonly Word[], lexicon: Lexicon): readonly Word[] {
+  const joined = words.filter((word) => !isFiller(word) || JOINS_TWO.has(word.key));
+  const said = applySynonyms(joined, lexicon).filter((word) => !isFiller(word));
+  return lexicon.alone.get(said.map(({ shown }) => shown).join(' ')) ?? said;
+}
+
+/** A weight or volume whose unit the till cut off, an article number, or a calibre such as 8/12. */
 const isBareMeasure = (word: Word, before: Word | undefined): boolean =>
-  /^(\d{3}|\d\d00|\d{5,}|33|[0-2]\.[1-9]\d?)$/.test(word.key) &&
+  /^(\d{3}|\d\d00|\d{5,}|33|[0-2]\.[1-9]\d?|[1-46-9]\d?\/[1-9]\d)$/.test(word.key) &&
   before !== undefined &&
   !NUMBERED.test(before.key);
 
@@ -58,7 +71,7 @@ function dropImplied(words: readonly Word[], { implied }: Lexicon): Word[] {
 function dropPuffery(words: readonly Word[], { puffery }: Lexicon): readonly Word[] {
   // A first word that names a thing is the product: `BOLSA BOCADILLO` is a bag.
   const rest = words.filter((word, at) => !puffery.has(word.key) || (at === 0 && isThing(word)));
-  return rest.some(isThing) ? rest : words;
+  return rest.some(isThing) || isBranded(rest) ? rest : words;
 }
 
 /** Words that the lexicon lacks lose a plural s too. */
@@ -81,15 +94,19 @@ function bindDenials(words: readonly Word[]): Word[] {
 }
 
 function keyOf(words: readonly Word[]): string {
-  const bound = bindDenials(words);
-  const nouns = bound.filter(({ role }) => role === 'noun').map(stemOf);
-  const others = bound.filter(({ role }) => role !== 'noun').map(stemOf);
+  const nouns = words.filter(({ role }) => role === 'noun').map(stemOf);
+  const others = words.filter(({ role }) => role !== 'noun').map(stemOf);
   return [...new Set([...others.sort(), ...nouns])].join(' ');
 }
 
+const isInitials = ({ key, role }: Word, at: number) =>
+  at === 0 && role === 'unknown' && /^[^aeiou\d]{2,3}$/.test(key) && !NUMBERED.test(key);
+
 /** The 6 of `6 Crumpets`, but not the 2 of `2 in 1 Shampoo`. */
 function counterOf(words: readonly Word[]): Word | undefined {
-  const [first, second] = words.filter(({ role }) => role !== 'brand');
+  const [first, second] = words.filter(
+    (word, at) => word.role !== 'brand' && !isInitials(word, at),
+  );
   const counts = isNumber(first) && Number(first?.key) <= MOST_PIECES;
   const graded = first !== words[0] && isGraded(words);
   return counts && !graded && second && !isNumber(second) ? first : undefined;
@@ -101,16 +118,13 @@ function stapleOf(words: readonly Word[], lexicon: Lexicon): StapleMatch | undef
   const stump = isNumber(plain.at(-1)) && !isGraded(words) ? plain.pop() : undefined;
   const found = findStaple(plain, lexicon);
   // Where the maker is named, an unknown word is no packer's name.
-  if (!found || (isBranded(words) && straysOf(found) > 0)) return undefined;
+  if (!found || (isBranded(words) && found.strays > 0)) return undefined;
   if (stump) found.guesses.set(stump, []);
   return found;
 }
 
 export function meaningOf({ words, lexicon }: Reading, size: Size | null): Meaning {
-  const said = applySynonyms(
-    words.filter(({ role }) => role !== 'filler'),
-    lexicon,
-  );
+  const said = reword(words, lexicon);
   const counter = counterOf(said);
   const sizes = said.filter((word, at) => word === counter || isBareMeasure(word, said[at - 1]));
   const isNoSize = (word: Word) => !sizes.includes(word);
@@ -119,15 +133,22 @@ export function meaningOf({ words, lexicon }: Reading, size: Size | null): Meani
   const telling = dropPuffery(unimplied, lexicon);
   const branded = isBranded(named);
   const found =
+    (branded ? undefined : stapleOf(named, lexicon)) ??
     stapleOf(unimplied, lexicon) ??
-    stapleOf(telling, lexicon) ??
-    (branded ? undefined : stapleOf(named, lexicon));
+    stapleOf(telling, lexicon);
 
   const bottled = size?.unit === 'l' || words.some(({ key }) => NOT_FRESH.has(key));
   const flavoured = bottled && !branded && found?.staple.kind === 'produce' ? [FLAVOURED] : [];
+  const name = found
+    ? bindDenials([...found.staple.name, ...telling.filter(isRange), ...flavoured])
+    : rewordStaple(bindDenials(telling), lexicon);
   return {
-    key: keyOf(found ? [...found.staple.name, ...telling.filter(isRange), ...flavoured] : telling),
-    words: words.filter(isNoSize).flatMap((word) => found?.guesses.get(word) ?? word),
+    key: keyOf(name),
+    shown: {
+      lexicon,
+      words: words.filter(isNoSize).flatMap((word) => found?.guesses.get(word) ?? word),
+    },
+    certain: found?.strays === 0,
     count: counter ? Number(counter.key) : null,
   };
 }

@@ -1,50 +1,72 @@
 import { englishLexicon, spanishLexicon, type Lexicon } from './lexicon';
-import { fold, type Dictionary } from './lexicon/dictionary';
+import { fold, isFiller, isThing } from './lexicon/dictionary';
 import type { Word } from './lexicon/types';
-import { isShortFor, skeletonOf } from './shortening';
+import { unshorten, unslash } from './unshorten';
 
-/** A name as words of one language, with abbreviations expanded and own labels left out. */
+/** A name as words of one language, with abbreviations expanded. */
 export interface Reading {
   lexicon: Lexicon;
   words: readonly Word[];
 }
 
-const TOKEN = /\d+(?:[.,]\d+)? ?%|\d+[.,/]\d+|\p{L}\/|[\p{L}\p{M}\d]+(?:['’][sS]\b)?|&/gu;
-const LONGEST_PHRASE = 4;
-/** Fewer letters than this could be the start of too many words that the lexicon lacks. */
-const SHORTEST_CUT = 5;
-const SHORTEST_PART = 4;
-/** A shorter word that can be pronounced is more likely to be whole than to lack a vowel. */
-const LONG_WORD = 7;
-const UNPRONOUNCEABLE = /^.[^aeiouy]{2,}y?$|^([^aeiouyl])\1|[^aeiouy]{3}[aeiouy]|[^aeiouy]{4}/;
+/** The language that explains more of a name and, unless that explains all of it, the other. */
+type Readings = readonly [likelier: Reading, other?: Reading];
 
-function tokenOf(shown: string): Word {
+const TOKEN = /\d+(?:[.,]\d+)? ?%|\d+[.,'/]\d+|\p{L}\/|[\p{L}\p{M}\d]+(?:['’][sS]\b)?|&/gu;
+const LONGEST_PHRASE = 4;
+const PARTICLE = 2;
+/** No till cuts its names shorter than this. */
+const NARROWEST_TILL = 12;
+/** Lidl in Spain prints `Label/Name`. */
+const LABELLED = /^([^/]{3,})\/([A-ZÁÉÍÓÚ][a-zà-ÿ].*)$/;
+
+function tokenOf(shown: string, cut: boolean): Word {
   if (shown === '&') return { key: 'and', shown, role: 'filler' };
-  if (!/^[\d.,/% ]+$/.test(shown)) return { key: fold(shown), shown, role: 'unknown' };
-  return { key: shown.replace(' ', '').replace(',', '.'), shown, role: 'qualifier' };
+  if (!/^[\d.,'/% ]+$/.test(shown)) return { key: fold(shown), shown, role: 'unknown', cut };
+  return { key: shown.replace(' ', '').replace(/[,']/, '.'), shown, role: 'qualifier' };
 }
 
 function tokensOf(name: string): Word[] {
   const spaced = name
-    .replace(/\s\p{L}{1,2}(\.\.\.|…)\s*$/u, '')
+    .replace(/\s[\p{L}\d]{1,2}(\.\.\.|…)\s*$/u, '')
     .replace(/(\p{Ll}{2})(\p{Lu})/gu, '$1 $2')
     .replace(/(\p{L}{3})(\d+)\b/gu, '$1 $2')
     .replace(/\b([1-9]\d*)(\p{L}{3})/gu, '$1 $2');
-  return (spaced.match(TOKEN) ?? []).map(tokenOf);
+  return [...spaced.matchAll(TOKEN)].map(({ 0: shown, index }) => {
+    const next = spaced.charAt(index + shown.length);
+    return tokenOf(shown, next === '.' || (next === '' && name.length >= NARROWEST_TILL));
+  });
 }
 
 /** The longest phrase that the dictionary has at the start of `tokens`. */
-function phraseAt(tokens: readonly Word[], dictionary: Dictionary) {
+function phraseAt(tokens: readonly Word[], { dictionary, language }: Lexicon) {
   const keys = tokens.map(({ key }) => key);
-  const [first = ''] = keys;
+  const [first = '', second = ''] = keys;
   const longest = dictionary.startsPhrase(first) ? keys.length : 1;
   for (let length = longest; length > 1; length -= 1) {
     const words = dictionary.get(keys.slice(0, length).join(' '));
     if (words) return { words, length };
   }
-  // A letter and a slash stand for a particle: `S/` for sin, `W/` for with.
-  const words = dictionary.get(tokens[0]?.shown.toLowerCase() ?? '') ?? dictionary.get(first);
+  const printed = tokens[0]?.shown.toLowerCase() ?? '';
+  const slashed = language === 'en' && printed.endsWith('/') && unslash(first, second, dictionary);
+  if (slashed) return { words: slashed, length: 2 };
+  // Otherwise a letter and a slash stand for a particle: `S/` for sin, `W/` for with.
+  const words = dictionary.get(printed) ?? dictionary.get(first);
   return words && { words, length: 1 };
+}
+
+/** Keeps what was printed where its neighbours may show it to be short for another word. */
+function withStump(words: readonly Word[], { key, cut }: Word): readonly Word[] {
+  const [word, ...more] = words;
+  const mayBeShort = word && more.length === 0 && (word.expanded ?? (cut && !isThing(word)));
+  return mayBeShort ? [{ ...word, stump: key }] : words;
+}
+
+function readAlone(token: Word, listed: readonly Word[] | undefined, last: boolean) {
+  if (!listed || token.role !== 'unknown') return [token];
+  // No name ends with `a` or `de`, so such an end is what the till left of a word.
+  const isParticle = token.key.length <= PARTICLE && listed[0]?.role === 'filler';
+  return last && token.cut && isParticle ? [token] : withStump(listed, token);
 }
 
 function lookUp(tokens: readonly Word[], lexicon: Lexicon): Reading {
@@ -52,74 +74,50 @@ function lookUp(tokens: readonly Word[], lexicon: Lexicon): Reading {
   let next = 0;
   tokens.forEach((token, at) => {
     if (at < next) return;
-    const phrase = phraseAt(tokens.slice(at, at + LONGEST_PHRASE), lexicon.dictionary);
+    const phrase = phraseAt(tokens.slice(at, at + LONGEST_PHRASE), lexicon);
     next = at + (phrase?.length ?? 1);
-    const alone = next === at + 1;
-    if (alone && words.length === 0 && lexicon.ownPrefixes.has(token.key)) return;
-    words.push(...(!phrase || (alone && token.role !== 'unknown') ? [token] : phrase.words));
+    const isPrefix =
+      words.every(({ role }) => role === 'label') && lexicon.ownPrefixes.has(token.key);
+    if (phrase && phrase.length > 1) words.push(...phrase.words);
+    else if (!isPrefix) words.push(...readAlone(token, phrase?.words, next === tokens.length));
   });
   return { lexicon, words };
 }
 
-/** The one word that all of these spellings are forms of. */
-function soleWord(spellings: readonly string[], dictionary: Dictionary): Word[] | undefined {
-  const [first, ...others] = spellings.flatMap((spelling) => dictionary.get(spelling) ?? []);
-  if (!first || others.some(({ key }) => key !== first.key)) return undefined;
-  return [{ ...first, expanded: true }];
-}
-
-function completeCut(cut: string, dictionary: Dictionary): Word[] | undefined {
-  const fulls = dictionary.fullWordsLike(cut).filter((full) => full.startsWith(cut));
-  // Where PIM is known to stand for pimiento, so does PIMI.
-  const usual = dictionary.get(cut.slice(0, SHORTEST_PART - 1))?.find((word) => word.expanded);
-  if (usual && fold(usual.shown).startsWith(cut)) return [usual];
-  const nearlyWhole = /...[^aeiou]$/.test(cut) && fulls[0]?.length === cut.length + 1;
-  return cut.length >= SHORTEST_CUT || nearlyWhole ? soleWord(fulls, dictionary) : undefined;
-}
-
-function restoreVowels(short: string, dictionary: Dictionary): Word[] | undefined {
-  if (!UNPRONOUNCEABLE.test(short) && short.length < LONG_WORD) return undefined;
-  const fulls = dictionary
-    .fullWordsLike(short)
-    .filter((full) => isShortFor(short, full) && skeletonOf(full) === skeletonOf(short));
-  return soleWord(fulls, dictionary);
-}
-
-function splitInTwo(joined: string, dictionary: Dictionary): Word[] | undefined {
-  for (let at = SHORTEST_PART; at <= joined.length - SHORTEST_PART; at += 1) {
-    const [first, second] = [joined.slice(0, at), joined.slice(at)].map((part) =>
-      dictionary.get(part),
-    );
-    const words = first && second && [...first, ...second];
-    if (words?.every((word) => !word.expanded)) return words;
-  }
-  return undefined;
-}
-
 function guessUnknown({ lexicon, words }: Reading): Reading {
-  const { dictionary } = lexicon;
-  const guess = ({ key }: Word) =>
-    completeCut(key, dictionary) ?? restoreVowels(key, dictionary) ?? splitInTwo(key, dictionary);
-  return {
-    lexicon,
-    words: words.flatMap((word) => (word.role === 'unknown' ? (guess(word) ?? word) : word)),
-  };
+  const guess = (word: Word) => withStump(unshorten(word, lexicon.dictionary) ?? [word], word);
+  return { lexicon, words: words.flatMap((one) => (one.role === 'unknown' ? guess(one) : one)) };
 }
 
 /** An initial counts for half, since it says little about the language. */
 const unknownLetters = ({ words }: Reading): number =>
   words.reduce((sum, { key, role }) => sum + (role === 'unknown' ? key.length - 0.5 : 0), 0);
 
-/** Reads a name in whichever language explains more of it. */
-export function readName(name: string): Reading {
+function readInEitherLanguage(name: string): Readings {
   const tokens = tokensOf(name);
   const english = lookUp(tokens, englishLexicon());
-  if (unknownLetters(english) === 0) return english;
+  if (unknownLetters(english) === 0) return [english];
   const spanish = lookUp(tokens, spanishLexicon());
-  if (unknownLetters(spanish) === 0) return spanish;
+  if (unknownLetters(spanish) === 0) return [spanish];
 
   const [guessedEnglish, guessedSpanish] = [guessUnknown(english), guessUnknown(spanish)];
   const englishDoubt = unknownLetters(english) + unknownLetters(guessedEnglish);
   const spanishDoubt = unknownLetters(spanish) + unknownLetters(guessedSpanish);
-  return spanishDoubt < englishDoubt ? guessedSpanish : guessedEnglish;
+  return spanishDoubt < englishDoubt
+    ? [guessedSpanish, guessedEnglish]
+    : [guessedEnglish, guessedSpanish];
 }
+
+/** Reads what follows an own label that the lists lack. */
+function readPastLabel(name: string): Readings | undefined {
+  const [, label, rest] = LABELLED.exec(name) ?? [];
+  if (!label || !rest) return undefined;
+  const { words } = lookUp(tokensOf(label), spanishLexicon());
+  const isUnlisted = words.every((word) => word.role === 'unknown' || isFiller(word));
+  const [reading] = readInEitherLanguage(rest);
+  const isSpanishThing = reading.lexicon.language === 'es' && reading.words.some(isThing);
+  return isUnlisted && isSpanishThing ? [reading] : undefined;
+}
+
+export const readName = (name: string): Readings =>
+  readPastLabel(name) ?? readInEitherLanguage(name);

@@ -26,7 +26,7 @@ const START = String.raw`(?<![${LETTERS}])`;
 const END = String.raw`(?![${LETTERS}\d%])\.?`;
 const PIECES =
   'pk|pck|pack|pc|pcs|pce|pieces|ct|u|ud|uds|un|und|uni|unid|unidades|unitats|pzas|' +
-  'washes|wash|w|lav|lavados|dosis|sobres|sachets|sheets';
+  'washes|wash|w|lav|lavados|dosis|sobres|sachets|sheets|hojas';
 
 const pattern = (source: string) => new RegExp(`(?:${source})${END}`, 'i');
 
@@ -35,25 +35,39 @@ const COUNT_BY_MEASURE = pattern(
 );
 const MEASURE_BY_COUNT = pattern(String.raw`${NUMBER}\s*${UNIT}\.?${TIMES}(\d+)`);
 const CANS = pattern(String.raw`(\d+)${TIMES}(275|330|440|568)m?`);
+/** Of these drinks, `6x1,5` can only be litres. */
+const DRINKS = /\b(water|agua|aigua|cola|leche|llet)\b/i;
+const BOTTLES = pattern(String.raw`(\d+)${TIMES}([0-2][.,]\d\d?)`);
 const MEASURE = pattern(String.raw`${NUMBER}\s*${UNIT}`);
 /** Spanish tills count the pack first and then measure one of its pieces: `PACK 4 125G`. */
 const PACK_OF = pattern(
-  String.raw`${START}(?:(?:pack|pk|paq)[\s.-]*(?:de |of )?|p[.-]?)(\d{1,3})(?![.,]\d)`,
+  String.raw`${START}(?:(?:pack|pk|paq|lote)[\s.-]*(?:de |of )?|p[.-]?)(\d{1,3})(?![.,]\d)`,
 );
 const COUNTS = [
   pattern(String.raw`(?<![\d.,])(\d+)(?:[\s-]*(?:${PIECES})|'?s)`),
-  pattern(String.raw`(?<=[${LETTERS}]{3}.*)(\d+)\s*(?:rolls?|rollos?|rotlles?|bags|bolsitas)`),
+  pattern(
+    String.raw`(?<=[${LETTERS}]{3}.*)(\d+)\s*(?:rolls?|rollos?|rotlles?|r|bags|bolsitas|tablets|caplets|capsules|c[aá]psulas)`,
+  ),
   pattern(String.raw`(?<![${LETTERS}\d])[x×]\s?(\d+)`),
   pattern(String.raw`(\d+)\s?[x×]\d*`),
 ];
 const DOZENS = pattern(
   String.raw`(?:(1/2|half a|half|media|mitja)|(\d+))?\s*${START}(?:dozen|doz|docenas?|dotzen(?:a|es)|dna|doc)`,
 );
+const NAMED_COUNTS: readonly (readonly [RegExp, number])[] = [
+  [pattern(String.raw`${START}twin\s?(?:pack|pk)|${START}bipack`), 2],
+  [pattern(`${START}decena`), 10],
+];
 /** Lengths, and counts such as `6-7 UD`, leave the name but give no size. */
 const VAGUE = pattern(
   String.raw`\d+\s*[-/]\s*\d+\s*(?:${PIECES})|(?:\d+${TIMES})?\d+(?:[.,]\d+)?\s*(?:mm|cm|m|mts?|metres?|metros?)(?!\+)`,
 );
-const PRICE = pattern(String.raw`(?:pmp?\s?)?[£€]\s?\d+(?:[.,]\d+)?|(?:pmp?\s?|\b)\d\d?p`);
+const PRICE = pattern(
+  String.raw`(?:pmp?\s?)?[£€]\s?\d+(?:[.,]\d+)?|(?:\d+x)?\d+(?:[.,]\d+)?\s?€|(?:pmp?\s?|\b)\d\d?p`,
+);
+
+/** The comma of `X6,750G` is no decimal point. */
+const COUNT_THEN_GRAMS = /(?<!\d\s?)(x\d+),(\d{3}\s?g)/i;
 
 /** In `12 L` eggs the letter is a grade, and a bin bag's litres are not what is in the pack. */
 const EGGS = /\b(eggs?|huevos?|ous?)\b/i;
@@ -91,14 +105,17 @@ function cutMultipack(name: Cutter): Size | null {
   const after = name.cut(MEASURE_BY_COUNT);
   if (after) return measureOf(after[0], after[1], Number(after[2]));
   const cans = name.cut(CANS);
-  return cans ? measureOf(cans[1], 'ml', Number(cans[0])) : null;
+  if (cans) return measureOf(cans[1], 'ml', Number(cans[0]));
+  const bottles = DRINKS.test(name.rest) && name.cut(BOTTLES);
+  return bottles ? measureOf(bottles[1], 'l', Number(bottles[0])) : null;
 }
 
 function cutCount(name: Cutter): number | null {
   const dozens = name.cut(DOZENS);
   if (dozens) return dozens[0] ? 6 : 12 * Number(dozens[1] ?? 1);
   const [count] = COUNTS.flatMap((form) => name.cut(form) ?? []);
-  return count === undefined ? null : Number(count);
+  if (count !== undefined) return Number(count);
+  return NAMED_COUNTS.find(([form]) => name.cut(form))?.[1] ?? null;
 }
 
 function cutSize(name: Cutter): Size | null {
@@ -122,8 +139,9 @@ function cutSize(name: Cutter): Size | null {
 
 /** Splits a till name into how much its pack holds and the rest. */
 export function splitSize(tillName: string): { size: Size | null; rest: string } {
-  if (!/\d|do[zct]|dna/i.test(tillName)) return { size: null, rest: tillName };
-  const name = new Cutter(EGGS.test(tillName) ? tillName.replace(EGG_GRADE, '$1u $2') : tillName);
+  if (!/\d|do[zct]|dna|decena|twin|bipack/i.test(tillName)) return { size: null, rest: tillName };
+  const spaced = tillName.replace(COUNT_THEN_GRAMS, ' $1 $2');
+  const name = new Cutter(EGGS.test(spaced) ? spaced.replace(EGG_GRADE, '$1u $2') : spaced);
   const [capacity] = (BIN_BAGS.test(tillName) && name.cut(MEASURE)) || [];
 
   const found = cutSize(name);

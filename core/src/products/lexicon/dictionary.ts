@@ -26,6 +26,11 @@ export const wordsOf = (list: string, role: Role): Word[] =>
     role,
   }));
 
+export const isThing = ({ role }: Word): boolean => role === 'noun' || role === 'form';
+
+export const isFiller = ({ role }: Word): boolean =>
+  role === 'filler' || role === 'pack' || role === 'label';
+
 export function addTo<T>(index: Map<string, T[]>, key: string, item: T): void {
   const items = index.get(key);
   if (items) items.push(item);
@@ -48,9 +53,14 @@ export class Dictionary {
     return this.phraseStarts.has(spelling);
   }
 
-  /** The words spelt in full that begin as `spelling` does. */
-  fullWordsLike(spelling: string): readonly string[] {
-    return this.byInitial.get(spelling.charAt(0)) ?? [];
+  /** The words with the initial of `stump` whose spelling in full passes a test. */
+  wordsLike(stump: string, fits: (spelling: string) => boolean): Word[] {
+    const spellings = this.byInitial.get(stump.charAt(0)) ?? [];
+    return spellings.filter(fits).flatMap((spelling) => this.get(spelling) ?? []);
+  }
+
+  wordsStarting(stump: string): Word[] {
+    return this.wordsLike(stump, (spelling) => spelling.startsWith(stump));
   }
 
   /** The first meaning given to a spelling stays. */
@@ -60,10 +70,10 @@ export class Dictionary {
     if (spelling.includes(' ')) this.phraseStarts.add(spelling.slice(0, spelling.indexOf(' ')));
   }
 
-  /** Makes a spelling stand for nothing, whatever it meant before. */
-  ignore(spelling: string): void {
+  /** Makes a spelling a supermarket's own label, whatever it meant before. */
+  addLabel(spelling: string): void {
     this.meanings.delete(spelling);
-    this.define(spelling, []);
+    this.defineInFull({ key: '', shown: spelling, role: 'label', rare: true });
   }
 
   private defineInFull(word: Word): void {

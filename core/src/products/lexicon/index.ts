@@ -14,6 +14,8 @@ export interface Staple {
   name: readonly Word[];
   required: readonly Word[];
   optional: readonly Word[];
+  /** The keys of the words that any staple of its group may carry. */
+  incidental: ReadonlySet<string>;
   kind: StapleGroup['kind'];
 }
 
@@ -23,6 +25,8 @@ export interface Lexicon {
   ownPrefixes: ReadonlySet<string>;
   /** By the keys of the wording that gives way. */
   synonyms: ReadonlyMap<string, readonly Word[]>;
+  /** By the spelling of a word that is the whole name. */
+  alone: ReadonlyMap<string, readonly Word[]>;
   /** For a word's key, the keys that go without saying beside it. */
   implied: ReadonlyMap<string, readonly string[]>;
   puffery: ReadonlySet<string>;
@@ -33,18 +37,26 @@ export interface Lexicon {
 export const keysOf = (words: readonly Word[]): string => words.map(({ key }) => key).join(' ');
 
 function wordsIn(vocabulary: Vocabulary): Word[] {
+  const { things, qualifiers } = vocabulary.rare;
+  const rare = [
+    ...wordsOf(things, 'form'),
+    ...wordsOf(qualifiers, 'qualifier'),
+    ...wordsOf(BRANDS, 'brand'),
+  ];
   const words = [
     ...wordsOf(vocabulary.nouns, 'noun'),
     ...wordsOf(vocabulary.forms, 'form'),
     ...wordsOf(vocabulary.qualifiers, 'qualifier'),
     ...wordsOf(vocabulary.fillers, 'filler'),
-    ...wordsOf(BRANDS, 'brand'),
+    ...wordsOf(vocabulary.packs, 'pack'),
+    ...rare.map((word) => ({ ...word, rare: true })),
   ];
   const bySpelling = new Map(words.map((word) => [word.shown, word]));
   for (const [spelling, variants] of entriesOf(vocabulary.variants)) {
     const word = bySpelling.get(spelling);
     if (!word) throw new Error(`The lexicon has variants of "${spelling}" but not the word`);
-    for (const shown of phrasesOf(variants)) bySpelling.set(shown, { ...word, shown });
+    for (const shown of phrasesOf(variants))
+      bySpelling.set(shown, { ...word, shown, variant: true });
   }
   return [...bySpelling.values()];
 }
@@ -56,27 +68,37 @@ function buildDictionary(language: Language, vocabulary: Vocabulary): Dictionary
     const words = dictionary.learn(full).map((word) => ({ ...word, expanded: true }));
     for (const short of phrasesOf(shorts)) dictionary.define(short, words);
   }
-  for (const label of phrasesOf(OWN_BRANDS[language])) dictionary.ignore(label);
+  for (const label of phrasesOf(OWN_BRANDS[language])) dictionary.addLabel(label);
   return dictionary;
+}
+
+/** Writes out `apple|pear juice` as `apple juice` and `pear juice`. */
+function choicesIn(names: string): string[] {
+  const [choices] = /\S+\|\S+/.exec(names) ?? [];
+  return choices?.split('|').map((choice) => names.replace(choices, choice)) ?? [names];
+}
+
+function staplesOf({ kind, optional: shared, staples }: StapleGroup, dictionary: Dictionary) {
+  const incidental = new Set(dictionary.learn(shared).map(({ key }) => key));
+  return entriesOf(staples).flatMap(([entry, own]) => {
+    const optional = dictionary.learn(own);
+    return choicesIn(entry).flatMap((names) => {
+      const wordings = phrasesOf(names).map((name) => dictionary.learn(name));
+      return wordings.map((required) => ({
+        name: wordings[0] ?? required,
+        required,
+        optional,
+        incidental,
+        kind,
+      }));
+    });
+  });
 }
 
 function indexStaples(groups: readonly StapleGroup[], dictionary: Dictionary) {
   const index = new Map<string, Staple[]>();
-  for (const group of groups) {
-    const shared = dictionary.learn(group.optional);
-    for (const [names, own] of entriesOf(group.staples)) {
-      const wordings = phrasesOf(names).map((name) => dictionary.learn(name));
-      const optional = [...dictionary.learn(own), ...shared];
-      for (const required of wordings) {
-        const staple = {
-          name: wordings[0] ?? required,
-          required,
-          optional,
-          kind: group.kind,
-        };
-        for (const { key } of required) addTo(index, key, staple);
-      }
-    }
+  for (const staple of groups.flatMap((group) => staplesOf(group, dictionary))) {
+    for (const { key } of staple.required) addTo(index, key, staple);
   }
   return index;
 }
@@ -90,6 +112,9 @@ function build(language: Language, vocabulary: Vocabulary, equivalences: Equival
       ),
     ),
   );
+  const alone = new Map(
+    entriesOf(equivalences.alone).map(([wording, word]) => [word, dictionary.learn(wording)]),
+  );
   const implied = new Map<string, string[]>();
   for (const [words, needless] of entriesOf(equivalences.implied)) {
     for (const word of dictionary.learn(words)) {
@@ -99,7 +124,7 @@ function build(language: Language, vocabulary: Vocabulary, equivalences: Equival
   const staples = indexStaples(equivalences.stapleGroups, dictionary);
   const ownPrefixes = new Set(phrasesOf(OWN_PREFIXES[language]));
   const puffery = new Set(dictionary.learn(equivalences.puffery).map(({ key }) => key));
-  return { language, dictionary, ownPrefixes, synonyms, implied, puffery, staples };
+  return { language, dictionary, ownPrefixes, synonyms, alone, implied, puffery, staples };
 }
 
 let english: Lexicon | undefined;
@@ -116,7 +141,7 @@ export const spanishLexicon = (): Lexicon =>
 const meaningsOf = (spelling: string, language: Language) =>
   (language === 'en' ? englishLexicon() : spanishLexicon()).dictionary.get(spelling);
 
-/** Whether a folded spelling is an everyday word or a maker's name, in full. */
+/** Whether a folded spelling is a word or a maker's name that the lexicon has in full. */
 export const isLexiconWord = (spelling: string, language: Language): boolean =>
   meaningsOf(spelling, language)?.every((word) => !word.expanded) ?? false;
 

@@ -1,8 +1,10 @@
 /**
  * What a word does in a name. Only nouns keep their order: milk chocolate is not chocolate milk,
- * but a form such as soup is what the product is wherever it stands.
+ * but a form such as soup is what the product is wherever it stands. A brand is a maker's name, and
+ * a label a supermarket's own.
  */
-export type Role = 'noun' | 'form' | 'qualifier' | 'brand' | 'filler' | 'unknown';
+export type Role =
+  'noun' | 'form' | 'qualifier' | 'brand' | 'label' | 'pack' | 'filler' | 'unknown';
 
 export interface Word {
   /** The same for every spelling, number and gender of the word. */
@@ -11,6 +13,14 @@ export interface Word {
   role: Role;
   /** The till printed less than is shown. */
   expanded?: boolean;
+  /** What the till printed, folded, where that could be short for another word. */
+  stump?: string;
+  /** It ends with a full stop or at the edge of the paper, so it may well have been cut short. */
+  cut?: boolean;
+  /** A stump stands for it only where no everyday word fits. */
+  rare?: boolean;
+  /** It is spelt another way than its key, as a rule in Catalan. */
+  variant?: boolean;
 }
 
 /** Words with white space between them, spelt as they are shown. An underscore makes two into one. */
@@ -19,6 +29,12 @@ type List = string;
 /** Entries of the form `left: right`, with a semicolon after each. */
 export type Table = string;
 
+/** Less common words. Knowing them keeps them from being overlooked as a packer's name. */
+export interface RareWords {
+  things: List;
+  qualifiers: List;
+}
+
 /** The words of one language. */
 export interface Vocabulary {
   nouns: List;
@@ -26,6 +42,9 @@ export interface Vocabulary {
   qualifiers: List;
   /** Words that say nothing about which product it is. */
   fillers: List;
+  /** Fillers that say how it is packed or sold, and are not shown. */
+  packs: List;
+  rare: RareWords;
   /** `word: other spelling, other spelling`. Each is shown as it is spelt. */
   variants: Table;
   /** `in full: short, short` */
@@ -40,7 +59,10 @@ export interface StapleGroup {
   kind: 'produce' | 'commodity' | 'treat';
   /** Words that any staple of the group may carry. */
   optional: List;
-  /** `name, other name: optional words`, where the colon and what follows may be left out. */
+  /**
+   * `name, other name: optional words`, where the colon and what follows may be left out.
+   * `apple|pear juice` is short for a staple of each.
+   */
   staples: Table;
 }
 
@@ -48,6 +70,8 @@ export interface StapleGroup {
 export interface Equivalences {
   /** `wording: other wording, other wording` */
   synonyms: Table;
+  /** `wording: word`, for a word that means more when it is the whole name, spelt just so. */
+  alone: Table;
   /** `words: words that go without saying beside any of those` */
   implied: Table;
   /** Words of praise or pack size, which say nothing beside a noun unless a staple needs them. */

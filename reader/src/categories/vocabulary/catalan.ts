@@ -70,7 +70,7 @@ export const CATALAN: Vocabulary = {
   snacks: {
     heads: `patata-fregida patata-xip fruita-seca fruit-sec`,
     goods: `ametlla anacard barreta bombo cacauet caramel carquinyoli crispeta festuc galeta
-      llaminadura nou nous panellet pansa pinyo torro turro xiclet xocolata xip xuxe xuxes`,
+      llaminadura nou nous panellet pansa pinyo torro turro xiclet xocolata xip xuxes`,
     hints: `xoco`,
   },
   drinks: {

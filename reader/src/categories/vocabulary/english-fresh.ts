@@ -86,20 +86,20 @@ export const ENGLISH_FRESH: Vocabulary = {
       fresh-milk filtered-milk oat-milk oat-drink soya-milk soya-drink soy-milk almond-milk
       almond-drink rice-drink coconut-drink hazelnut-drink cashew-drink chocolate-milk
       strawberry-milk banana-milk evaporated-milk condensed-milk milkshake milk-shake
-      salted-butter unsalted-butter block-butter spreadable olive-spread sunflower-spread
-      buttery-spread baking-spread baking-block range-egg large-egg medium-egg barn-egg duck-egg
-      quail-egg egg-white mousse trifle custard rice-pudding panna-cotta creme-caramel
-      creme-brulee tiramisu dessert fool lassi yogurt-drink yoghurt-drink milk-drink kefir-drink
+      salted-butter unsalted-butter spreadable olive-spread sunflower-spread buttery-spread
+      baking-spread baking-block range-egg large-egg medium-egg barn-egg duck-egg quail-egg
+      egg-white mousse trifle custard rice-pudding panna-cotta creme-caramel creme-brulee
+      tiramisu dessert fool lassi yogurt-drink yoghurt-drink milk-drink kefir-drink
       cholesterol-drink oat-barista almond-unsweetened soya-unsweetened protein-pudding
       cheese-stick cheese-snack burger-slice salad-cheese baking-fat goose-fat jelly-pot`,
     brands: `actimel activia alpro anchor arla babybel benecol bertolli boursin cathedral-city
       cathedral castello clover country-life cowbelle cravendale creamfields dairylea danone
       davidstow elmlea fage flora frijj frubes galbani gu kerrygold lactofree laughing-cow
-      leerdammer longley-farm lurpak milbona brooklea muller mullerlight munch-bunch oatly oikos
-      onken oykos petits-filous philadelphia pilgrims-choice president primula rachels
-      seriously-strong stork utterly-butterly vitalite violife wyke yakult yazoo yeo-valley yeo
-      yoplait yop happy-egg clarence-court burford-brown koko rude-health plenish nordpak danpak
-      applewood port-salut saint-agur biotiful liberte collective woodcote merevale`,
+      leerdammer lurpak milbona brooklea muller mullerlight munch-bunch oatly oikos onken oykos
+      petits-filous philadelphia pilgrims-choice president primula rachels seriously-strong stork
+      utterly-butterly vitalite violife wyke yakult yazoo yeo-valley yeo yoplait yop happy-egg
+      clarence-court burford-brown koko rude-health plenish nordpak danpak applewood port-salut
+      saint-agur biotiful liberte collective woodcote merevale`,
     goods: `milk butter cheese egg cream sour-cream brie burrata caerphilly camembert cambozola
       cheddar cheshire comte double-gloucester dolcelatte edam emmental emmentaler feta
       gorgonzola gouda grana-padano gruyere halloumi havarti jarlsberg leicester maasdam manchego
@@ -139,8 +139,7 @@ export const ENGLISH_FRESH: Vocabulary = {
       sandwich-filling egg-mayonnaise egg-mayo prawn-cocktail cooked-ham smoked-ham roast-ham
       breaded-ham parma-ham serrano-ham wiltshire-ham ham-slice ham-hock chicken-slice
       turkey-slice beef-slice cooked-chicken cooked-meat ox-tongue haslet baba-ganoush dolma
-      ham-honey ham-trimming roast-chicken-slice chicken-piece chicken-satay chicken-roll
-      corned-beef-slice`,
+      ham-honey ham-trimming roast-chicken-slice chicken-satay chicken-roll corned-beef-slice`,
     brands: `peperami mattessons fridge-raiders dulano bernard-matthews herta sabra unearthed
       eastmans billy-bear`,
     goods: `ham salami chorizo pepperoni prosciutto pancetta pastrami mortadella bresaola coppa
@@ -170,7 +169,7 @@ export const ENGLISH_FRESH: Vocabulary = {
       chilli-rice potato-skin loaded-skin mozzarella-bite halloumi-fries crispy-duck
       aromatic-duck food-go hot-chicken`,
     brands: `ginsters pukka-pie charlie-bigham bighams rustlers higgidy pizza-express pieminister
-      cauldron tofoo itsu wasabi-sushi taiko yo-sushi fray-bentos pork-farms vivera beyond-meat
+      cauldron tofoo itsu wasabi-sushi yo-sushi fray-bentos pork-farms vivera beyond-meat
       wicked-kitchen plant-chef plant-pioneer kirstys`,
     goods: `curry tikka masala carbonara bolognese margherita fajita shawarma gyros katsu
       teriyaki meat-feast meal dinner quorn carne`,
@@ -184,9 +183,9 @@ export const ENGLISH_FRESH: Vocabulary = {
       potato-waffle croquette rosti onion-ring roast-potato yorkshire-pudding yorkshire-pud
       yorkshires nugget dipper goujon popcorn-chicken chicken-finger scampi garden-pea petit-pois
       petits-pois battered-cod battered-haddock battered-fish breaded-cod breaded-haddock
-      steam-veg steamfresh soft-scoop frozen-yogurt potato-smile crispy-pancake chip-steak-cut
-      mini-milk fruit-split rocket-lolly potato-lattice chicken-dipper chicken-grill beef-grill
-      mixed-veg mixed-vegetable summer-berries smoothie-mix raspberry-ripple mint-choc-chip`,
+      steamfresh soft-scoop frozen-yogurt potato-smile crispy-pancake chip-steak-cut mini-milk
+      fruit-split rocket-lolly potato-lattice chicken-dipper chicken-grill beef-grill mixed-veg
+      mixed-vegetable summer-berries smoothie-mix raspberry-ripple mint-choc-chip`,
     brands: `birds-eye birdseye mccain aunt-bessies bessies goodfellas chicago-town ristorante
       youngs ben-jerrys haagen-dazs haagen carte-dor magnum cornetto solero twister calippo
       viennetta kellys mackies halo-top little-moons jude judes linda-mccartney findus

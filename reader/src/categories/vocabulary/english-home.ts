@@ -28,17 +28,17 @@ export const ENGLISH_HOME: Vocabulary = {
       bag-charge paper-bag shopping-bag reusable-bag jute-bag tote battery light-bulb lightbulb
       led-bulb candle tealight tea-light diffuser wax-melt incense matches firelighter charcoal
       briquette kindling coal cocktail-stick toothpick paper-plate paper-cup cake-case
-      muffin-case cupcake-case cake-tin loaf-tin baking-tray muffin-tray oven-tray roasting-tin
-      frying-pan saucepan wok colander sieve grater whisk spatula ladle tongs tin-opener
-      corkscrew chopping-board cutlery knife knives fork spoon teaspoon plate mug tumbler
-      wine-glass jug flask water-bottle water-filter coffee-filter lunch-box lunchbox container
-      tupperware tea-towel oven-glove apron tablecloth placemat coaster towel duvet pillow
-      pillowcase bedding fitted-sheet blanket cushion curtain doormat bath-mat hanger peg airer
+      muffin-case cupcake-case cake-tin loaf-tin baking-tray oven-tray roasting-tin frying-pan
+      saucepan wok colander sieve grater whisk spatula ladle tongs tin-opener corkscrew
+      chopping-board cutlery knife knives fork spoon teaspoon plate mug tumbler wine-glass jug
+      flask water-bottle water-filter coffee-filter lunch-box lunchbox container tupperware
+      tea-towel oven-glove apron tablecloth placemat coaster towel duvet pillow pillowcase
+      bedding fitted-sheet blanket cushion curtain doormat bath-mat hanger peg airer
       ironing-board bucket basket storage vase photo-frame torch extension-lead fuse plug glue
       superglue sellotape scissors twine toaster kettle blender air-fryer insecticide fly-spray
       shoe-polish`,
     brands: `andrex cushelle nicky regina plenty kleenex bacofoil duracell energizer eveready
-      panasonic brita pyrex tefal sistema addis yankee korbond saxon floralys`,
+      panasonic brita pyrex tefal sistema addis yankee saxon floralys`,
     goods: `bag bin bulb bowl dish tray pan glass lighter liner sack tape hook straw glove brush
       mat`,
     hints: `home homeware kitchen cookshop household hardware paper plastic steel aaa ply led
@@ -64,16 +64,16 @@ export const ENGLISH_HOME: Vocabulary = {
       supplement cod-liver-oil fish-oil omega magnesium zinc glucosamine folic caplet medicine
       petroleum-jelly toiletry toiletries femcare haircare skincare suncare oralcare healthcare
       t-brush hair-band hair-clip hair-tie lip-care bath-sponge body-puff hand-lotion shave-gel
-      cold-sore test-kit first-aid`,
+      cold-sore first-aid`,
     brands: `nivea dove sure lynx radox sanex imperial-leather original-source palmolive carex
       baylis pears-soap vaseline aveeno cerave cetaphil neutrogena olay garnier loreal elvive
       pantene tresemme head-shoulders herbal-essences aussie alberto batiste john-frieda
       schwarzkopf wella clairol vosene silvikrin elnett mitchum right-guard soft-gentle impulse
-      colgate sensodyne aquafresh oral-b macleans arm-hammer corsodyl listerine dentek tepe
-      fixodent steradent gillette venus wilkinson veet always bodyform tampax lil-lets lillets
-      carefree tena durex nurofen panadol anadin lemsip beechams benylin covonia strepsils
-      lockets halls soothers vicks olbas sudafed piriton piriteze gaviscon rennie imodium senokot
-      voltarol deep-heat savlon germolene elastoplast compeed optrex berocca centrum seven-seas
+      colgate sensodyne aquafresh oral-b macleans arm-hammer corsodyl listerine tepe fixodent
+      steradent gillette venus wilkinson veet always bodyform tampax lil-lets lillets carefree
+      tena durex nurofen panadol anadin lemsip beechams benylin covonia strepsils lockets halls
+      soothers vicks olbas sudafed piriton piriteze gaviscon rennie imodium senokot voltarol
+      deep-heat savlon germolene elastoplast compeed optrex berocca centrum seven-seas
       vitabiotics rimmel maybelline max-factor carmex lacura cien alka-seltzer oreal h-s`,
     goods: `lotion balm scrub hair skin face body lip bath pad relief`,
     hints: `gel beauty health pharmacy sensitive men aloe tablet capsule whitening simple hand

@@ -43,9 +43,9 @@ export const ENGLISH_PANTRY: Vocabulary = {
       herbes-provence bay-leaf bay-leaves five-spice ras-hanout cumin-seed fennel-seed
       mustard-seed coriander-seed cooking-spray fajita-kit taco-kit meal-kit dinner-kit
       recipe-mix casserole-mix tahini sriracha aioli horseradish tartare hollandaise
-      worcestershire balsamic glaze mirin tamari crouton cooking-mix spice-mix lemon-juice
-      lime-juice dried-basil dried-parsley dried-thyme dried-rosemary dried-sage dried-dill
-      dried-coriander dried-chilli`,
+      worcestershire balsamic glaze mirin tamari crouton spice-mix lemon-juice lime-juice
+      dried-basil dried-parsley dried-thyme dried-rosemary dried-sage dried-dill dried-coriander
+      dried-chilli`,
     brands: `hellmanns colmans bisto oxo knorr kallo schwartz dolmio loyd-grossman homepride
       pataks sharwoods blue-dragon amoy kikkoman lee-kum-kee nandos tabasco lea-perrins sarsons
       saxa maldon filippo-berio frylight crisp-dry sacla old-paso paxo hp-sauce daddies encona
@@ -86,7 +86,7 @@ export const ENGLISH_PANTRY: Vocabulary = {
   snacks: {
     heads: `crisp biscuit cookie cracker crispbread oatcake rice-cake corn-cake breadstick
       grissini popcorn pretzel tortilla-chip pitta-chip lentil-chip banana-chip nacho poppadom
-      poppadum pappadum scratching crackling crackle jerky biltong bombay-mix trail-mix digestive
+      poppadum pappadum scratching crackling jerky biltong bombay-mix trail-mix digestive
       shortbread shortcake hobnob custard-cream bourbon-cream rich-tea malted-milk ginger-nut
       gingernut gingerbread fig-roll garibaldi jaffa-cake viennese biscotti amaretti florentine
       wafer flapjack cereal-bar protein-bar granola-bar nut-bar oat-bar fruit-bar snack-bar

@@ -27,8 +27,8 @@ export const SPANISH_FRESH: Vocabulary = {
   },
   meat: {
     heads: `carne-picada picada-mixta picada-vacuno picada-cerdo burger-meat cinta-lomo
-      lomo-adobado lomo-cerdo cuarto-trasero arreglo-cocido arreglo-puchero preparado-cocido
-      hueso-jamon carniceria polleria casqueria`,
+      lomo-adobado lomo-cerdo cuarto-trasero arreglo-cocido arreglo preparado-cocido hueso-jamon
+      carniceria polleria casqueria`,
     brands: `coren sada guissona bonarea roler emcesa`,
     goods: `aguja ala alita albondiga anojo aleta-ternera babilla bistec buey burger butifarra
       cabrito cachopo cadera callos carcasa carne carrillada carrillera cerdo chistorra chuleta
@@ -66,10 +66,10 @@ export const SPANISH_FRESH: Vocabulary = {
     heads: `bebida-avena bebida-soja bebida-almendra bebida-arroz bebida-coco bebida-espelta
       bebida-avellana bebida-vegetal bebida-lactea arroz-leche crema-catalana crema-queso
       tocino-cielo copa-chocolate clara-huevo rulo-cabra tarta-queso torta-casar grana-padano
-      l-casei panna-cotta dulce-leche soja-natural soja-calcio soja-chocolate soja-vainilla
-      avena-calcio almendra-zero liquido-fresa liquido-natural liquido-pina liquido-coco
-      barra-queso tabla-queso perla-mozzarella rallado-pizza especial-fundir crema-bombon
-      mousse-chocolate petit-fresa cuidacol lcasei`,
+      l-casei panna-cotta dulce-leche soja-natural soja-calcio soja-chocolate avena-calcio
+      almendra-zero liquido-fresa liquido-natural liquido-pina liquido-coco barra-queso
+      tabla-queso perla-mozzarella especial-fundir crema-bombon mousse-chocolate petit-fresa
+      cuidacol lcasei`,
     brands: `danone activia actimel danacol danet danonino danup densia oikos vitalinea asturiana
       puleva pascual kaiku lauki celta feiraco larsa covap ato llet-nostra fageda pastoret clesa
       dhul lechera yoplait fage alpro yosoy vivesoy cacaolat okey president philadelphia kiri
@@ -85,8 +85,8 @@ export const SPANISH_FRESH: Vocabulary = {
       cremoso copa soja anejo beber edulcorado azucarado`,
   },
   bakery: {
-    heads: `tortilla-trigo tortilla-maiz tortilla-integral tortilla-mexicana tortilla-durum
-      brazo-gitano media-noche cana-crema cana-chocolate panaderia pasteleria bolleria`,
+    heads: `tortilla-trigo tortilla-maiz tortilla-integral tortilla-mexicana durum brazo-gitano
+      media-noche cana-crema cana-chocolate panaderia pasteleria bolleria`,
     brands: `bimbo panrico donuts donettes bollycao dulcesol bella-easo martinez oroweat thins
       silueta ortiz recondo anitin ines-rosales phoskitos pantera-rosa tigreton weikis cestera
       schar`,
@@ -104,11 +104,11 @@ export const SPANISH_FRESH: Vocabulary = {
   deli: {
     heads: `lomo-embuchado lomo-curado lomo-iberico lomo-cebo lomo-sajonia cana-lomo
       cabecero-lomo pechuga-pavo cabeza-jabali queso-cerdo longaniza-seca longaniza-pascua
-      crema-sobrasada crema-york boqueron-vinagre charcuteria cocido-extra pavo-loncha pavo-fina
-      lomo-pavo pechuga-braseada tabla-iberico surtido-iberico viruta-jamon salchicha-frankfurt
+      crema-sobrasada crema-york boqueron-vinagre charcuteria cocido-extra pavo-loncha lomo-pavo
+      pechuga-braseada tabla-iberico surtido-iberico viruta-jamon salchicha-frankfurt
       salchicha-viena salchicha-cocida longaniza-aperitivo`,
-    brands: `campofrio elpozo pozo navidul revilla argal noel boadas espuna oscar-mayer piara
-      apis incarlopsa`,
+    brands: `campofrio elpozo pozo navidul revilla argal noel espuna oscar-mayer piara apis
+      incarlopsa`,
     goods: `aceituna bratwurst catalana cecina chicharron chopped chorizo embutido espetec
       fiambre foie frankfurt fuet guacamole hummus jamon lacon lomito morcon mortadela oliva
       paleta pastrami pate pepperoni salami salchichon sobrasada york`,

@@ -9,16 +9,15 @@ export const SPANISH_HOME: Vocabulary = {
       percarbonato plumero quitagrasas quitamanchas recogedor salfuman sosa suavizante
       vitroceramica agua-destilada agua-plancha agua-fuerte vinagre-limpieza alcohol-limpieza
       jabon-marsella jabon-ropa jabon-lavadora gel-wc disco-wc colgador-wc pastilla-wc
-      gel-lavavajillas sal-lavavajillas fibra-verde toallita-atrapacolor guante-goma
-      guante-fregar lavavajillas-maquina detergente-liquido recambio-fregona limpia-cristal
-      quita-grasa borrador-magico capsula-ropa toallita-limpiadora spray-ambientador
-      mikado-ambientador`,
+      gel-lavavajillas sal-lavavajillas toallita-atrapacolor guante-goma guante-fregar
+      lavavajillas-maquina detergente-liquido recambio-fregona limpia-cristal quita-grasa
+      borrador-magico capsula-ropa toallita-limpiadora spray-ambientador mikado-ambientador`,
     brands: `ariel skip wipp dixan colon norit micolor perlan mimosin vernel lenor fairy mistol
       finish somat calgon neutrex don-limpio cillit viakal sanytol asevi tenn volvone cristasol
       pronto pato-wc bref harpic vanish kalia vileda scotch-brite spontex ballerina swiffer
       air-wick ambipur glade raid cucal bloom disiclin formil doussy`,
-    goods: `fibra palo wc lavadora vajilla escurridor cubo pano trapo guante escurre fregar
-      microfibra quitapelusas desincrustante antihumedad`,
+    goods: `fibra palo wc lavadora vajilla escurridor cubo pano trapo guante fregar microfibra
+      quitapelusas desincrustante antihumedad`,
     hints: `bosque-verde ropa suelo cristal lavado dosis limpia marsella antigrasa mosquito
       prenda`,
   },
@@ -42,7 +41,7 @@ export const SPANISH_HOME: Vocabulary = {
     heads: `acondicionador afeitar afeitado aftershave aftersun antiarrugas anticaspa aposito
       bastoncillo bronceador champu colonia colorete colutorio compresa corrector cortaunas
       cuchilla dentifrico depilatoria depilatorio desmaquillante desmaquillador desodorante
-      enjuague esmalte esparadrapo exfoliante fijador gasa gomina hidratante ibuprofeno
+      rollon enjuague esmalte esparadrapo exfoliante fijador gasa gomina hidratante ibuprofeno
       incontinencia labial laca locion maquillaje maquinilla mascarilla paracetamol peine perfume
       perfumeria parafarmacia pintalabios preservativo protegeslip quitaesmalte rimel salvaslip
       serum suero tampon tinte tirita tonico vaselina venda agua-micelar agua-oxigenada

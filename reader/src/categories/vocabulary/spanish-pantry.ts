@@ -27,12 +27,12 @@ export const SPANISH_PANTRY: Vocabulary = {
     hints: `tarro frasco bote gallina-blanca nixe baresa freshona campo-largo`,
   },
   oils_sauces: {
-    heads: `nuez-moscada hierba-provenzal fina-hierba pastilla-caldo caldo-pastilla
-      crema-balsamica crema-vinagre ajo-perejil ali-oli virgen-extra oliva-virgen oliva-suave
-      oliva-intenso tinta-calamar cebolla-frita aceite-oliva aceite-girasol picada-ajo ajo-molido
-      ajo-granulado cebolla-polvo perejil-hoja limon-exprimido salsa-soja`,
-    brands: `carbonell koipe koipesol coosur hojiblanca ybarra masia calve ligeresa musa
-      hellmanns prima chovi avecrem starlux carmencita ducros tabasco kikkoman kania olisone`,
+    heads: `nuez-moscada hierba-provenzal fina-hierba ajo-perejil pastilla-caldo caldo-pastilla
+      crema-balsamica crema-vinagre ali-oli virgen-extra oliva-virgen oliva-suave oliva-intenso
+      tinta-calamar cebolla-frita aceite-oliva aceite-girasol ajo-molido ajo-granulado
+      cebolla-polvo perejil-hoja limon-exprimido salsa-soja`,
+    brands: `carbonell koipe koipesol coosur hojiblanca ybarra calve ligeresa musa hellmanns
+      prima chovi avecrem starlux carmencita ducros tabasco kikkoman kania olisone`,
     goods: `aceite aderezo alino alioli allioli aove azafran bechamel canela cardamomo cayena
       chimichurri clavo colorante comino condimento curcuma curry especia estragon ketchup laurel
       mahonesa mayonesa mojo mostaza nora oregano pesto pimenton pimienta romero romesco sal
