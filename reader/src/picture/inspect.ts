@@ -31,6 +31,12 @@ export function formatOf(file: Uint8Array): Format {
 export const damagedFile = (): InputError =>
   new InputError('unsupported_file', 'The file is damaged or incomplete, and cannot be opened.');
 
+export function checkPageCount(pages: number): void {
+  if (pages <= LIMITS.pdfPagesPerReceipt) return;
+  const message = `A receipt can have at most ${LIMITS.pdfPagesPerReceipt} PDF pages.`;
+  throw new InputError('too_many_pages', message);
+}
+
 async function inspectFile(file: Uint8Array): Promise<{ format: Format }> {
   if (file.length > LIMITS.fileBytes) {
     const megabytes = LIMITS.fileBytes / 2 ** 20;

@@ -1,9 +1,8 @@
 /** PDFium's C interface. The package's own wrapper gives a page's text but not where it stands. */
-import { LIMITS } from '@capazo/core/entities';
 import { PDFiumModule } from '@hyzyla/pdfium';
 
 import { InputError } from '../errors';
-import { damagedFile } from './inspect';
+import { checkPageCount, damagedFile } from './inspect';
 
 /** A pointer into PDFium's memory. */
 export type Handle = number;
@@ -51,10 +50,7 @@ export function mapPages<T>(file: Uint8Array, visit: Visit<T>): T[] {
     if (!document) throw refusal();
     const length = pdfium._FPDF_GetPageCount(document);
     if (length === 0) throw damagedFile();
-    if (length > LIMITS.pdfPagesPerReceipt) {
-      const message = `A receipt can have at most ${LIMITS.pdfPagesPerReceipt} PDF pages.`;
-      throw new InputError('too_many_pages', message);
-    }
+    checkPageCount(length);
     return Array.from({ length }, (_, index) => visitPage(document, index, visit));
   } finally {
     pdfium._FPDF_CloseDocument(document);

@@ -6,10 +6,14 @@ import { createPage, type Page } from './raster';
 
 /** Shrinking costs more time than it saves, so it only bounds the memory that a photo takes. */
 const READING_PIXELS = 26_000_000;
-const DISPLAY_PIXELS = 4_000_000;
+const DISPLAY_PIXELS = 8_000_000;
 /** The longest side that phones can hold in one texture. */
 const DISPLAY_SIDE = 8192;
 const DISPLAY_QUALITY = 80;
+const DISPLAY_BYTES = 3_000_000;
+
+// No picture is ever opened twice alike, so a cache would only hold memory.
+sharp.cache(false);
 
 /** The EXIF orientations that only turn a photo, in quarter turns. The others also mirror it. */
 const QUARTER_TURNS: Record<number, number> = { 1: 0, 3: 2, 6: -1, 8: 1 };
@@ -44,10 +48,14 @@ export const decodePhoto = (file: Uint8Array): Promise<Page> =>
     return createPage({ ...info, pixels: data }, ((turns ?? 0) * Math.PI) / 2);
   });
 
+function displaySide(width: number, height: number): number {
+  const scale = Math.min(1, Math.sqrt(DISPLAY_PIXELS / (width * height)));
+  return Math.min(Math.ceil(Math.max(width, height) * scale), DISPLAY_SIDE);
+}
+
 export async function encodeForDisplay(image: Sharp): Promise<Uint8Array> {
   const { width, height } = await image.metadata();
-  const scale = Math.min(1, Math.sqrt(DISPLAY_PIXELS / (width * height)));
-  const side = Math.min(Math.ceil(Math.max(width, height) * scale), DISPLAY_SIDE);
+  const side = displaySide(width, height);
   return image
     .autoOrient()
     .resize(side, side, { fit: 'inside' })
@@ -55,5 +63,23 @@ export async function encodeForDisplay(image: Sharp): Promise<Uint8Array> {
     .toBuffer();
 }
 
+/** EXIF, XMP, IPTC, comments and makers' own blocks. A colour profile is none of these. */
+const METADATA_MARKER = /\xff[\xe1\xe3-\xef\xfe]/;
+const END_MARKER = '\xff\xd9';
+
+/** A JPEG's picture data never holds a marker, so searching all of its bytes is enough. */
+function isBareJpeg(file: Uint8Array): boolean {
+  if (formatOf(file) !== 'jpeg' || file.length > DISPLAY_BYTES) return false;
+  const bytes = Buffer.from(file).toString('latin1');
+  return (
+    !METADATA_MARKER.test(bytes) && bytes.indexOf(END_MARKER) === bytes.length - END_MARKER.length
+  );
+}
+
+/** A photo that is fit to show as it stands is kept, and loses nothing to a second encoding. */
 export const displayPhoto = (file: Uint8Array): Promise<Uint8Array> =>
-  withPhoto(file, encodeForDisplay);
+  withPhoto(file, async (image) => {
+    const { width, height } = await image.metadata();
+    const fits = displaySide(width, height) === Math.max(width, height);
+    return fits && isBareJpeg(file) ? file : encodeForDisplay(image);
+  });

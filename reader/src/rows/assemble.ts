@@ -2,24 +2,29 @@
 import { max, mean, median, min, pairs } from 'd3-array';
 
 import { clamp } from '../picture/geometry';
-import { fullContrast, type Letter, type Phrase, textOf, usualHeight } from '../text/strip';
-import { linkRows } from './link';
+import {
+  fullContrast,
+  hasFigure,
+  type Letter,
+  type Phrase,
+  textOf,
+  usualHeight,
+} from '../text/strip';
+import { linkLines } from './link';
 import type { Cell, Row } from './types';
 
 /** In heights: half the width of a letter, and the distance between letters that parts two cells. */
 const [HALF_LETTER, CELL_GAP] = [0.3, 1.8];
 const FAINT = 0.42;
 const [LEAST_CONFIDENCE, LEAST_CONFIDENCE_IF_FAINT] = [0.4, 0.9];
-const FIGURE = /[.,]\d\d/;
 
 /** Leaves out what is barely legible and holds no figure: show-through, logos, the table's grain. */
 function withoutClutter(phrases: Phrase[]): Phrase[] {
   const faint = FAINT * fullContrast(phrases);
-  return phrases.filter(({ letters, contrast }) => {
+  return phrases.filter((phrase) => {
+    const { letters, contrast } = phrase;
     const needed = contrast < faint ? LEAST_CONFIDENCE_IF_FAINT : LEAST_CONFIDENCE;
-    return (
-      (mean(letters, ({ confidence }) => confidence) ?? 0) > needed || FIGURE.test(textOf(letters))
-    );
+    return (mean(letters, ({ confidence }) => confidence) ?? 0) > needed || hasFigure(phrase);
   });
 }
 
@@ -52,7 +57,7 @@ export interface Layout {
 
 export function assembleRows(phrases: Phrase[]): Layout {
   const print = withoutClutter(phrases);
-  const lines = linkRows(print);
+  const lines = linkLines(print);
   const words = print.filter(({ letters }) => letters.length > 3);
   const left = min(words, (phrase) => phrase.left) ?? 0;
   const right = max(words, (phrase) => phrase.right) ?? 1;
@@ -66,10 +71,11 @@ export function assembleRows(phrases: Phrase[]): Layout {
     places.set(cell, part);
     return cell;
   }
-  const rows = lines.map(({ strips }, index) => ({
-    cells: strips.flatMap(splitAtGaps).map(toCell),
+  const rows = lines.map((line, index) => ({
+    cells: line.phrases.flatMap(splitAtGaps).map(toCell),
     advance: (advances[index - 1] ?? usualAdvance) / usualAdvance,
-    height: usualHeight(strips) / height,
+    height: usualHeight(line.phrases) / height,
+    doubtful: line.doubtful,
   }));
   return { rows, places };
 }

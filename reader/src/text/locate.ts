@@ -8,24 +8,29 @@ import { setUpright } from './upright';
 
 /** How hard to look. */
 export interface Effort {
-  /** The size at which the whole page is first seen. */
-  surveyPixels: number;
+  /** The sizes at which the whole page is seen, until legible print turns up. */
+  surveyPixels: number[];
   /** The height, in pixels, at which the detector is then shown the print. */
   printHeight: number;
   /** Marks with less than this share of the print's contrast are hidden from it. */
   faintest: number;
 }
 
-export const QUICK: Effort = { surveyPixels: 200_000, printHeight: 12, faintest: 0.15 };
-export const THOROUGH: Effort = { surveyPixels: 1_200_000, printHeight: 17, faintest: 0.05 };
+export const QUICK: Effort = {
+  surveyPixels: [200_000, 1_200_000, 4_000_000],
+  printHeight: 12,
+  faintest: 0.15,
+};
+export const THOROUGH: Effort = { surveyPixels: [1_500_000], printHeight: 17, faintest: 0.05 };
 
 const MOST_PIXELS = 5_000_000;
 const LONGEST_SIDE = 24_000;
 const MOST_ENLARGEMENT = 3;
-const MOST_CLOSE_LOOKS = 3;
 const ENOUGH_WORDS = 6;
-/** The paper shown around the print that is known, in heights. */
-const [SIDE_MARGIN, END_MARGIN] = [5, 10];
+/** In heights: the paper shown around the known print at each look, and the least to find blank. */
+const MARGINS = [5, 20, 100];
+const CLEAR_MARGIN = 1.5;
+const SMALLEST_SURPRISE = 0.78;
 
 async function detect(pool: Pool, page: Page, box: Box, wanted: number, faintest: number) {
   const [across, down] = [box.right - box.left, box.bottom - box.top];
@@ -47,45 +52,63 @@ function wholeOf({ levels: [{ width, height }], angle }: Page): Box {
   return boxAround(corners.map((corner) => turn(corner, -angle)));
 }
 
-function survey(pool: Pool, page: Page, { surveyPixels }: Effort): Promise<Print> {
+/** Gives the rough places of the print, on a page turned upright. */
+async function survey(pool: Pool, page: Page, { surveyPixels }: Effort): Promise<Print> {
   const whole = wholeOf(page);
-  return detect(pool, page, whole, Math.max(1, Math.sqrt(area(whole) / surveyPixels)), 0);
+  let print: Print = { page, strips: [] };
+  for (const pixels of surveyPixels) {
+    const step = Math.sqrt(area(whole) / pixels);
+    const rough = await detect(pool, page, whole, Math.max(step, 1), 0);
+    const { isLegible, ...upright } = await setUpright(pool, rough);
+    print = upright;
+    if (step < 1 || (isLegible && print.strips.filter(isWordy).length >= ENOUGH_WORDS)) break;
+  }
+  return print;
 }
 
-function surroundings({ page, strips }: Print, height: number): Box {
-  const whole = wholeOf(page);
+/** The print, as it lies on `frame`, with a margin at each side and two above and below. */
+function surroundings(frame: Page, { page, strips }: Print, margin: number): Box {
+  const whole = wholeOf(frame);
   const box = boxAround(
-    strips.flatMap(({ spine, left, right }) => [left, right].map((x) => ({ x, y: yAt(spine, x) }))),
+    strips
+      .flatMap(({ spine, left, right }) => [left, right].map((x) => ({ x, y: yAt(spine, x) })))
+      .map((end) => turn(end, page.angle - frame.angle)),
   );
   return {
-    left: Math.max(whole.left, box.left - SIDE_MARGIN * height),
-    right: Math.min(whole.right, box.right + SIDE_MARGIN * height),
-    top: Math.max(whole.top, box.top - END_MARGIN * height),
-    bottom: Math.min(whole.bottom, box.bottom + END_MARGIN * height),
+    left: Math.max(whole.left, box.left - margin),
+    right: Math.min(whole.right, box.right + margin),
+    top: Math.max(whole.top, box.top - 2 * margin),
+    bottom: Math.min(whole.bottom, box.bottom + 2 * margin),
   };
 }
 
-/** Looks again, as long as the print turns out smaller or more widespread than it had seemed. */
-async function lookCloser(pool: Pool, known: Print, effort: Effort, looks: number): Promise<Print> {
-  const height = usualHeight(known.strips);
-  const box = surroundings(known, height);
-  const faintest = effort.faintest * fullContrast(known.strips);
-  const found = await detect(pool, known.page, box, height / effort.printHeight, faintest);
-  if (found.strips.length === 0) return known;
-  const isSmaller = usualHeight(found.strips) < 0.78 * height;
-  const isWider = area(surroundings(found, height)) > 1.12 * area(box);
-  return (isSmaller || isWider) && looks > 1 ? lookCloser(pool, found, effort, looks - 1) : found;
+/** Looks again for as long as the print turns out smaller or more widespread than it had seemed. */
+async function lookCloser(pool: Pool, rough: Print, effort: Effort): Promise<Print> {
+  let known = rough;
+  for (const margin of MARGINS) {
+    const height = usualHeight(known.strips);
+    const box = surroundings(known.page, known, margin * height);
+    const faintest = effort.faintest * fullContrast(known.strips);
+    const found = await detect(pool, known.page, box, height / effort.printHeight, faintest);
+    const words = found.strips.filter(isWordy);
+    if (words.length === 0) break;
+    const reach = surroundings(known.page, { ...found, strips: words }, CLEAR_MARGIN * height);
+    const overflow = Math.max(
+      box.left - reach.left,
+      box.top - reach.top,
+      reach.right - box.right,
+      reach.bottom - box.bottom,
+    );
+    known = found;
+    if (overflow <= 0 && usualHeight(found.strips) > SMALLEST_SURPRISE * height) break;
+  }
+  return known;
 }
-
-const countWords = ({ strips }: Print) => strips.filter(isWordy).length;
 
 /** Turns a page upright and gives its strips of print, from the top down. */
 export async function locatePrint(pool: Pool, page: Page, effort: Effort): Promise<Print> {
-  let rough = await survey(pool, page, effort);
-  if (countWords(rough) < ENOUGH_WORDS && effort !== THOROUGH)
-    rough = await survey(pool, page, THOROUGH);
-  if (countWords(rough) === 0) return { page, strips: [] };
-
-  const print = await lookCloser(pool, await setUpright(pool, rough), effort, MOST_CLOSE_LOOKS);
+  const rough = await survey(pool, page, effort);
+  if (!rough.strips.some(isWordy)) return { page, strips: [] };
+  const print = await lookCloser(pool, rough, effort);
   return { ...print, strips: await pool.run('tidyStrips', print) };
 }

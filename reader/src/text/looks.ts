@@ -1,18 +1,19 @@
+/** How strips are shown to the recogniser. */
 import type { Page } from '../picture/raster';
 import { invert, liftShadows, stretch } from '../picture/tone';
 import { type Crop, cropStrip, type Framing } from './crop';
 import type { Strip } from './strip';
 
+const LINE_HEIGHT = 48;
+
 /** As narrow as print can be squeezed with no loss: the recogniser's time goes by the column. */
 export const FIRST_LOOK: Framing = { span: 1.45, margin: 0.3, density: 28 };
 
-/** Framings that tend to make different mistakes from the first, and from each other. */
+/** Wider framings, which tend to make different mistakes from the first and from each other. */
 export const SECOND_LOOKS: Framing[] = [
   { span: 1.3, margin: 0.5, density: 38 },
-  { span: 1.8, margin: 0.7, density: 31 },
+  { span: 1.75, margin: 0.6, density: 32 },
 ];
-
-const LINE_HEIGHT = 48;
 
 /** A strip as the recogniser sees it: straight, and black on white. */
 export function lookAt(page: Page, strip: Strip, framing: Framing): Crop {

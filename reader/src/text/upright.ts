@@ -1,5 +1,5 @@
 /** Lines of print look the same upside down until they are read. */
-import { mean, sort, sum } from 'd3-array';
+import { sort } from 'd3-array';
 
 import { turn } from '../picture/geometry';
 import type { Pool } from '../workers/pool';
@@ -9,9 +9,10 @@ import { fullContrast, lengthOf, type Print, type Strip, usualHeight } from './s
 const PROBES = 4;
 /** In heights of the print. */
 const PROBE_LENGTH = 7;
+const ONE_WAY_UP = /[ABCDEFGJKPRTUVYacefghikmrtvy2-57]/;
 const SURE = 0.9;
 /** So many sure letters, and so few others, are never read from print that is upside down. */
-const [ENOUGH_LETTERS, ENOUGH_SHARE] = [20, 0.7];
+const [ENOUGH_LETTERS, ENOUGH_SHARE] = [14, 0.7];
 
 function turnOver({ page, strips }: Print): Print {
   return {
@@ -39,27 +40,32 @@ function probesOf(strips: Strip[]): Strip[] {
   });
 }
 
-/** 1 for each letter of a few strips that is read surely, and 0 for each other. */
-async function tryReading(pool: Pool, { page, strips }: Print, count: number): Promise<number[]> {
+async function tryReading(pool: Pool, print: Print, count: number) {
   const phrases = await Promise.all(
-    probesOf(strips)
+    probesOf(print.strips)
       .slice(0, count)
-      .map((strip) => pool.run('recognise', page, strip, FIRST_LOOK)),
+      .map((strip) => pool.run('recognise', print.page, strip, FIRST_LOOK)),
   );
-  return phrases
-    .flatMap(({ letters }) => letters)
-    .filter(({ char }) => /[a-z1-9]/i.test(char))
-    .map(({ confidence }) => Number(confidence > SURE));
+  const letters = phrases
+    .flatMap((phrase) => phrase.letters)
+    .filter(({ char }) => ONE_WAY_UP.test(char));
+  const sure = letters.filter(({ confidence }) => confidence > SURE).length;
+  return { print, sure, share: sure / letters.length };
 }
 
-export async function setUpright(pool: Pool, print: Print): Promise<Print> {
+/** Also tells whether the strips could be read at all: if not, they may be no lines of print. */
+export async function setUpright(
+  pool: Pool,
+  print: Print,
+): Promise<Print & { isLegible: boolean }> {
   const glance = await tryReading(pool, print, PROBES);
-  if (sum(glance) >= ENOUGH_LETTERS && (mean(glance) ?? 0) >= ENOUGH_SHARE) return print;
+  if (glance.sure >= ENOUGH_LETTERS && glance.share >= ENOUGH_SHARE)
+    return { ...print, isLegible: true };
 
-  const turned = turnOver(print);
-  const [asItLies, otherWay] = await Promise.all([
+  const [asItLies, turned] = await Promise.all([
     tryReading(pool, print, 2 * PROBES),
-    tryReading(pool, turned, 2 * PROBES),
+    tryReading(pool, turnOver(print), 2 * PROBES),
   ]);
-  return sum(otherWay) > sum(asItLies) ? turned : print;
+  const better = turned.sure > asItLies.sure ? turned : asItLies;
+  return { ...better.print, isLegible: better.sure >= ENOUGH_LETTERS };
 }

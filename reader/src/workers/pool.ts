@@ -1,34 +1,68 @@
 import { availableParallelism } from 'node:os';
 
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
 import { InputError } from '../errors';
 import type { Input, Output, Reply, TaskName } from './worker';
 
-const MOST_WORKERS = 4;
+type Run = <Name extends TaskName>(name: Name, ...input: Input<Name>) => Promise<Output<Name>>;
 
 export interface Pool {
   size: number;
-  run<Name extends TaskName>(name: Name, ...input: Input<Name>): Promise<Output<Name>>;
+  run: Run;
+  /** Runs a task on a thread that ends once idle: WebAssembly gives memory back no other way. */
+  runAside: Run;
   close(): Promise<void>;
 }
 
-const entry = import.meta.url.endsWith('.ts') ? './from-source.mjs' : './worker.mjs';
+/** Each holds its own copy of the models, and one photo has too little work for more. */
+const MOST_WORKERS = 4;
+const ASIDE_IDLE_MS = 3000;
+const STUCK_AFTER_MS = 60_000;
 
-export async function createPool(): Promise<Pool> {
-  const size = Math.min(availableParallelism(), MOST_WORKERS);
-  const threads = new Piscina({
-    filename: new URL(entry, import.meta.url).href,
-    minThreads: size,
-    maxThreads: size,
-  });
+const ENTRY = new URL(
+  import.meta.url.endsWith('.ts') ? './from-source.mjs' : './worker.mjs',
+  import.meta.url,
+);
 
-  async function run<Name extends TaskName>(name: Name, ...input: Input<Name>) {
-    const reply = (await threads.run({ name, input })) as Reply<Name>;
+/** Piscina replaces a thread that dies, and ends and replaces one whose task is aborted. */
+function runnerFor(threads: Piscina, stuckAfterMs: number): Run {
+  // Tasks wait here and not in Piscina, so that waiting does not count as being stuck.
+  const whenFree = pLimit(threads.maxThreads);
+
+  return async <Name extends TaskName>(
+    name: Name,
+    ...input: Input<Name>
+  ): Promise<Output<Name>> => {
+    const reply = (await whenFree(() =>
+      threads.run({ name, input }, { signal: AbortSignal.timeout(stuckAfterMs) }),
+    )) as Reply<Name>;
     if ('refusal' in reply) throw new InputError(reply.refusal.code, reply.refusal.message);
     return reply.output;
-  }
+  };
+}
 
-  await Promise.all(threads.threads.map(() => run('warmUp')));
-  return { size, run, close: () => threads.close() };
+/** Starts the worker threads, and resolves once each has its models loaded. */
+export async function createPool(entry = ENTRY, stuckAfterMs = STUCK_AFTER_MS): Promise<Pool> {
+  const size = Math.min(availableParallelism(), MOST_WORKERS);
+  const thread = { filename: entry.href, execArgv: [] };
+  const steady = new Piscina({ ...thread, minThreads: size, maxThreads: size });
+  const aside = new Piscina({
+    ...thread,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: ASIDE_IDLE_MS,
+  });
+  const run = runnerFor(steady, stuckAfterMs);
+  await Promise.all(steady.threads.map(() => run('warmUp')));
+
+  return {
+    size,
+    run,
+    runAside: runnerFor(aside, stuckAfterMs),
+    async close() {
+      await Promise.all([steady.close(), aside.close()]);
+    },
+  };
 }

@@ -1,5 +1,10 @@
+import { Console } from 'node:console';
+
 import { InputError, type InputErrorCode } from '../errors';
 import * as tasks from './tasks';
+
+// The decoders log their complaints, and standard output belongs to the program's results.
+globalThis.console = new Console(process.stderr);
 
 type Tasks = typeof tasks;
 export type TaskName = keyof Tasks;

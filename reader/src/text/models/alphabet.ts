@@ -1,29 +1,18 @@
-/** Marks that the recogniser knows under another code than the one a till means. */
-const LOOK_ALIKES: Record<string, string> = {
-  '’': "'",
-  '‘': "'",
-  '′': "'",
-  '“': '"',
-  '”': '"',
-  '—': '-',
-  '×': 'x',
-  '∶': ':',
-  '·': '.',
-  '。': '.',
-  '、': ',',
-  '【': '[',
-  '】': ']',
-};
-const LATIN = /^[ -~£¥°À-ÖØ-öø-ÿ]$/;
-
 export const BLANK = '';
 
-/**
- * The recogniser's classes that a European receipt can show. Class 0 is the blank between
- * characters and the last is the space. Several classes can stand for one character.
- */
-export function latinClasses(dictionary: string): { index: number; char: string }[] {
-  return [BLANK, ...dictionary.replace(/\n$/, '').split('\n'), ' ']
-    .map((entry, index) => ({ index, char: LOOK_ALIKES[entry] ?? entry.normalize('NFKC') }))
-    .filter(({ index, char }) => index === 0 || LATIN.test(char));
+/** What the reader can tell apart. The blank is the recogniser's sign for "nothing new here". */
+export const ALPHABET = [
+  BLANK,
+  ...' 0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz',
+  ...'£€$%&@#*+-=/()<>.,:!?\'"',
+  ...'ÁÀÉÈÍÓÒÚÜÑÇáàéèíóòúüñç',
+];
+
+/** PP-OCR's dictionary lacks these, but takes them for letters. */
+const STAND_INS: Record<string, string> = { '£': 'f', '€': 'E' };
+
+/** For each character, the nearest of PP-OCR's classes: a blank, its dictionary, and a space. */
+export function nearestClasses(dictionary: string): number[] {
+  const known = [BLANK, ...dictionary.replace(/\n$/, '').split('\n'), ' '];
+  return ALPHABET.map((char) => known.indexOf(STAND_INS[char] ?? char.normalize('NFD').charAt(0)));
 }

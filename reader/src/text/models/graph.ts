@@ -32,6 +32,12 @@ export const intAttribute = (name: string, i: number): Attribute => ({
   i: BigInt(i),
 });
 
+export const intsAttribute = (name: string, ints: number[]): Attribute => ({
+  name,
+  type: AttributeType.INTS,
+  ints: ints.map(BigInt),
+});
+
 /** An ONNX network, opened for editing. */
 export class Graph {
   readonly #model: ModelProto;
