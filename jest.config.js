@@ -22,7 +22,13 @@ module.exports = {
     testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', [pushGateway.alias]: pushGateway.path },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      [pushGateway.alias]: pushGateway.path,
+      // Metro takes this from its source. In the compiled copy Babel finds no worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     modulePathIgnorePatterns: ['<rootDir>/(dist|data|\\.cache)/'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [

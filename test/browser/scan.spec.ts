@@ -167,8 +167,10 @@ test('a large sideways photo goes up upright, shrunk and without its metadata', 
   page,
   enter,
 }) => {
-  const sideways = await sharp(await renderReceipt(TESCO))
+  const large = await sharp(await renderReceipt(TESCO))
     .resize(3000, 4000, { fit: 'contain', background: 'tan' })
+    .toBuffer();
+  const sideways = await sharp(large)
     .rotate(-90)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
