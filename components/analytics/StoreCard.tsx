@@ -15,8 +15,9 @@ import { useStoreLookup } from '@/hooks/useStoreLookup';
 
 import { useOpenHistory } from './useOpenHistory';
 
-/** Wide enough for a five-figure amount and most chains' names. */
+/** Wide enough for most chains' names. Long amounts widen it. */
 const COLUMN_WIDTH = 67;
+const FIGURE_WIDTH = 7.4;
 const FIRST_ROWS = 2;
 
 /** The largest stores stand as bars, as many as fit. The rest follow as rows. */
@@ -26,7 +27,9 @@ export function StoreCard({ summary: { byStore, currency, period } }: { summary:
   const lookUp = useStoreLookup();
   const openHistory = useOpenHistory(period);
   const { width, onLayout } = useWidth();
-  const fitting = Math.floor(width / COLUMN_WIDTH / useWindowDimensions().fontScale) || 1;
+  const longest = format.money(byStore[0]?.amount ?? 0, currency);
+  const columnWidth = Math.max(COLUMN_WIDTH, longest.length * FIGURE_WIDTH);
+  const fitting = Math.floor(width / columnWidth / useWindowDimensions().fontScale) || 1;
 
   const stores = byStore.map((portion) => ({ ...portion, ...lookUp(portion.key) }));
   const rest = useShowMore(width > 0 ? stores.slice(fitting) : [], FIRST_ROWS);

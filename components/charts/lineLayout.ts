@@ -34,8 +34,8 @@ export const CHART_HEIGHT = 188;
 export const TICK_FONT_SIZE = 11;
 
 const LETTER_WIDTH = 0.6 * TICK_FONT_SIZE;
-const MARGIN = { top: 10, right: 10, bottom: 28 };
-const LABEL_GAP = 14;
+const MARGIN = { top: 10, left: 14, right: 13, bottom: 28 };
+const LABEL_GAP = 10;
 const GRID_BANDS = 4;
 /** Room above and below lines that are not drawn from zero, as a share of the highest value. */
 const HEADROOM = 0.04;
@@ -71,7 +71,7 @@ export function layOutLines<Datum>(data: LineData<Datum>, width: number) {
   const values = y.ticks(GRID_BANDS).filter(Number.isInteger);
   const yTicks = values.map((value) => ({ at: y(value), label: data.formatY(value) }));
   const axisWidth = widthOf(yTicks);
-  const x = scaleLinear(data.xDomain, [axisWidth + LABEL_GAP, width - MARGIN.right]);
+  const x = scaleLinear(data.xDomain, [axisWidth + MARGIN.left, width - MARGIN.right]);
 
   const lines = data.series.map((series) => ({
     ...series,
