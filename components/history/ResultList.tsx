@@ -1,21 +1,17 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ListCell, showErrorToast } from '@/components/ui';
+import { List, showErrorToast, type ListProps } from '@/components/ui';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useRequest } from '@/hooks/useRequest';
 import { syncNow, useAppDispatch } from '@/store';
 
-/** Otherwise the list follows a row of the last results to wherever it stands in the new ones. */
-const FREE_SCROLL = { disabled: true };
-
 /** A phone's default. The web's is twice that, and every row drawn is redrawn on each keystroke. */
 const DRAW_DISTANCE = 250;
 
-const FIRST_SCREEN = { initialDrawBatchSize: 8 };
-
-interface ResultListProps<Item> extends FlashListProps<Item> {
+interface ResultListProps<Item> extends ListProps<Item> {
   /** What the rows answer. The list returns to its top when this changes. */
   question: unknown;
 }
@@ -27,19 +23,14 @@ export function ResultList<Item>({ question, ...props }: ResultListProps<Item>) 
   const refresh = useRequest(() => dispatch(syncNow()), showErrorToast);
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset())
-      list.current.scrollToOffset({ offset: 0, animated: false });
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
   }, [question]);
 
   return (
-    <FlashList
+    <List
       ref={list}
-      CellRendererComponent={ListCell}
-      overrideProps={FIRST_SCREEN}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={FREE_SCROLL}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
+      drawDistance={useAfterPaint(DRAW_DISTANCE) ?? 0}
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       refreshing={refresh.busy}
       onRefresh={() => refresh.send()}
       contentContainerStyle={{ paddingBottom }}

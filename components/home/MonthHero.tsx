@@ -12,7 +12,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 
 const TURN_MS = 600;
-const TOP_CATEGORIES = 4;
+const TOP_CATEGORIES = 3;
 
 interface FaceProps {
   title: string;
@@ -150,10 +150,10 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', borderRadius: radius.xl },
   // The faces share one place, so the card is as tall as the taller of them.
   face: { width: '100%', marginRight: '-100%', backfaceVisibility: 'hidden' },
-  hero: { flexGrow: 1, justifyContent: 'space-between' },
+  hero: { flexGrow: 1, minHeight: 152, justifyContent: 'space-between' },
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
-  rows: { flexGrow: 1, paddingTop: space.xs },
+  rows: { flexGrow: 1, justifyContent: 'space-evenly', paddingTop: space.xs },
   change: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

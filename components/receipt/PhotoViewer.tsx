@@ -12,7 +12,9 @@ import { themedStyles } from '@/hooks/useTheme';
 import { useZoom } from './useZoom';
 
 const ZOOM_STEP = 1.6;
-const USUAL_SHAPE = 3 / 4;
+
+/** Width over height, until a picture has loaded. */
+export const USUAL_SHAPE = 3 / 4;
 
 function Page({ uri }: { uri: string }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ReceiptRow } from '@/components/receipt/ReceiptRow';
 import { useDeleteReceipt } from '@/components/receipt/useDeleteReceipt';
-import { Button, Notice } from '@/components/ui';
+import { Button, Inline, Notice } from '@/components/ui';
 import { radius, space } from '@/constants/scales';
 import { themedStyles } from '@/hooks/useTheme';
 import { selectReceipt, useAppSelector } from '@/store';
@@ -15,9 +15,11 @@ export function useOriginalOf(receipt: Receipt | undefined): Receipt | undefined
   return useAppSelector((state) => (id ? selectReceipt(state, id) : undefined));
 }
 
-export function DuplicateWarning({ original }: { original: Receipt }) {
+export function DuplicateWarning({ receipt }: { receipt: Receipt | undefined }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const original = useOriginalOf(receipt);
+  if (!original) return null;
   return (
     <View style={styles.warning}>
       <Notice
@@ -49,7 +51,7 @@ export function DuplicateChoice({ receipt, saving, onKeep, onDiscard }: Duplicat
     remove(receipt.id);
   };
   return (
-    <>
+    <Inline gap="gap" wrap>
       <Button
         variant="secondary"
         label={t('review.duplicate.keep')}
@@ -58,7 +60,7 @@ export function DuplicateChoice({ receipt, saving, onKeep, onDiscard }: Duplicat
         style={styles.choice}
       />
       <Button label={t('review.duplicate.discard')} onPress={discard} style={styles.choice} />
-    </>
+    </Inline>
   );
 }
 

@@ -10,19 +10,18 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { DeleteButton } from '@/components/receipt/DeleteButton';
 import { LineList } from '@/components/receipt/LineList';
 import { PhotoThumb } from '@/components/receipt/PhotoThumb';
-import { Button, IconButton, Inline, Notice, Screen, Stack } from '@/components/ui';
+import { IconButton, Screen, Stack } from '@/components/ui';
 import { space } from '@/constants/scales';
-import { useMessages } from '@/hooks/useMessages';
 import { useReceiptImages } from '@/hooks/useReceiptImages';
 import { newId } from '@/services/ids';
 
-import { Agreement } from './Agreement';
 import { DetailsCard } from './DetailsCard';
-import { DuplicateChoice, DuplicateWarning, useOriginalOf } from './Duplicate';
+import { DuplicateWarning } from './Duplicate';
 import { Gaps } from './Gaps';
 import { LineEditor } from './LineEditor';
 import { LinesFoot, LinesHead } from './LinesFrame';
 import { PhotoDock } from './PhotoDock';
+import { ReviewFooter } from './ReviewFooter';
 import { ReviewLine, type OpenLine } from './ReviewLine';
 import { Suggestion } from './Suggestion';
 import { useDraft } from './useDraft';
@@ -42,10 +41,8 @@ interface ReviewFormProps {
 
 export function ReviewForm({ receipt, title, onFinish }: ReviewFormProps) {
   const { t } = useTranslation();
-  const { errorText } = useMessages();
   const { draft, change, resumed, startOver } = useDraft(receipt);
   const saving = useSaveReceipt(receipt, onFinish);
-  const original = useOriginalOf(receipt);
   const images = useReceiptImages(receipt);
   const list = useRef<FlashListRef<UnfiledLine>>(null);
   const [openLine, setOpenLine] = useState<OpenLine>();
@@ -59,7 +56,7 @@ export function ReviewForm({ receipt, title, onFinish }: ReviewFormProps) {
   const save = () => {
     if (check.reviewed) return saving.send(check.reviewed);
     setShowErrors(true);
-    list.current?.scrollToOffset({ offset: 0, animated: true });
+    list.current?.scrollToTop({ animated: true });
   };
 
   const renderLine = useCallback(
@@ -84,7 +81,7 @@ export function ReviewForm({ receipt, title, onFinish }: ReviewFormProps) {
 
   const head = (
     <Stack gap="md">
-      {original && <DuplicateWarning original={original} />}
+      <DuplicateWarning receipt={receipt} />
       {resumed && (
         <Suggestion
           tone="info"
@@ -104,24 +101,14 @@ export function ReviewForm({ receipt, title, onFinish }: ReviewFormProps) {
   );
 
   const footer = (
-    <>
-      {saving.error !== undefined && <Notice tone="danger" message={errorText(saving.error)} />}
-      {check.total !== null && (lines.length > 0 || receipt?.state === 'review') && (
-        <Agreement draft={draft} total={check.total} />
-      )}
-      {receipt && original ? (
-        <Inline gap="gap" wrap>
-          <DuplicateChoice
-            receipt={receipt}
-            saving={saving.busy}
-            onKeep={save}
-            onDiscard={onFinish}
-          />
-        </Inline>
-      ) : (
-        <Button label={t('common.save')} busy={saving.busy} onPress={save} />
-      )}
-    </>
+    <ReviewFooter
+      receipt={receipt}
+      draft={draft}
+      total={check.total}
+      saving={saving}
+      onSave={save}
+      onDiscard={onFinish}
+    />
   );
 
   return (

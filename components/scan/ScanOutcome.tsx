@@ -17,6 +17,7 @@ import {
   Text,
   type ButtonProps,
 } from '@/components/ui';
+import { space } from '@/constants/scales';
 import { useRequest } from '@/hooks/useRequest';
 import { knownCode, type AppErrorCode } from '@/services/errors';
 import { retryScan, selectAllowance, useAppDispatch, useAppSelector } from '@/store';
@@ -97,7 +98,7 @@ export function ScanOutcome(props: ScanOutcomeProps) {
       {status.sent !== undefined && (
         <ProgressBar share={status.sent} label={t('scan.progress.uploading')} height={4} />
       )}
-      <Stack aria-live="polite" gap="sm" align="center">
+      <Stack aria-live="polite" gap="sm" align="center" style={styles.status}>
         <Inline wrap justify="center">
           <StateTag state={receipt.state} />
           <Tag label={t('scan.left', { count: scansLeft })} />
@@ -113,4 +114,4 @@ export function ScanOutcome(props: ScanOutcomeProps) {
   );
 }
 
-const styles = StyleSheet.create({ other: { flexGrow: 1 } });
+const styles = StyleSheet.create({ status: { paddingVertical: space.sm }, other: { flexGrow: 1 } });

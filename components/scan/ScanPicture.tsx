@@ -6,11 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
+import { USUAL_SHAPE } from '@/components/receipt/PhotoViewer';
 import { Icon } from '@/components/ui';
-import { radius, space } from '@/constants/scales';
+import { radius } from '@/constants/scales';
 import { brand } from '@/constants/theme';
 import { useReceiptImages } from '@/hooks/useReceiptImages';
 import { themedStyles } from '@/hooks/useTheme';
+
+/** A long receipt shows its top, rather than a sliver of the whole. */
+const NARROWEST = 1 / 2;
 
 const BEAM = [`${brand.coral}00`, `${brand.coral}00`, `${brand.coral}59`] as const;
 
@@ -32,34 +36,41 @@ export function ScanPicture({ receipt, working }: { receipt: Receipt; working: b
   const styles = useStyles();
   const still = useReducedMotion();
   const [uri] = useReceiptImages(receipt).uris;
-  const [undrawable, setUndrawable] = useState<string>();
+  const [room, setRoom] = useState({ width: 0, height: 0 });
+  const [aspectRatio, setAspectRatio] = useState(USUAL_SHAPE);
+  const width = Math.min(room.width, room.height * aspectRatio);
+
   return (
-    <View style={styles.frame}>
-      {uri && uri !== undrawable ? (
-        <Image
-          source={uri}
-          accessibilityLabel={t('receipt.photo.title')}
-          contentFit="contain"
-          cachePolicy="memory"
-          onError={() => setUndrawable(uri)}
-          style={styles.photo}
-        />
-      ) : (
-        <Icon name="file-document-outline" color="outline" size={64} />
-      )}
-      {working && !still && (
-        <Animated.View style={[StyleSheet.absoluteFill, motion.sweep]}>
-          <LinearGradient colors={BEAM} style={styles.beam} />
-        </Animated.View>
-      )}
+    <View style={styles.room} onLayout={(event) => setRoom(event.nativeEvent.layout)}>
+      <View style={[styles.frame, { width, aspectRatio }]}>
+        {uri ? (
+          <Image
+            source={uri}
+            accessibilityLabel={t('receipt.photo.title')}
+            contentPosition="top"
+            cachePolicy="memory"
+            onLoad={({ source }) =>
+              setAspectRatio(Math.max(NARROWEST, source.width / source.height))
+            }
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Icon name="file-document-outline" color="outline" size={64} />
+        )}
+        {working && !still && (
+          <Animated.View style={[StyleSheet.absoluteFill, motion.sweep]}>
+            <LinearGradient colors={BEAM} style={styles.beam} />
+          </Animated.View>
+        )}
+      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  room: { flexGrow: 1, minHeight: 150, alignItems: 'center', justifyContent: 'center' },
   frame: {
-    flexGrow: 1,
-    minHeight: 150,
+    position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
@@ -68,6 +79,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.fill,
   },
-  photo: { position: 'absolute', inset: space.gap },
   beam: { flex: 1, borderBottomWidth: 3, borderColor: brand.coral },
 }));

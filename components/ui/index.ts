@@ -11,6 +11,7 @@ export * from './Hero';
 export * from './Icon';
 export * from './IconBox';
 export * from './IconButton';
+export * from './List';
 export * from './ListCell';
 export * from './ListGroup';
 export * from './Loading';

@@ -36,7 +36,7 @@ export const receipt = {
     zoomOut: 'Zoom out',
     fullScreen: 'Full screen',
     none: 'Entered by hand',
-    pending: 'The PDF shows here once it is uploaded',
+    pending: 'Shown once it is uploaded',
     unavailable: 'Connect to see the photo',
   },
   remove: {

@@ -38,7 +38,7 @@ export const receipt: typeof english = {
     zoomOut: 'Alejar',
     fullScreen: 'Pantalla completa',
     none: 'Añadido a mano',
-    pending: 'El PDF se verá aquí cuando se suba',
+    pending: 'Se verá cuando se suba',
     unavailable: 'Conéctate para ver la foto',
   },
   remove: {

@@ -10,7 +10,7 @@ async function prepare(file: PickedFile): Promise<LocalFile> {
   } catch (error) {
     if (error instanceof AppError) throw error;
     // The server opens more formats than this device, and says so if the file is no picture.
-    return file;
+    return { uri: file.uri, mimeType: 'application/octet-stream' };
   }
 }
 
@@ -30,6 +30,7 @@ export async function withPrepared<Result>(
     picked.forEach(photoDevice.release);
     return result;
   } finally {
-    prepared.filter((file) => !picked.includes(file)).forEach(photoDevice.release);
+    const redrawn = prepared.filter(({ uri }, place) => uri !== picked[place]?.uri);
+    redrawn.forEach(photoDevice.release);
   }
 }
