@@ -11,7 +11,7 @@ import { Notice, Screen } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { reportError } from '@/services/crashReports';
 import { hasCameraAccess, photoDevice } from '@/services/photos';
-import { selectAllowance, selectConnection, useAppSelector } from '@/store';
+import { selectAllowance, useAppSelector } from '@/store';
 
 import type { StackScreen } from '../navigation/routes';
 
@@ -19,7 +19,6 @@ export function ScanScreen({ navigation }: StackScreen<'Scan'>) {
   const { t } = useTranslation();
   const { errorText } = useMessages();
   const { scansLeft, resetAt } = useAppSelector(selectAllowance);
-  const isOnline = useAppSelector(selectConnection) === 'online';
 
   const review = ([id = NEW_RECEIPT, ...rest]: string[]) =>
     navigation.replace('Review', rest.length > 0 ? { id, batch: [id, ...rest].join() } : { id });
@@ -49,7 +48,6 @@ export function ScanScreen({ navigation }: StackScreen<'Scan'>) {
       footer={hasFiles && <TrayFooter tray={tray} capture={capture} scansLeft={scansLeft} />}
     >
       {error !== undefined && <Notice tone="danger" message={errorText(error)} />}
-      {!isOnline && <Notice tone="info" icon="cloud-off-outline" message={t('scan.offline')} />}
       {tray ? (
         <TrayView tray={tray} capture={capture} />
       ) : (

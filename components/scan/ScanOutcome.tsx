@@ -73,7 +73,7 @@ function Actions({ receipt, hasNext, onLeave, onEnterByHand }: ScanOutcomeProps)
       <Button {...main} />
       <Inline wrap>
         {others.map((other) => (
-          <Button key={other.label} compact variant="ghost" {...other} style={styles.other} />
+          <Button key={other.label} compact variant="ghost" {...other} style={styles.fill} />
         ))}
       </Inline>
     </>
@@ -94,24 +94,26 @@ export function ScanOutcome(props: ScanOutcomeProps) {
       // A result is a moment away, and a tap meant for a button here would land on Save.
       footer={status.sent === undefined && <Actions {...props} />}
     >
-      <ScanPicture receipt={receipt} working={status.sent !== undefined} />
-      {status.sent !== undefined && (
-        <ProgressBar share={status.sent} label={t('scan.progress.uploading')} height={4} />
-      )}
-      <Stack aria-live="polite" gap="sm" align="center" style={styles.status}>
-        <Inline wrap justify="center">
-          <StateTag state={receipt.state} />
-          <Tag label={t('scan.left', { count: scansLeft })} />
-        </Inline>
-        <Text variant="subtitle" role="heading" align="center">
-          {status.title}
-        </Text>
-        <Text variant="small" align="center">
-          {status.hint}
-        </Text>
+      <Stack gap="md" justify="center" style={styles.fill}>
+        <ScanPicture receipt={receipt} working={status.sent !== undefined} />
+        {status.sent !== undefined && (
+          <ProgressBar share={status.sent} label={t('scan.progress.uploading')} height={4} />
+        )}
+        <Stack aria-live="polite" gap="sm" align="center" style={styles.status}>
+          <Inline wrap justify="center">
+            <StateTag state={receipt.state} />
+            <Tag label={t('scan.left', { count: scansLeft })} />
+          </Inline>
+          <Text variant="subtitle" role="heading" align="center">
+            {status.title}
+          </Text>
+          <Text variant="small" align="center">
+            {status.hint}
+          </Text>
+        </Stack>
       </Stack>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ status: { paddingVertical: space.sm }, other: { flexGrow: 1 } });
+const styles = StyleSheet.create({ status: { paddingVertical: space.sm }, fill: { flexGrow: 1 } });

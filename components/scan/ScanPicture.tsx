@@ -16,6 +16,9 @@ import { themedStyles } from '@/hooks/useTheme';
 /** A long receipt shows its top, rather than a sliver of the whole. */
 const NARROWEST = 1 / 2;
 
+/** Of the page that stands in for a file which cannot be drawn yet. */
+const BLANK_PAGE_WIDTH = 160;
+
 const BEAM = [`${brand.coral}00`, `${brand.coral}00`, `${brand.coral}59`] as const;
 
 const motion = css.create({
@@ -38,10 +41,14 @@ export function ScanPicture({ receipt, working }: { receipt: Receipt; working: b
   const [uri] = useReceiptImages(receipt).uris;
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const [aspectRatio, setAspectRatio] = useState(USUAL_SHAPE);
-  const width = Math.min(room.width, room.height * aspectRatio);
+  const widest = uri ? room.width : BLANK_PAGE_WIDTH;
+  const width = Math.min(widest, room.height * aspectRatio);
 
   return (
-    <View style={styles.room} onLayout={(event) => setRoom(event.nativeEvent.layout)}>
+    <View
+      style={[styles.room, { maxHeight: widest / aspectRatio }]}
+      onLayout={(event) => setRoom(event.nativeEvent.layout)}
+    >
       <View style={[styles.frame, { width, aspectRatio }]}>
         {uri ? (
           <Image

@@ -21,7 +21,6 @@ export const review = {
   hidePhoto: 'Hide photo',
   saved: 'Receipt saved',
   savedTo: 'Receipt saved to {{month}}',
-  view: 'View',
   resumed: 'Your unsaved changes are still here.',
   startOver: 'Start over',
   tapToEdit: 'Tap a line to edit it',

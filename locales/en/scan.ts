@@ -10,7 +10,6 @@ export const scan = {
   long: 'Long receipt',
   longHint: 'Take it in several photos',
   again: 'Scan another',
-  offline: 'You can scan offline. The photo stays on this device until you are back online.',
   denied: {
     title: 'Capazo cannot use the camera',
     hint: 'The camera is needed only to photograph your receipts. Allow it in your settings, or choose a photo that you have already taken.',

@@ -23,7 +23,6 @@ export const review: typeof english = {
   hidePhoto: 'Ocultar foto',
   saved: 'Ticket guardado',
   savedTo: 'Ticket guardado en {{month}}',
-  view: 'Ver',
   resumed: 'Tus cambios sin guardar siguen aquí.',
   startOver: 'Empezar de nuevo',
   tapToEdit: 'Toca para editar',
@@ -32,8 +31,8 @@ export const review: typeof english = {
   agrees: 'Las líneas cuadran con el total',
   mismatch: {
     title: 'El total no cuadra',
-    over: 'Las líneas suman {{sum}}: {{difference}} de más.',
-    under: 'Las líneas suman {{sum}}: {{difference}} de menos.',
+    over: 'Las líneas suman {{sum}} (sobran {{difference}}).',
+    under: 'Las líneas suman {{sum}} (faltan {{difference}}).',
   },
   duplicate: {
     title: 'Posible duplicado',

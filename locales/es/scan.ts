@@ -12,7 +12,6 @@ export const scan: typeof english = {
   long: 'Ticket largo',
   longHint: 'Hazlo en varias fotos',
   again: 'Escanear otro',
-  offline: 'Puedes escanear sin conexión. La foto se queda en este dispositivo hasta que vuelva.',
   denied: {
     title: 'Capazo no puede usar la cámara',
     hint: 'La cámara solo hace falta para fotografiar tus tickets. Permítela en los ajustes o elige una foto que ya tengas.',
