@@ -12,7 +12,7 @@ import {
 export interface ReceiptImages {
   uris: string[];
   /**
-   * `none`: entered by hand. `pending`: a PDF that the server has not drawn yet.
+   * `none`: entered by hand. `pending`: a file that only the server can draw, not yet sent.
    * `unavailable`: never seen on this device, and it cannot be fetched now.
    */
   status: 'ready' | 'loading' | 'none' | 'pending' | 'unavailable';

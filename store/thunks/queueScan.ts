@@ -16,6 +16,9 @@ export interface ScanFile {
 
 const isPdf = (file: ScanFile) => file.mimeType === 'application/pdf';
 
+/** Of anything else, the server's pictures are fetched once it has been uploaded. */
+const isShowable = (file: ScanFile) => file.mimeType.startsWith('image/');
+
 const keepScan =
   (files: readonly ScanFile[]): AppThunk<Promise<string>> =>
   async (dispatch, getState, { platform }) => {
@@ -37,7 +40,10 @@ const keepScan =
             ...blankReceipt(id, selectCurrency(getState()), now),
             userId,
           });
-          change.set('photos', id, { originals, pictures: files.some(isPdf) ? [] : originals });
+          change.set('photos', id, {
+            originals,
+            pictures: files.every(isShowable) ? originals : [],
+          });
           change.enqueue(scanOf(id));
         }),
       );

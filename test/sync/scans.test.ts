@@ -174,6 +174,15 @@ test('pictures once seen stay visible offline, and a lost file is fetched again'
   expect(await tablet.run(app.loadPictures(id))).toHaveLength(1);
 });
 
+test('a file that the device cannot show gets its picture from the server', async () => {
+  const file = phone.phone.pick(photoOf({ total: 240 }), 'application/octet-stream');
+  const id = await phone.run(app.queueScan([file]));
+  expect(await phone.run(app.loadPictures(id))).toEqual([]);
+  await phone.sync();
+  expect(await phone.run(app.loadPictures(id))).toHaveLength(1);
+  expect(phone.count(`GET /receipts/${id}/image-url`)).toBe(1);
+});
+
 test('files past a limit are refused at once and leave nothing behind', async () => {
   const { pick, files } = phone.phone;
   const queue = (picked) => phone.run(app.queueScan(picked));
