@@ -13,6 +13,8 @@ const [FEATURES, HIDDEN, CLASSES] = [600, 256, ALPHABET.length];
 const STEP = FEATURES + CLASSES;
 const [EPOCHS, BATCH] = [4, 48];
 const [RATE, DECAY] = [0.002, 0.1];
+/** PP-OCR has seen real print and the adapter has not, so its corrections are not taken in full. */
+const TRUST = 0.75;
 
 const [times, transposedTimes, timesTransposed] = await Promise.all([
   createProduct(),
@@ -123,7 +125,11 @@ function toAdapter({ means, gains }: Scaling, first: Matrix, second: Matrix): Ad
   return {
     hidden: store(hidden, FEATURES, HIDDEN),
     hiddenBias: store(bias, HIDDEN),
-    output: store(second.values, HIDDEN, CLASSES),
+    output: store(
+      second.values.map((weight) => weight * TRUST),
+      HIDDEN,
+      CLASSES,
+    ),
   };
 }
 

@@ -4,7 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import { createExampleMaker, type Example } from './examples';
 import { trainAdapter } from './learn';
 
-const EXAMPLES = 24_000;
+const EXAMPLES = 30_000;
 const REPORT_EVERY = 2000;
 const TARGET = 'reader/src/text/models/adapter.json';
 

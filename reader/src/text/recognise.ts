@@ -1,15 +1,49 @@
+import { mean } from 'd3-array';
+
+import { WHITE } from '../picture/patch';
 import type { Page } from '../picture/raster';
-import type { Framing } from './crop';
+import type { Crop, Framing } from './crop';
 import { decodeSteps } from './decode';
 import { lookAt } from './looks';
 import { characterChances } from './models';
-import type { Phrase, Strip } from './strip';
+import type { Letter, Phrase, Strip } from './strip';
+
+/** A letter with no pixel darker than this, in a crop whose darkest ink is black, is faint. */
+const FAINT = 0.62 * WHITE;
+const [SHORTEST_GHOST, LEGIBLE] = [3, 0.85];
+
+function isFaint({ pixels, width, height, left, step }: Crop, { x }: Letter): boolean {
+  const [column, reach] = [Math.round((x - left) / step), height / 8];
+  const [from, to] = [Math.max(0, column - reach), Math.min(width, column + reach)];
+  for (let row = height / 4; row < height - reach; row++) {
+    if (pixels.subarray(row * width + from, row * width + to).some((shade) => shade < FAINT))
+      return false;
+  }
+  return true;
+}
+
+function isGhost(run: Letter[]): boolean {
+  const printed = run.filter(({ char }) => char !== ' ');
+  return (
+    printed.length >= SHORTEST_GHOST &&
+    (mean(printed, ({ confidence }) => confidence) ?? 0) < LEGIBLE
+  );
+}
+
+/** Show-through that touches real print is read with it, as faint nonsense at one end. */
+function withoutGhosts(letters: Letter[], crop: Crop): Letter[] {
+  const inked = letters.map((letter) => letter.char !== ' ' && !isFaint(crop, letter));
+  const [from, to] = [inked.indexOf(true), inked.lastIndexOf(true) + 1];
+  if (from < 0) return letters;
+  return letters.slice(
+    isGhost(letters.slice(0, from)) ? from : 0,
+    isGhost(letters.slice(to)) ? to : undefined,
+  );
+}
 
 export async function recognise(page: Page, strip: Strip, framing: Framing): Promise<Phrase> {
   const crop = lookAt(page, strip, framing);
   const steps = await characterChances(crop);
-  return {
-    ...strip,
-    letters: decodeSteps(steps, crop.left, (crop.width * crop.step) / steps.length),
-  };
+  const letters = decodeSteps(steps, crop.left, (crop.width * crop.step) / steps.length);
+  return { ...strip, letters: withoutGhosts(letters, crop) };
 }

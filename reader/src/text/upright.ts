@@ -1,5 +1,5 @@
 /** Lines of print look the same upside down until they are read. */
-import { sort } from 'd3-array';
+import { sort, sum } from 'd3-array';
 
 import { turn } from '../picture/geometry';
 import type { Pool } from '../workers/pool';
@@ -10,7 +10,8 @@ const PROBES = 4;
 /** In heights of the print. */
 const PROBE_LENGTH = 7;
 const ONE_WAY_UP = /[ABCDEFGJKPRTUVYacefghikmrtvy2-57]/;
-const SURE = 0.9;
+/** Confidence is raised to this power, so that a guess counts for next to nothing. */
+const STERNNESS = 4;
 /** So many sure letters, and so few others, are never read from print that is upside down. */
 const [ENOUGH_LETTERS, ENOUGH_SHARE] = [14, 0.7];
 
@@ -49,7 +50,7 @@ async function tryReading(pool: Pool, print: Print, count: number) {
   const letters = phrases
     .flatMap((phrase) => phrase.letters)
     .filter(({ char }) => ONE_WAY_UP.test(char));
-  const sure = letters.filter(({ confidence }) => confidence > SURE).length;
+  const sure = sum(letters, ({ confidence }) => confidence ** STERNNESS);
   return { print, sure, share: sure / letters.length };
 }
 

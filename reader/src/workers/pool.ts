@@ -20,6 +20,9 @@ export interface Pool {
 const MOST_WORKERS = 4;
 const ASIDE_IDLE_MS = 3000;
 const STUCK_AFTER_MS = 60_000;
+/** The time allowed is counted in several checks, so that waking from sleep uses up only one. */
+const CHECKS = 4;
+const EXIT_WAIT_MS = 5000;
 
 const ENTRY = new URL(
   import.meta.url.endsWith('.ts') ? './from-source.mjs' : './worker.mjs',
@@ -27,20 +30,20 @@ const ENTRY = new URL(
 );
 
 /** Piscina replaces a thread that dies, and ends and replaces one whose task is aborted. */
-function runnerFor(threads: Piscina, stuckAfterMs: number): Run {
-  // Tasks wait here and not in Piscina, so that waiting does not count as being stuck.
-  const whenFree = pLimit(threads.maxThreads);
+function runUnlessStuck(threads: Piscina, task: object, stuckAfterMs: number): Promise<unknown> {
+  const stuck = new AbortController();
+  let checks = 0;
+  const watch = setInterval(() => {
+    if (++checks === CHECKS) stuck.abort();
+  }, stuckAfterMs / CHECKS);
+  return threads.run(task, { signal: stuck.signal }).finally(() => clearInterval(watch));
+}
 
-  return async <Name extends TaskName>(
-    name: Name,
-    ...input: Input<Name>
-  ): Promise<Output<Name>> => {
-    const reply = (await whenFree(() =>
-      threads.run({ name, input }, { signal: AbortSignal.timeout(stuckAfterMs) }),
-    )) as Reply<Name>;
-    if ('refusal' in reply) throw new InputError(reply.refusal.code, reply.refusal.message);
-    return reply.output;
-  };
+/** ONNX Runtime aborts the whole process if a thread is ended in the middle of a run. */
+function waitUntilIdle(busy: Int32Array): void {
+  for (let tasks = Atomics.load(busy, 0); tasks > 0; tasks = Atomics.load(busy, 0)) {
+    if (Atomics.wait(busy, 0, tasks, EXIT_WAIT_MS) === 'timed-out') return;
+  }
 }
 
 /** Starts the worker threads, and resolves once each has its models loaded. */
@@ -54,15 +57,35 @@ export async function createPool(entry = ENTRY, stuckAfterMs = STUCK_AFTER_MS): 
     maxThreads: 1,
     idleTimeout: ASIDE_IDLE_MS,
   });
-  const run = runnerFor(steady, stuckAfterMs);
-  await Promise.all(steady.threads.map(() => run('warmUp')));
+  const busy = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
+  const beforeExit = () => waitUntilIdle(busy);
+  process.on('exit', beforeExit);
 
+  function runOn(threads: Piscina): Run {
+    // Tasks wait here and not in Piscina, so that waiting does not count as being stuck.
+    const whenFree = pLimit(threads.maxThreads);
+    return async <Name extends TaskName>(
+      name: Name,
+      ...input: Input<Name>
+    ): Promise<Output<Name>> => {
+      const reply = (await whenFree(() => {
+        Atomics.add(busy, 0, 1);
+        return runUnlessStuck(threads, { name, input, busy }, stuckAfterMs);
+      })) as Reply<Name>;
+      if ('refusal' in reply) throw new InputError(reply.refusal.code, reply.refusal.message);
+      return reply.output;
+    };
+  }
+
+  const run = runOn(steady);
+  await Promise.all(steady.threads.map(() => run('warmUp')));
   return {
     size,
     run,
-    runAside: runnerFor(aside, stuckAfterMs),
+    runAside: runOn(aside),
     async close() {
       await Promise.all([steady.close(), aside.close()]);
+      process.off('exit', beforeExit);
     },
   };
 }

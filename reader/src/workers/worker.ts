@@ -22,11 +22,16 @@ const handlers: {
 export default async function perform<Name extends TaskName>(task: {
   name: Name;
   input: Input<Name>;
+  /** The number of tasks under way, which the main thread can read even as it exits. */
+  busy: Int32Array;
 }): Promise<Reply<Name>> {
   try {
     return { output: await handlers[task.name](...task.input) };
   } catch (error) {
     if (!(error instanceof InputError)) throw error;
     return { refusal: { code: error.code, message: error.message } };
+  } finally {
+    Atomics.sub(task.busy, 0, 1);
+    Atomics.notify(task.busy, 0);
   }
 }
