@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 
 import { dotted } from './wording';
 
-export const LINE_ICON = 36;
+const LINE_ICON = 36;
 
 export function LineIcon({ line }: { line: UnfiledLine }) {
   return isBasketDiscount(line) ? (

@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { IconButton, Inline } from '@/components/ui';
+import { IconButton, Inline, type IconName } from '@/components/ui';
 import { layout, radius, space } from '@/constants/scales';
 import { themedStyles } from '@/hooks/useTheme';
 
@@ -31,8 +31,12 @@ function Page({ uri }: { uri: string }) {
   );
 }
 
-/** A receipt's pictures one under another, to pinch and drag. Children are further buttons. */
-export function PhotoViewer({ uris, children }: { uris: string[]; children?: ReactNode }) {
+const tool = (icon: IconName, label: string, onPress: () => void) => (
+  <IconButton plain color="onBrand" icon={icon} label={label} onPress={onPress} />
+);
+
+/** A receipt's pictures one under another, to pinch and drag. */
+export function PhotoViewer({ uris, onExpand }: { uris: string[]; onExpand?: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { gesture, contentStyle, zoomBy, onFrameLayout, onContentLayout } = useZoom();
@@ -47,18 +51,10 @@ export function PhotoViewer({ uris, children }: { uris: string[]; children?: Rea
           </Animated.View>
         </View>
       </GestureDetector>
-      <Inline style={styles.buttons}>
-        <IconButton
-          icon="minus"
-          label={t('receipt.photo.zoomOut')}
-          onPress={() => zoomBy(1 / ZOOM_STEP)}
-        />
-        <IconButton
-          icon="plus"
-          label={t('receipt.photo.zoomIn')}
-          onPress={() => zoomBy(ZOOM_STEP)}
-        />
-        {children}
+      <Inline gap="xxs" style={styles.buttons}>
+        {tool('minus', t('receipt.photo.zoomOut'), () => zoomBy(1 / ZOOM_STEP))}
+        {tool('plus', t('receipt.photo.zoomIn'), () => zoomBy(ZOOM_STEP))}
+        {onExpand && tool('arrow-expand', t('receipt.photo.fullScreen'), onExpand)}
       </Inline>
     </View>
   );
@@ -83,5 +79,12 @@ const useStyles = themedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   // Amounts are printed on the right, so the buttons keep to the left.
-  buttons: { position: 'absolute', left: space.sm, bottom: space.sm },
+  buttons: {
+    position: 'absolute',
+    left: space.sm,
+    bottom: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.viewer,
+    opacity: 0.85,
+  },
 }));

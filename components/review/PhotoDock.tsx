@@ -1,25 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoViewer } from '@/components/receipt/PhotoViewer';
-import { IconButton } from '@/components/ui';
 import { space } from '@/constants/scales';
 
 /** Holds the photo still above the lines, so that the two can be compared. */
 export const PhotoDock = memo(function PhotoDock({ id, uris }: { id: string; uris: string[] }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.dock}>
-      <PhotoViewer uris={uris}>
-        <IconButton
-          icon="arrow-expand"
-          label={t('receipt.photo.fullScreen')}
-          onPress={() => navigation.navigate('Photo', { id })}
-        />
-      </PhotoViewer>
+      <PhotoViewer uris={uris} onExpand={() => navigation.navigate('Photo', { id })} />
     </View>
   );
 });

@@ -24,6 +24,7 @@ import { PhotoDock } from './PhotoDock';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewLine, type OpenLine } from './ReviewLine';
 import { Suggestion } from './Suggestion';
+import { useDocking } from './useDocking';
 import { useDraft } from './useDraft';
 import { useSaveReceipt } from './useSaveReceipt';
 
@@ -46,7 +47,7 @@ export function ReviewForm({ receipt, title, onFinish }: ReviewFormProps) {
   const images = useReceiptImages(receipt);
   const list = useRef<FlashListRef<UnfiledLine>>(null);
   const [openLine, setOpenLine] = useState<OpenLine>();
-  const [docked, setDocked] = useState(false);
+  const [docked, setDocked] = useDocking(list);
   const [showErrors, setShowErrors] = useState(false);
 
   const { lines, currency } = draft;

@@ -18,7 +18,7 @@ const SOURCES = {
   library: photoDevice.chooseFromLibrary,
   documents: chooseDocuments,
 };
-export type Source = keyof typeof SOURCES;
+type Source = keyof typeof SOURCES;
 
 export const GROUPINGS = ['together', 'apart'] as const;
 

@@ -5,7 +5,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMessages } from '@/hooks/useMessages';
 import { selectAllowance, selectConnection, selectScanProgress, useAppSelector } from '@/store';
 
-export interface ScanStatus {
+interface ScanStatus {
   title: string;
   hint: string;
   /** How much has been uploaded, from 0 to 1. Absent while nothing is under way. */

@@ -139,6 +139,21 @@ test('a receipt is entered by hand, with a weight, a refund and a coupon', async
   ]);
 });
 
+test('the photo stands beside the lines, and zooms', async ({ page, enter }) => {
+  await enter();
+  await scanFile(page, await renderReceipt(tescoRows('2024-03-14')));
+  await button(page, 'View photo').click();
+  await expect(row(page, /^MATURE CHEDDAR/)).toBeInViewport();
+
+  const photo = screen(page).getByRole('img', { name: 'Receipt photo' });
+  const width = async () => (await photo.boundingBox()).width;
+  const fitted = await width();
+  await button(page, 'Zoom in').click();
+  await expect.poll(width).toBeGreaterThan(fitted * 1.5);
+  await button(page, 'Zoom out').click();
+  await expect.poll(width).toBeCloseTo(fitted);
+});
+
 test('Edit reopens a saved receipt, and Save returns to it', async ({ page, enter }) => {
   await enter(recordsOf({ lines: [['RYE BREAD', 2, 'bakery']] }));
   await row(page, 'Confirmed').click();

@@ -18,7 +18,7 @@ import { typedAmount, typedDecimal, typedName } from './typed';
 
 /** A phone's number pad has no minus sign, so the type of a line gives it its sign. */
 export const LINE_TYPES = ['item', 'refund', 'discount'] as const;
-export type LineType = (typeof LINE_TYPES)[number];
+type LineType = (typeof LINE_TYPES)[number];
 
 type Figures = Pick<UnfiledLine, 'quantity' | 'unitPrice' | 'discount'>;
 
