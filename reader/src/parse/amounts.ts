@@ -45,6 +45,8 @@ const MINUS_AFTER = /^\s?€?\s?-(?![-\d])/;
 /** A currency, a tax class and some dirt. */
 const LONGEST_TAIL = 8;
 const COLUMN_WIDTH = 0.06;
+/** An amount that ends beyond this is set to the right, even with no gap before it. */
+const MARGIN = 0.9;
 const COLUMN_REACH = 0.1;
 export const LARGEST_AMOUNT: Minor = 99_999_999;
 
@@ -101,24 +103,36 @@ const endsRow = (print: Print, { end }: Span) =>
 
 const edgeOf = (print: Print, { end }: Span) => rightOf(slice(print, end - 1, end));
 
+/** Where a well-formed amount ends, and what stands before it. */
+interface Sighting {
+  edge: number;
+  before: string;
+  last: boolean;
+}
+
+function sightingsIn(print: Print): Sighting[] {
+  return soundSpans(print.text).map((span, at, spans) => ({
+    edge: edgeOf(print, span),
+    before: print.text.slice(0, span.start),
+    last: at === spans.length - 1,
+  }));
+}
+
 export function amountStyleOf(prints: readonly Print[]): AmountStyle {
-  const rows = prints
-    .map((print) =>
-      soundSpans(print.text).map((span) => ({
-        edge: edgeOf(print, span),
-        before: print.text.slice(0, span.start),
-      })),
-    )
-    .filter((amounts) => amounts.length > 0);
-  const amounts = rows.flat();
-  const edges = amounts.filter(({ before }) => /\t.{0,4}$/.test(before)).map(({ edge }) => edge);
-  const around = (centre: number) => edges.filter((edge) => Math.abs(edge - centre) < COLUMN_WIDTH);
+  const amounts = prints.flatMap(sightingsIn);
+  const apart = amounts.filter(({ before, edge }) => /\t.{0,4}$/.test(before) || edge > MARGIN);
+  const around = (centre: number) =>
+    apart.filter(({ edge }) => Math.abs(edge - centre) < COLUMN_WIDTH);
   // Unit prices, tax tables and card slips have columns too, but further left.
-  const centres = new Set(edges.map((edge) => Number(edge.toFixed(2))));
-  const column = around(best(centres, (edge) => around(edge).length * edge ** 3) ?? 0);
+  const weightOf = (centre: number) =>
+    around(centre).reduce((sum, { last }) => sum + (last ? 1 : 0.5), 0) * centre ** 3;
+  const centres = new Set(apart.map(({ edge }) => Number(edge.toFixed(2))));
+  const edges = around(best(centres, weightOf) ?? 0).map(({ edge }) => edge);
+  const tabulated = amounts.some(({ before }) => before.includes('\t'));
+  const pricedRows = amounts.filter(({ last }) => last).length;
   return {
-    column: column.length >= rows.length / 3 ? median(column) : undefined,
-    signed: shareOf(amounts, ({ before }) => /[£$]\s?-?$|\s-?[fECL]$/.test(before)) > 0.1,
+    column: tabulated && edges.length >= pricedRows / 4 ? median(edges) : undefined,
+    signed: shareOf(amounts, ({ before }) => /[£$]\s?-?$|\s-?[fECL]$/.test(before)) > 0.05,
   };
 }
 

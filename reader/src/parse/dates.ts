@@ -50,8 +50,13 @@ const DECOYS = phrases(`expiry, expires, exp, effective, valid, until, up to, be
   return by, by the, onwards, ends, closes, from, saldo, acumulado, hasta, válido, válida, caduca,
   caducidad, antes del, límite, a partir, fins, canjear, devoluciones, jusqu'au, gültig`);
 export const DATE_LIKE = /\d[/.-]\w\w[/.-]|[/.-]\d\d\D?20\d\d|\d[A-Z\d]{3}20\d\d/;
+const MAY_HOLD_DATE = /\w ?[/.,-] ?\w ?\w? ?[/.,:-]|2[0O]\d ?\d|\p{L}[ /.,'-]{0,2}\d\d/u;
 const LEAST_RUNNER_UP = 0.05;
+const SURE_SPACE = 0.75;
 const FIRST_YEAR = 2000;
+/** In minutes, between a till and its card terminal. */
+const CLOCKS_DIFFER_BY = 5;
+const MOST_STAMPS = 12;
 const NEARBY = [1, -1, 2];
 
 /** Puts back the digits that were read as letters. */
@@ -59,6 +64,14 @@ const withDigits = (text: string) =>
   text
     .replace(/(?<=[\d/.:-]|\b)[Oo](?=\d|[/.:-]\d)(?<!\p{L}.)|(?<=\d[/.:-]\d)[Oo]/gu, '0')
     .replace(/(?<=[\d/.:-]|\b)[Il](?=\d|[/.:-]\d)(?<!\p{L}.)|(?<=\d[/.:-]\d)[Il]/gu, '1');
+
+/** Closes the spaces inside numbers that the recogniser was unsure of. */
+function withoutStraySpaces({ text, places }: Print): Print {
+  const kept = (_: unknown, at: number) =>
+    !/^[\d/.:] [\d/.:]$/.test(text.slice(at - 1, at + 2)) ||
+    (places[at]?.glyph?.confidence ?? 1) >= SURE_SPACE;
+  return { text: text.split('').filter(kept).join(''), places: places.filter(kept) };
+}
 
 const pad = (part: number | string) => String(part).padStart(2, '0');
 
@@ -135,14 +148,27 @@ function withNearbyTime(stamp: Stamp, entries: readonly Entry[]): Stamp {
 /** A date in a sentence belongs to an advert or to the small print. */
 const isProse = ({ print }: Entry) => (print.text.match(/\p{L}{2,}/gu)?.length ?? 0) > 5;
 
+const minutesOf = (time = '') => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+/** A stamp's own time, unless more stamps agree on quite another, which shows it to be misread. */
+function agreedTime(chosen: Stamp, timed: readonly Stamp[]): string | undefined {
+  const backing = ({ time }: Stamp) =>
+    timed.filter((other) => Math.abs(minutesOf(other.time) - minutesOf(time)) <= CLOCKS_DIFFER_BY)
+      .length;
+  return best([chosen, ...timed.slice(0, MOST_STAMPS)], backing)?.time;
+}
+
 /** When the purchase was made. A receipt often says so twice, and each stamp backs the other. */
 export function stampOf(entries: readonly Entry[], monthFirst = false): Stamp | undefined {
   const stamps = entries
-    .filter(({ print }) => /\d\d/.test(print.text))
+    .filter(({ print }) => MAY_HOLD_DATE.test(print.text))
     .flatMap((entry) =>
       [entry.print, ...(entry.row.others ?? []).map(printOf)].flatMap(
         (print) =>
-          stampIn(print, entry, monthFirst) ?? stampByRunnerUp(print, entry, monthFirst) ?? [],
+          stampIn(withoutStraySpaces(print), entry, monthFirst) ??
+          stampIn(print, entry, monthFirst) ??
+          stampByRunnerUp(print, entry, monthFirst) ??
+          [],
       ),
     )
     .filter((stamp) => stamp.time ?? !isProse(stamp.entry));
@@ -158,7 +184,16 @@ export function stampOf(entries: readonly Entry[], monthFirst = false): Stamp | 
 
   // The till stamps the head or the very foot. The card terminal's clock comes in between.
   const firstAmount = entries.findIndex((entry) => entry.amount?.sound);
-  return timed.find((stamp) => stamp.entry.index < firstAmount) ?? timed.at(-1) ?? sameDay[0];
+  const chosen =
+    timed.find((stamp) => stamp.entry.index < firstAmount) ?? timed.at(-1) ?? sameDay[0];
+  const contested = stamps.some((stamp) => stamp.time && stamp.day !== day);
+  return (
+    chosen && {
+      ...chosen,
+      time: agreedTime(chosen, timed),
+      confidence: contested ? 0 : chosen.confidence,
+    }
+  );
 }
 
 export const wallClockOf = ({ day, time }: Stamp): WallClock => (time ? `${day}T${time}` : day);

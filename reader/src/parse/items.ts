@@ -8,7 +8,7 @@ import { isLegible, withoutMarks } from './names';
 import { NO_PRINT, type Print } from './print';
 import { is, isPlainly, type Caption } from './roles';
 import { markSections, type Section } from './sections';
-import { nameMarginOf, runOn, runUp } from './wrapping';
+import { nameMarginOf, runOn, runUp, trimShowThrough } from './wrapping';
 
 /** An amount, with all that the rows around it say of it. */
 export interface Item extends Caption {
@@ -31,6 +31,8 @@ export interface Item extends Caption {
 
 /** How many rows from its amount a name can stand. */
 export const NAME_REACH = 3;
+const HAS_INITIALS = /\p{Lu}\.\p{Lu}/u;
+
 /** Its figure, if it has one, is no part of any sum. */
 const isRemark = (entry: Entry) =>
   is(entry, 'note', 'formerPrice', 'count', 'columns') && (entry.plain || !!entry.amount?.astray);
@@ -62,7 +64,10 @@ function itemOf(entry: Entry, amount: Amount, gap: Entry[], previous?: Item): It
     entry,
     amount,
     section: 'list',
-    title: withoutMarks(named?.label ?? (entry.nameless ? NO_PRINT : entry.label)),
+    title: withoutMarks(
+      named?.label ??
+        (entry.nameless && !HAS_INITIALS.test(entry.label.text) ? NO_PRINT : entry.label),
+    ),
     runUp: [],
     runOn: [],
     measure:
@@ -95,6 +100,7 @@ export function itemsOf(entries: readonly Entry[], layout: Layout): Item[] {
     const [above, below] = [items[at - 1], items[at]];
     placeMeasures(rows, layout, above, below);
     if (below) runUp(below, rows, layout);
+    if (below) trimShowThrough(below, margin);
     if (above) runOn(above, rows, layout, margin);
   });
   return items;

@@ -6,7 +6,8 @@ import { meanConfidence, slice, strip, type Print } from './print';
 const TAX_RATE = /\t\d\d?(?:[.,]\d\d?)? ?%$|\s\d\d?[.,]00 ?%$/;
 /** A lone character far from the name is a tax flag or a speck. */
 const LONE_MARK = /\t[^\s\d]$|\t\W+$/;
-const PRODUCT_CODE = /(?<=\p{L}.*?)\s*(?<!\d)[\dO]?\d{7,} ?[A-Z]{0,2}$/u;
+const PRODUCT_CODE =
+  /(?<=\p{L}.*?)\s*(?<!\d)(?:[\dO]?\d{7,}|00[\dOlI]{5}|\d[\d ]{11,})(?: \d{1,4})? ?[A-Z]{0,2}$/u;
 const ORNAMENTS = /^(?:[*#>.,:;_|=~"\s]|-(?!\/)|x(?=[A-Z\d]{2})|[xX]\t)+|[*#<:;_|=~£€$@(\s-]+$/g;
 /** Print from the back of the paper, and dirt, are read with less confidence than this. */
 const LEGIBLE = 0.75;

@@ -3,7 +3,7 @@ import type { Item } from './items';
 import type { Layout } from './layout';
 import { take } from './lists';
 import { isLegible, withoutMarks } from './names';
-import { leftOf, pitchOf, rightOf, slice, type Print } from './print';
+import { leastConfidence, leftOf, pitchOf, rightOf, slice, type Print } from './print';
 import { isClearProduct } from './sections';
 
 const PRICED_EXTRA = /\t.*\d[.,]\d\d/;
@@ -14,6 +14,7 @@ const HALF_ROW = 0.7;
 const PARAGRAPH_GAP = 1.3;
 /** In characters. */
 const MOST_INDENT = 1.5;
+const GUESSED = 0.6;
 
 /** A name without the quantity before it or the figures after it. */
 function nameColumn({ title }: Item): Print {
@@ -35,8 +36,17 @@ const canWrap = (item: Item) => !item.plain && !item.amount.negative && item.tit
 /** Where the longest name ends. */
 export const nameMarginOf = (items: readonly Item[]): number =>
   items
-    .filter((item) => item.section === 'list' && isClearProduct(item))
+    .filter((item) => item.section === 'list' && isClearProduct(item) && item.amount.apart)
     .reduce((margin, item) => Math.max(margin, rightOf(nameColumn(item))), 0);
+
+/** Print from the back of the paper can fill the gap before an amount, and so prolong a name. */
+export function trimShowThrough(item: Item, margin: number): void {
+  const { title, amount } = item;
+  if (amount.apart || margin === 0) return;
+  const beyond = title.places.findIndex(({ left }) => left > margin + pitchOf(title));
+  const end = title.text.lastIndexOf(' ', beyond);
+  if (end > 2 && leastConfidence(slice(title, end)) < GUESSED) item.title = slice(title, 0, end);
+}
 
 /** Adds the row just over an item whose amount is centred on its name, as apps set them. */
 export function runUp(item: Item, gap: Entry[], layout: Layout): void {
