@@ -15,27 +15,33 @@ function numberFormat(locale: Locale, options: Intl.NumberFormatOptions): Intl.N
   return format;
 }
 
-const currencyFormat = (locale: Locale, currency: string, maximumFractionDigits: number) =>
+/** Spanish writes pounds as "GBP", and on some phones Hermes ignores `narrowSymbol`. */
+const inCurrency = (
+  value: number,
+  currency: string,
+  locale: Locale,
+  maximumFractionDigits: number,
+) =>
   numberFormat(locale, {
     style: 'currency',
     currency,
-    // Spanish writes pounds as "GBP" unless asked; other signs stay distinct, as in "US$".
-    currencyDisplay: currency === 'GBP' ? 'narrowSymbol' : 'symbol',
     minimumFractionDigits: Math.min(2, maximumFractionDigits),
     maximumFractionDigits,
-  });
+  })
+    .format(value)
+    .replace('GBP', '£');
 
 /** `£1,234.50` or `12.345,50 €`. */
 export const formatMoney = (amount: Minor, currency: string, locale: Locale): string =>
-  currencyFormat(locale, currency, 2).format(fromMinor(amount));
+  inCurrency(fromMinor(amount), currency, locale, 2);
 
 /** As `formatMoney`, with a third decimal where the price has one. */
 export const formatUnitPrice = (price: Mills, currency: string, locale: Locale): string =>
-  currencyFormat(locale, currency, 3).format(fromMills(price));
+  inCurrency(fromMills(price), currency, locale, 3);
 
 /** A round figure on a chart's axis: `£40`, and `£2.50` only where it has decimals. */
 export const formatRoundMoney = (amount: Minor, currency: string, locale: Locale): string =>
-  currencyFormat(locale, currency, amount % 100 === 0 ? 0 : 2).format(fromMinor(amount));
+  inCurrency(fromMinor(amount), currency, locale, amount % 100 === 0 ? 0 : 2);
 
 /** A share of 0.125 is `12.5%` or `12,5 %`, given one decimal. */
 export const formatPercent = (share: number, locale: Locale, decimals = 0): string =>
