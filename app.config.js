@@ -17,6 +17,10 @@ const PERMISSION_TEXTS = {
   },
 };
 
+/** Private addresses that the app accepts, but that iOS does not count as its local network. */
+const OTHER_PRIVATE_HOSTS = ['lan', 'home', 'internal', 'home.arpa', 'localhost', '100.64.0.0/10'];
+const PLAIN_HTTP = { NSIncludesSubdomains: true, NSExceptionAllowsInsecureHTTPLoads: true };
+
 module.exports = {
   name: 'Capazo',
   slug: 'capazo',
@@ -35,7 +39,13 @@ module.exports = {
     infoPlist: {
       ...PERMISSION_TEXTS.en,
       CFBundleAllowMixedLocalizations: true,
-      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+        NSExceptionDomains: Object.fromEntries(
+          OTHER_PRIVATE_HOSTS.map((host) => [host, PLAIN_HTTP]),
+        ),
+      },
     },
   },
   android: {
@@ -51,6 +61,9 @@ module.exports = {
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // The secure store's biometric library asks for these two.
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
