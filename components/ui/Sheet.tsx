@@ -1,14 +1,15 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, radius, space, springs } from '@/constants/scales';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
+import { SheetScroll } from './SheetScroll';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -29,6 +30,8 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps) 
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Under the sync banner a screen has no inset at its top, but a modal covers the banner too.
+  const top = useSafeAreaFrame().y + insets.top;
   const offset = useSharedValue(RISE);
   useEffect(() => offset.set(withSpring(0, springs.sheet)), [offset]);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -41,12 +44,18 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps) 
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, so the room kept for that goes behind it.
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.scrim}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
-            { marginTop: insets.top + space.xxl, paddingBottom: insets.bottom + space.md },
+            { marginTop: top + space.xxl, paddingBottom: insets.bottom + space.md },
             rising,
           ]}
         >
@@ -65,9 +74,7 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps) 
               />
             </Inline>
           )}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetScroll>{children}</SheetScroll>
           {footer && (
             <Stack gap="sm" style={styles.footer}>
               {footer}
@@ -101,6 +108,5 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
   },
   header: { paddingLeft: space.lg, paddingRight: space.gap, paddingTop: space.xs },
   title: { flex: 1 },
-  content: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.md },
   footer: { paddingHorizontal: space.lg, paddingTop: space.gap, paddingBottom: space.sm },
 }));
