@@ -1,12 +1,13 @@
 import { badgeTitle, POINTS } from '@capazo/core/achievements';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Inline, Stack, Tag, Text } from '@/components/ui';
 import { layout, radius, space } from '@/constants/scales';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 import { haptics } from '@/services/haptics';
@@ -40,10 +41,8 @@ export function Celebration({ milestone }: { milestone: Milestone }) {
     ? badgeTitle(milestone.badge, locale)
     : t(`achievements.rank.names.level${milestone.level}`);
 
-  useEffect(() => {
-    haptics.success();
-    AccessibilityInfo.announceForAccessibility(`${kind}: ${name}`);
-  }, [kind, name]);
+  useAnnouncement(`${kind}: ${name}`);
+  useEffect(() => haptics.success(), [name]);
 
   return (
     <View style={[styles.place, { top: top + space.xs }]}>

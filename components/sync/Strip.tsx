@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Inline, Stack, Text, type IconName } from '@/components/ui';
 import { layout, space } from '@/constants/scales';
 import type { Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 export interface Placed {
@@ -25,11 +26,12 @@ interface StripProps extends Placed {
 export function Strip({ isTop, tone, icon, title, detail, children }: StripProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
   return (
     <View style={{ paddingTop: isTop ? insets.top : 0, backgroundColor: colors[`${tone}Tint`] }}>
       <Inline gap="gap" style={styles.row}>
         <Icon name={icon} color={tone} size={20} />
-        <Stack grow accessible role="status" aria-live="polite" style={styles.words}>
+        <Stack grow accessible role="status" style={styles.words}>
           <Text variant="small" weight="bold" color={tone}>
             {title}
           </Text>

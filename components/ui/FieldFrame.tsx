@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { layout, radius, space } from '@/constants/scales';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Stack } from './Stack';
@@ -31,6 +32,7 @@ export function FieldFrame(props: FieldFrameProps & { children: ReactNode }) {
 }
 
 export function FieldError({ error }: { error: string }) {
+  useAnnouncement(error);
   return (
     <Text variant="caption" color="danger" role="alert">
       {error}

@@ -11,7 +11,9 @@ export function Loading() {
     <ActivityIndicator
       size="large"
       color={colors.accent}
-      aria-label={t('common.loading')}
+      accessible
+      // Unlike a View, it does not take `aria-label` on a phone.
+      accessibilityLabel={t('common.loading')}
       style={{ padding: space.xxl }}
     />
   );

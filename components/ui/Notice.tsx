@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { radius, space } from '@/constants/scales';
 import type { Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -28,9 +29,11 @@ interface NoticeProps {
 /** A tinted message in the flow of a screen. Warnings and errors are announced. */
 export function Notice({ tone, icon, title, message, children }: NoticeProps) {
   const { colors } = useTheme();
+  const isAlert = tone === 'danger' || tone === 'warning';
+  useAnnouncement(isAlert ? (title ?? message) : undefined);
   return (
     <Inline
-      role={tone === 'danger' || tone === 'warning' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       gap="gap"
       align="flex-start"
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}

@@ -24,6 +24,7 @@ export function ProgressBar({ share, label, swatch, height = 8 }: ProgressBarPro
   const bar = { height, borderRadius: radius.pill };
   return (
     <View
+      accessible={!!label}
       role="progressbar"
       aria-label={label}
       aria-hidden={!label}
