@@ -1,6 +1,6 @@
 import { LANGUAGE_TAGS } from '@capazo/core/money';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 
@@ -15,6 +15,11 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const isWheel = Platform.OS === 'ios';
+
+/** Android's dialog is rendered once: any later render would put it back to its first value. */
+const Picker = isWheel ? DateTimePicker : memo(DateTimePicker, () => true);
+
 /** A time is shown on a day when no clocks changed, so that every time exists. */
 const atTime = (time: string) => new Date(`2020-01-15T${time}:00`);
 
@@ -28,7 +33,6 @@ export function ClockInput({ mode, value, onChange, ...frame }: ClockInputProps)
   const [open, setOpen] = useState(false);
 
   const isDate = mode === 'date';
-  const isWheel = Platform.OS === 'ios';
   const start = value ?? (isDate ? today : '12:00');
   const shown = value ? (isDate ? format.day(value) : value) : t('common.choose');
 
@@ -52,9 +56,10 @@ export function ClockInput({ mode, value, onChange, ...frame }: ClockInputProps)
         </Text>
       </Touchable>
       {open && (
-        <DateTimePicker
+        <Picker
           mode={mode}
           display={isWheel ? 'spinner' : 'default'}
+          is24Hour
           locale={LANGUAGE_TAGS[format.locale]}
           themeVariant={scheme}
           value={isDate ? noonOf(start) : atTime(start)}

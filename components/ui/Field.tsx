@@ -33,6 +33,8 @@ export function Field({
   const frame = useFieldStyles();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  // An iPhone's number pad has no return key. The button put above it would be in English.
+  const hasDoneButton = input.inputMode === 'decimal' && input.enterKeyHint === 'done';
 
   return (
     <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error}>
@@ -44,6 +46,7 @@ export function Field({
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           maxFontSizeMultiplier={2}
+          inputAccessoryViewButtonLabel={hasDoneButton ? t('common.done') : undefined}
           {...input}
           secureTextEntry={input.secureTextEntry && !revealed}
           onFocus={(event) => {
