@@ -85,6 +85,5 @@ const useStyles = themedStyles(({ colors }) => ({
     bottom: space.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.viewer,
-    opacity: 0.85,
   },
 }));

@@ -53,6 +53,9 @@ function allowCamera(granted) {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted });
 }
 
+const read = jest.fn(() => READ);
+const uploaded = () => read.mock.calls.flat(2).map((bytes) => Buffer.from(bytes).toString());
+
 let phone;
 let context;
 
@@ -68,7 +71,7 @@ const picked = (count, more = {}) => ({
 
 beforeEach(() => {
   jest.clearAllMocks();
-  phone = createTestPlatform({ transport: createMemoryApi({ read: () => READ }).transport });
+  phone = createTestPlatform({ transport: createMemoryApi({ read }).transport });
   const upright = {
     width: 3000,
     height: 4000,
@@ -86,8 +89,6 @@ beforeEach(() => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(picked(1));
   allowCamera(false);
 });
-
-const keptFiles = () => Promise.all([...phone.files.values()].map((file) => file.text()));
 
 test('a denied camera is explained, with the settings and the library on offer', async () => {
   await renderApp({ path: 'scan', phone });
@@ -111,7 +112,7 @@ test('an allowed camera opens at once, and one tap saves what it saw', async () 
 
   expect(context.resize).toHaveBeenCalledWith({ width: 2122, height: 2829 });
   expect(context.release).toHaveBeenCalled();
-  expect(await keptFiles()).toEqual(['redrawn']);
+  expect(uploaded()).toEqual(['redrawn']);
 });
 
 test('with no scans left, an allowed camera stays shut', async () => {
@@ -134,7 +135,7 @@ test('a picture that the phone cannot open goes to the server as it is', async (
   await renderApp({ path: 'scan', phone });
   await press('Choose from library');
   await see('LEEKS');
-  expect(await keptFiles()).toEqual(['as taken']);
+  expect(uploaded()).toEqual(['as taken']);
 });
 
 test('a picture with too many pixels is refused before it is opened', async () => {

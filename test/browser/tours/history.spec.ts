@@ -60,7 +60,9 @@ tour('home and history', async ({ page, enter, country, t, shot }) => {
   await page.getByRole('radio', { name: t('history.views.products') }).click();
   await shot('history-products');
 
-  const { id } = history.receipts.findLast(({ lines }) => lines.some((line) => line.discount > 0));
+  const { id } = history.receipts.findLast(
+    ({ kind, lines }) => kind === 'grocery' && lines.some((line) => line.discount > 0),
+  );
   await page.goto(`/receipt/${id}`);
   await button(page, t('common.edit')).waitFor();
   await shot('receipt-by-hand');
