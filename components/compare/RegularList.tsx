@@ -6,13 +6,13 @@ import {
   type Regular,
   type Standing,
 } from '@capazo/core/compare';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OtherCurrencyNote } from '@/components/analytics/OtherCurrencyNote';
-import { ListCell, Stack, Text } from '@/components/ui';
+import { List, Stack, Text } from '@/components/ui';
 import { space } from '@/constants/scales';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
@@ -28,7 +28,6 @@ import { RegularCard } from './RegularCard';
 const SHORT_LIST = 8;
 /** As many as show beneath the header on opening. The rest follow the first frame. */
 const FIRST_ROWS = 3;
-const KEEP_OFFSET = { disabled: true };
 
 /** A product, or the heading of those that follow. */
 type Row = Regular | Standing;
@@ -82,16 +81,13 @@ export function RegularList() {
     <OtherCurrencyNote leftOut={leftOut} currency={currency} />
   );
   return (
-    <FlashList
+    <List
       data={isDrawn ? rows : rows.slice(0, FIRST_ROWS)}
       renderItem={renderRow}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.product.id)}
       getItemType={(row) => typeof row}
-      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListFooterComponent={<View style={styles.row}>{footer}</View>}
-      maintainVisibleContentPosition={KEEP_OFFSET}
-      keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={{ ...styles.content, paddingBottom: useBottomClearance() }}
     />

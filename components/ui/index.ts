@@ -12,7 +12,6 @@ export * from './Icon';
 export * from './IconBox';
 export * from './IconButton';
 export * from './List';
-export * from './ListCell';
 export * from './ListGroup';
 export * from './Loading';
 export * from './Money';
