@@ -7,8 +7,14 @@ import { ServerChoice } from '@/components/account/ServerChoice';
 import { Submit } from '@/components/account/Submit';
 import { useAccountForm } from '@/components/account/useAccountForm';
 import { WelcomeFrame } from '@/components/account/WelcomeFrame';
-import { Button, Notice, Stack } from '@/components/ui';
-import { selectSessionEnd, signIn, useAppDispatch, useAppSelector } from '@/store';
+import { Button, Notice, Stack, Text } from '@/components/ui';
+import {
+  selectServerAddress,
+  selectSessionEnd,
+  signIn,
+  useAppDispatch,
+  useAppSelector,
+} from '@/store';
 
 import type { StackScreen } from '../navigation/routes';
 
@@ -16,9 +22,19 @@ export function WelcomeScreen({ navigation }: StackScreen<'Welcome'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const ended = useAppSelector(selectSessionEnd);
+  const server = useAppSelector(selectServerAddress);
   const form = useAccountForm(loginSchema, { email: ended?.email ?? '', password: '' }, (login) =>
     dispatch(signIn(login)),
   );
+
+  if (!server) {
+    return (
+      <WelcomeFrame>
+        <Text align="center">{t('account.server.hint')}</Text>
+        <ServerChoice />
+      </WelcomeFrame>
+    );
+  }
 
   return (
     <WelcomeFrame>

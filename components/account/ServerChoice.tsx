@@ -44,8 +44,8 @@ export function ServerChoice() {
   return (
     <>
       <Button
-        compact
-        variant={host ? 'ghost' : 'tinted'}
+        compact={!!host}
+        variant={host ? 'ghost' : 'primary'}
         icon="server-outline"
         label={host ? t('account.server.current', { address: host }) : t('account.server.choose')}
         onPress={() => setOpen(true)}

@@ -10,6 +10,7 @@ const press = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 test('a phone takes a server on the home network, but no public one over plain http', async () => {
   await renderApp({ signedIn: false, phone: createTestPlatform({ defaultServer: null }) });
+  expect(screen.queryByRole('button', { name: 'Create account' })).toBeNull();
   await press('Connect to your server');
 
   fireEvent.changeText(screen.getByLabelText('Server address'), 'http://capazo.example.com');
@@ -19,6 +20,7 @@ test('a phone takes a server on the home network, but no public one over plain h
   fireEvent.changeText(screen.getByLabelText('Server address'), ' Kitchen.local:4180/ ');
   await press('Connect');
   expect(await screen.findByText('Server: kitchen.local:4180')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Create account' })).toBeOnTheScreen();
 });
 
 test.each([
