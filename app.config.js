@@ -1,5 +1,6 @@
 const { version } = require('./package.json');
 const firebase = require('./plugins/firebase');
+const pushGateway = require('./plugins/pushGateway');
 
 const IDENTIFIER = 'app.capazo.mobile';
 const CORAL = '#C44C2D';
@@ -76,6 +77,7 @@ module.exports = {
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ...(pushGateway.isBuiltIn ? ['./plugins/withoutRemotePush'] : []),
     ['expo-notifications', { icon: './assets/notification-icon.png', color: CORAL }],
     // Android cannot limit plain http to private addresses, so the app does that itself.
     ['expo-build-properties', { android: { usesCleartextTraffic: true }, ios: firebase?.iosBuild }],

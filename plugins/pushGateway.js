@@ -12,5 +12,11 @@ function locate(choice) {
   return fs.existsSync(ON_DEVICE) ? ON_DEVICE : NONE;
 }
 
+const located = locate(process.env.CAPAZO_PUSH_GATEWAY);
+
 /** The name that the app imports its PushGateway by, and the module that stands behind it. */
-module.exports = { alias: 'capazo-push-gateway', path: locate(process.env.CAPAZO_PUSH_GATEWAY) };
+module.exports = {
+  alias: 'capazo-push-gateway',
+  path: located,
+  isBuiltIn: located === ON_DEVICE || located === NONE,
+};

@@ -13,24 +13,34 @@ const SOURCES = ['package.json', 'app.config.js', 'react-native.config.js', 'plu
 const require = createRequire(import.meta.url);
 
 /** What Expo would write into the native projects, from a copy that has only the given extras. */
-function resolveConfig(...extraFiles) {
+function resolveConfig({ extraFiles = {}, gateway = '' } = {}) {
   const project = mkdtempSync(path.join(os.tmpdir(), 'capazo-config-'));
   try {
     for (const name of SOURCES) {
       cpSync(path.join(ROOT, name), path.join(project, name), { recursive: true });
     }
     symlinkSync(path.join(ROOT, 'node_modules'), path.join(project, 'node_modules'), 'junction');
-    for (const [name, contents] of extraFiles) writeFileSync(path.join(project, name), contents);
+    for (const [name, contents] of Object.entries(extraFiles))
+      writeFileSync(path.join(project, name), contents);
     const printed = execFileSync(
       process.execPath,
       [require.resolve('expo/bin/cli'), 'config', '--type=introspect', '--json'],
-      { cwd: project, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+      {
+        cwd: project,
+        env: {
+          ...process.env,
+          EXPO_OFFLINE: '1',
+          EXPO_NO_TELEMETRY: '1',
+          CAPAZO_PUSH_GATEWAY: gateway,
+        },
+      },
     );
     const config = JSON.parse(printed);
     const { ios, android } = config._internal.modResults;
     return {
       config,
       plist: ios.infoPlist,
+      entitlements: ios.entitlements,
       manifest: android.manifest.manifest,
       gradle: android.gradleProperties,
       unlinked: Object.keys(require(path.join(project, 'react-native.config.js')).dependencies),
@@ -96,14 +106,23 @@ test('Android has room for years of receipts, and keeps them out of its backups'
   expect(app.manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 
+test('iOS is entitled to remote push only with a gateway of the builder’s own', () => {
+  expect(app.entitlements).toEqual({});
+  expect(resolveConfig({ gateway: 'gateways/vendor' }).entitlements).toHaveProperty(
+    'aps-environment',
+  );
+});
+
 test('Crashlytics is linked only where both Firebase files are present', () => {
   const firebase = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
   const pluginsOf = ({ config }) => firebase.filter((name) => config.plugins.includes(name));
   expect([app.unlinked, pluginsOf(app)]).toEqual([firebase, []]);
 
-  const configured = resolveConfig(
-    ['google-services.json', '{}'],
-    ['GoogleService-Info.plist', '<plist version="1.0"><dict/></plist>'],
-  );
+  const configured = resolveConfig({
+    extraFiles: {
+      'google-services.json': '{}',
+      'GoogleService-Info.plist': '<plist version="1.0"><dict/></plist>',
+    },
+  });
   expect([configured.unlinked, pluginsOf(configured)]).toEqual([[], firebase]);
 });
