@@ -1,36 +1,41 @@
-import { countMentions, find, labels, mentions, phrases, type Words } from '../parse/phrases';
 import type { Page } from '../parse/page';
+import { countMentions, labels, mentions, phrases } from '../parse/phrases';
 import * as es from './es';
 import type { Chain } from './types';
 import * as uk from './uk';
-
-export const CHAINS: readonly Chain[] = [...Object.values(uk), ...Object.values(es)];
-
-const MARKS = CHAINS.map((chain) => ({
-  chain,
-  logos: labels(chain.names),
-  names: phrases(chain.names),
-  proofs: phrases(chain.proofs ?? ''),
-  hints: phrases(chain.hints ?? ''),
-}));
 
 /** Footers name rivals and streets are named after anything, so a name counts by where it stands. */
 const WORTH = { proof: 6, logo: 5, nameInHead: 4, nameElsewhere: 2, hint: 2, ownBrand: 2 };
 const ENOUGH = 4;
 const MOST_OWN_BRANDS = 2;
+const SHORTEST_NAME_IN_TEXT = 4;
 
-function scoreOf({ chain, logos, names, proofs, hints }: (typeof MARKS)[number], page: Page) {
-  const isLogo = (row: Words) => logos.some((logo) => find(row, logo));
+const CHAINS: readonly Chain[] = [...Object.values(uk), ...Object.values(es)];
+
+const MARKS = CHAINS.map((chain) => ({
+  chain,
+  logos: labels(chain.names),
+  names: phrases(chain.names).filter(({ letters }) => letters.length >= SHORTEST_NAME_IN_TEXT),
+  proofs: phrases(chain.proofs ?? ''),
+  hints: phrases(chain.hints ?? ''),
+}));
+type Marks = (typeof MARKS)[number];
+
+function worthOfName({ logos, names }: Marks, page: Page): number {
+  if (page.headRows.some((row) => mentions(row, logos))) return WORTH.logo;
+  if (mentions(page.head, names)) return WORTH.nameInHead;
+  return mentions(page.words, names) ? WORTH.nameElsewhere : 0;
+}
+
+function scoreOf(marks: Marks, page: Page): number {
+  const { chain, proofs, hints } = marks;
+  // Many a Spanish shop is a `S.COOP.`
+  if (chain.country === 'GB' && page.commas && !page.text.includes('£')) return 0;
   const ownBrands = page.rows.filter(
     (row) => chain.ownBrand?.test(row.replaceAll('0', 'O')) && /\d[.,]\d\d/.test(row),
   );
-  const named = page.headRows.some(isLogo)
-    ? WORTH.logo
-    : mentions(page.head, names)
-      ? WORTH.nameInHead
-      : WORTH.nameElsewhere * Number(mentions(page.words, names));
   return (
-    named +
+    worthOfName(marks, page) +
     WORTH.proof * countMentions(page.words, proofs) +
     WORTH.hint * countMentions(page.words, hints) +
     WORTH.ownBrand * Math.min(ownBrands.length, MOST_OWN_BRANDS)
@@ -40,7 +45,6 @@ function scoreOf({ chain, logos, names, proofs, hints }: (typeof MARKS)[number],
 /** The chain that a receipt bears the marks of, in each country where that chain is known. */
 export function chainsOf(page: Page): Chain[] {
   const scores = MARKS.map((marks) => scoreOf(marks, page));
-  const highest = Math.max(ENOUGH, ...scores);
-  const key = CHAINS[scores.indexOf(highest)]?.key;
+  const key = CHAINS[scores.indexOf(Math.max(ENOUGH, ...scores))]?.key;
   return CHAINS.filter((chain) => chain.key === key);
 }

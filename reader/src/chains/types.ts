@@ -16,8 +16,10 @@ export interface Habits {
   spreadsOffers?: boolean;
   /** Matches a saving that is printed after all the products, not under its own. */
   detachedOffer?: RegExp;
-  /** Matches a tax class or other flag at the start or end of a name. */
+  /** Matches a tax class, code or other flag at the start or end of a name. */
   flag?: RegExp;
+  /** The own-brand prefix, and what its font makes the recogniser read instead. */
+  prefix?: { printed: string; misread: RegExp };
   /** Matches, at the start or end of a name, the code that a product shares with its offer. */
   offerCode?: RegExp;
 }
@@ -29,7 +31,7 @@ export interface Chain extends Habits {
   country: 'GB' | 'ES';
   /** `grocery` unless given. */
   kind?: ReceiptKind;
-  /** What it calls itself at the head of a receipt. */
+  /** What it calls itself at the head of a receipt. A very short name must fill its row. */
   names: string;
   /** Tax numbers, company names and web addresses: one is proof, wherever it stands. */
   proofs?: string;

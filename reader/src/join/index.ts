@@ -4,10 +4,14 @@ import { inOrder } from './order';
 import { overlapsOf, splice, stripOf, type Overlap, type Strip } from './overlap';
 
 const NO_OVERLAP: Overlap = { pairs: [], score: 0 };
-const MOST_JOININGS = 12;
+/** How many rows may be interpreted in all, over every joining that is tried. */
+const ROW_BUDGET = 2500;
+const MOST_JOININGS = 24;
 
 /** The ways to join photos that are in order, likeliest first. */
 function joinings([first = [], ...rest]: Strip[][]): Strip[][] {
+  const rows = first.length + rest.flat().length;
+  const most = Math.min(MOST_JOININGS, Math.ceil(ROW_BUDGET / rows));
   let joined = [{ strips: first, score: 0 }];
   for (const lower of rest) {
     joined = joined
@@ -18,7 +22,7 @@ function joinings([first = [], ...rest]: Strip[][]): Strip[][] {
         })),
       )
       .sort((a, b) => b.score - a.score)
-      .slice(0, MOST_JOININGS);
+      .slice(0, most);
   }
   return joined.map(({ strips }) => strips);
 }

@@ -1,11 +1,13 @@
 import { likeness, wordsOf } from '../parse/phrases';
-import { meanConfidence, printOf, type RereadRow } from '../parse/print';
+import { leastConfidence, meanConfidence, printOf, SURE, type RereadRow } from '../parse/print';
 
 /** A row, ready to be compared with the rows of another photo. */
 export interface Strip {
   row: RereadRow;
   letters: string;
   confidence: number;
+  /** Every character was read with confidence. */
+  clear: boolean;
 }
 
 /** The rows that two photos both show. */
@@ -16,6 +18,7 @@ export interface Overlap {
 }
 
 const SAME_ROW = 0.7;
+const ALIKE_WORTH = 0.4;
 const SHORTEST_ROW = 4;
 /** What it costs that a legible row inside the overlap shows in only one photo. */
 const UNMATCHED_COST = 0.7;
@@ -24,19 +27,28 @@ const CUT_ROW_COST = 0.2;
 /** No photo can show more rows legibly. */
 const LONGEST_OVERLAP = 200;
 const LEAST_SCORE = 0.5;
-const MOST_OVERLAPS = 4;
+const MOST_OVERLAPS = 10;
 
 export function stripOf(row: RereadRow): Strip {
   const print = printOf(row);
-  return { row, letters: wordsOf(print.text).letters, confidence: meanConfidence(print) };
+  return {
+    row,
+    letters: wordsOf(print.text).letters,
+    confidence: meanConfidence(print),
+    clear: leastConfidence(print) >= SURE,
+  };
 }
 
-/** From 1 for the same print down to 0, and less for different rows. */
-function sameness({ letters: a }: Strip, { letters: b }: Strip): number {
+/** 1 for the same print. Rows that are only alike may be two products, and so prove little. */
+function sameness(first: Strip, second: Strip): number {
+  const [a, b] = [first.letters, second.letters];
   const [shorter, longer] = [Math.min(a.length, b.length), Math.max(a.length, b.length)];
   if (shorter < SHORTEST_ROW || shorter < SAME_ROW * longer) return -Infinity;
-  const alike = likeness(a, b);
-  return alike < SAME_ROW ? -Infinity : (alike - SAME_ROW) / (1 - SAME_ROW);
+  if (a === b) return 1;
+  if (likeness(a, b) < SAME_ROW) return -Infinity;
+  return first.clear && second.clear
+    ? -ALIKE_WORTH
+    : ALIKE_WORTH * Number(a.slice(-3) === b.slice(-3));
 }
 
 const unmatchedCost = ({ letters, confidence }: Strip, atEdge: boolean) =>
@@ -82,11 +94,12 @@ export function overlapsOf(upper: readonly Strip[], whole: readonly Strip[]): Ov
     contained.push(left);
   });
 
-  const seen = new Set<Trail['last']>();
+  const seen = new Set<number>();
+  const shiftOf = ({ last }: Trail) => (last ? last.pair[0] - last.pair[1] : 0);
   return [...trails, ...contained]
     .filter(({ score }) => score >= LEAST_SCORE)
     .sort((a, b) => b.score - a.score)
-    .filter(({ last }) => !seen.has(last) && seen.add(last))
+    .filter((trail) => !seen.has(shiftOf(trail)) && seen.add(shiftOf(trail)))
     .slice(0, MOST_OVERLAPS)
     .map((trail) => ({ pairs: pairsOf(trail), score: trail.score }));
 }

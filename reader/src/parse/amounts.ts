@@ -108,13 +108,18 @@ interface Sighting {
   edge: number;
   before: string;
   last: boolean;
+  /** How much it says about where the amounts' column is. */
+  weight: number;
 }
 
 function sightingsIn(print: Print): Sighting[] {
-  return soundSpans(print.text).map((span, at, spans) => ({
+  const spans = soundSpans(print.text);
+  const isTotal = spans.length === 1 && /total|pagar|due/i.test(print.text);
+  return spans.map((span, at) => ({
     edge: edgeOf(print, span),
     before: print.text.slice(0, span.start),
     last: at === spans.length - 1,
+    weight: isTotal ? 3 : at === spans.length - 1 ? 1 : 0.5,
   }));
 }
 
@@ -125,7 +130,7 @@ export function amountStyleOf(prints: readonly Print[]): AmountStyle {
     apart.filter(({ edge }) => Math.abs(edge - centre) < COLUMN_WIDTH);
   // Unit prices, tax tables and card slips have columns too, but further left.
   const weightOf = (centre: number) =>
-    around(centre).reduce((sum, { last }) => sum + (last ? 1 : 0.5), 0) * centre ** 3;
+    around(centre).reduce((sum, { weight }) => sum + weight, 0) * centre ** 3;
   const centres = new Set(apart.map(({ edge }) => Number(edge.toFixed(2))));
   const edges = around(best(centres, weightOf) ?? 0).map(({ edge }) => edge);
   const tabulated = amounts.some(({ before }) => before.includes('\t'));

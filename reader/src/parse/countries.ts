@@ -1,5 +1,5 @@
 import { best } from './lists';
-import type { Page } from './page';
+import { countOf, type Page } from './page';
 import { countMentions, phrases, type Phrase } from './phrases';
 
 export interface Country {
@@ -152,19 +152,20 @@ const HOME_COUNTRIES = ['GB', 'ES'];
 const HOME_VOTES = 0.5;
 const CHAIN_VOTES = 1;
 
-const count = (text: string, pattern: RegExp) => text.match(pattern)?.length ?? 0;
-
 /** Where a receipt was printed. `chainCountries` are those in which its chain is known. */
-export function countryOf({ text, words }: Page, chainCountries: readonly string[]): Country {
-  const [commas, points] = [count(text, /\d,\d\d\b/g), count(text, /\d\.\d\d\b/g)];
+export function countryOf(
+  { text, words, commas }: Page,
+  chainCountries: readonly string[],
+): Country {
+  const points = countOf(/\d\.\d\d\b/g, text);
   // A pound sign is sometimes read as a euro sign, but not on most rows.
-  const euros = count(text, /€|EUR(?![A-Z])/g) > Math.max(count(text, /[£$]|GBP/g), points / 4);
+  const euros = countOf(/€|EUR(?![A-Z])/g, text) > Math.max(countOf(/[£$]|GBP/g, text), points / 4);
   const votes = (country: Country) =>
     countMentions(words, country.words) +
     SIGN_VOTES * country.signs.filter((sign) => sign.test(text)).length +
     HOME_VOTES * Number(HOME_COUNTRIES.includes(country.code)) +
     CHAIN_VOTES * Number(chainCountries.includes(country.code)) +
-    (country.currency === 'EUR' ? Number(commas > points) + Number(euros) : 0);
+    (country.currency === 'EUR' ? Number(commas) + Number(euros) : 0);
   const country = best(COUNTRIES, votes) ?? BRITAIN;
   return euros && country.language === 'en' ? IRELAND : country;
 }

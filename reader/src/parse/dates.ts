@@ -41,12 +41,15 @@ const FORMS = [
 ].map((form) => new RegExp(form, 'giu'));
 
 const TIME_WITH_SECONDS =
-  /(?<!\d)(?=.{0,5}:)(\d\d)[:.;]([0-5]\d)[:.;]\d\d(?![.:]\d)\s?([ap]\.?m\b)?/i;
+  /(?<!\d)(?=.{0,5}:)(\d\d)[:.;/]([0-5]\d)[:.;]\d\d(?![.:]\d)\s?([ap]\.?m\b)?/i;
 const TIME = /(?<!\d:?)(\d\d?) ?: ?([0-5]\d)(?: ?[:.] ?\d\d)?(?!\d)\s?([ap]\.?m\b)?/i;
 /** Next to a date, or after the word, a time can do with any mark between its parts. */
 const SMUDGED_TIME = /^\W*(\d\d) ?[:;.h-] ?([0-5]\d)(?![/-]\d)/i;
 const TIME_WORD = /time|hora|heure|zeit/i;
-const DECOYS = phrases(`expiry, expires, exp, effective, valid, until, up to, before, use by,
+const DATE_WORD = /date|fecha|data|datum/i;
+const MOST_WORDS_BESIDE = 5;
+const DECOYS = phrases(`expiry, expires, exp, effective, valid, until, up to, total up to, refund,
+  before, use by,
   return by, by the, onwards, ends, closes, from, saldo, acumulado, hasta, válido, válida, caduca,
   caducidad, antes del, límite, a partir, fins, canjear, devoluciones, jusqu'au, gültig`);
 export const DATE_LIKE = /\d[/.-]\w\w[/.-]|[/.-]\d\d\D?20\d\d|\d[A-Z\d]{3}20\d\d/;
@@ -56,7 +59,7 @@ const SURE_SPACE = 0.75;
 const FIRST_YEAR = 2000;
 /** In minutes, between a till and its card terminal. */
 const CLOCKS_DIFFER_BY = 5;
-const MOST_STAMPS = 12;
+const MOST_STAMPS = 20;
 const NEARBY = [1, -1, 2];
 
 /** Puts back the digits that were read as letters. */
@@ -138,7 +141,8 @@ function withNearbyTime(stamp: Stamp, entries: readonly Entry[]): Stamp {
     ...NEARBY.map((step) => entries[stamp.entry.index + step]),
     entries.find(labelled),
   ]
-    .map((entry) => entry?.print.text ?? '')
+    // The top row of a screenshot is the phone's own clock.
+    .map((entry) => (entry && (entry.index > 0 || labelled(entry)) ? entry.print.text : ''))
     // Opening hours come in pairs.
     .filter((text) => (text.match(/(?<![:\d])\d\d?:\d\d/g)?.length ?? 0) < 2)
     .map((text) => timeIn(withDigits(text)));
@@ -146,7 +150,13 @@ function withNearbyTime(stamp: Stamp, entries: readonly Entry[]): Stamp {
 }
 
 /** A date in a sentence belongs to an advert or to the small print. */
-const isProse = ({ print }: Entry) => (print.text.match(/\p{L}{2,}/gu)?.length ?? 0) > 5;
+function isInSentence({ print, index }: Entry, entries: readonly Entry[]): boolean {
+  const above = entries[index - 1]?.print.text ?? '';
+  const words = print.text.match(/\p{L}{2,}/gu)?.length ?? 0;
+  return (
+    words > MOST_WORDS_BESIDE || (!DATE_WORD.test(print.text) && mentions(wordsOf(above), DECOYS))
+  );
+}
 
 const minutesOf = (time = '') => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
@@ -155,7 +165,7 @@ function agreedTime(chosen: Stamp, timed: readonly Stamp[]): string | undefined 
   const backing = ({ time }: Stamp) =>
     timed.filter((other) => Math.abs(minutesOf(other.time) - minutesOf(time)) <= CLOCKS_DIFFER_BY)
       .length;
-  return best([chosen, ...timed.slice(0, MOST_STAMPS)], backing)?.time;
+  return best([chosen, ...timed], backing)?.time;
 }
 
 /** When the purchase was made. A receipt often says so twice, and each stamp backs the other. */
@@ -171,7 +181,7 @@ export function stampOf(entries: readonly Entry[], monthFirst = false): Stamp | 
           [],
       ),
     )
-    .filter((stamp) => stamp.time ?? !isProse(stamp.entry));
+    .filter((stamp) => stamp.time ?? !isInSentence(stamp.entry, entries));
 
   const worth = (stamp: Stamp) => stamp.confidence + (stamp.time ? 2 : 0);
   const votes = new Map<Day, number>();
@@ -179,6 +189,7 @@ export function stampOf(entries: readonly Entry[], monthFirst = false): Stamp | 
   const day = best(votes, ([, sum]) => sum)?.[0];
   const sameDay = stamps
     .filter((stamp) => stamp.day === day)
+    .slice(0, MOST_STAMPS)
     .map((stamp) => withNearbyTime(stamp, entries));
   const timed = sameDay.filter((stamp) => stamp.time);
 

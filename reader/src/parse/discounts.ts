@@ -32,8 +32,7 @@ const stemsOf = (name: string) =>
 function namedBy(offer: Draft, products: Draft[]): Draft[] {
   const stems = stemsOf(offer.name);
   if (stems.length === 0) return [];
-  const scores = products.map(({ name }) => {
-    const { letters, breaks } = wordsOf(name);
+  const scores = products.map(({ words: { letters, breaks } }) => {
     const has = (stem: string) =>
       stem.length < STEM_LENGTH ? breaks.has(letters.indexOf(stem)) : letters.includes(stem);
     return stems.filter(has).length;
@@ -53,10 +52,11 @@ function bundledBy(offer: Draft, products: Draft[]): Draft[] {
     const paid = [toMinor(price) * bundles, (full * price) / count];
     return Number.isInteger(bundles) && paid.includes(full - offer.amount);
   };
-  const samePrice = [...new Set(products.map((line) => line.unitPrice))].map((unitPrice) =>
-    products.filter((line) => line.unitPrice === unitPrice),
+  const samePrice = new Map<number, Draft[]>(products.map((line) => [line.unitPrice, []]));
+  for (const line of products) samePrice.get(line.unitPrice)?.push(line);
+  return (
+    [namedBy(offer, products), lastPieces(products, count), ...samePrice.values()].find(saves) ?? []
   );
-  return [namedBy(offer, products), lastPieces(products, count), ...samePrice].find(saves) ?? [];
 }
 
 function lastPieces(products: Draft[], count: number): Draft[] {

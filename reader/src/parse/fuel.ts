@@ -3,6 +3,7 @@ import { costOf, toMills } from '@capazo/core/money';
 import type { Claim } from '../reconcile/totals';
 import type { Entry } from './entries';
 import type { Draft } from './lines';
+import { wordsOf } from './phrases';
 
 export const FUEL =
   /(?:unleaded|di[eé]sel|gas[oó0](?:le[o0]|il|lina)|gaz[o0]le|(?:sin|sans) ?pl[o0]m|\bsp ?9[58]|\bsuper e(?:5|10))[\w +-]{0,20}/i;
@@ -33,6 +34,7 @@ export function pumpedLine(entries: readonly Entry[], total: Claim): Draft | und
       ...pricing,
       item: total.item,
       name,
+      words: wordsOf(name),
       unit: 'l',
       amount: total.value,
       discount: 0,

@@ -17,7 +17,7 @@ import { storeNameOf } from './store';
 import { isReceipt } from './verdict';
 
 /** A line takes a few rows at most, so that more rows than this are refused unread. */
-const MOST_ROWS = 5 * LIMITS.linesPerReceipt;
+const MOST_ROWS = 3.2 * LIMITS.linesPerReceipt;
 
 const tooManyLines = () =>
   new InputError('too_many_lines', `A receipt may have at most ${LIMITS.linesPerReceipt} lines.`);

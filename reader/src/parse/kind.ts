@@ -4,7 +4,8 @@ import type { Mills } from '@capazo/core/money';
 
 import { categorise } from '../categories';
 import { FUEL } from './fuel';
-import { median, shareOf } from './lists';
+import { best, median, shareOf } from './lists';
+import type { Page } from './page';
 import { countMentions, mentions, phrases } from './phrases';
 import type { Receipt } from './receipt';
 
@@ -24,12 +25,12 @@ const GROCERS = phrases(`supermarket, supermercado, supermercat, supermarkt, sup
   albert heijn, jumbo, continente, pingo doce, walmart, trader joe's, kroger, safeway, woolworths,
   coles, migros`);
 
-/** Printed only where people sit down, fill up or collect a prescription, even in a supermarket. */
+/** A numbered table or pump. Supermarkets print these in their cafés and filling stations. */
+const PLACE =
+  /(?:^|\t|\d )\W*(?:t[ae]b[l1i]e|mesa|taula|tisch|tavolo|covers?|guests?|comensales|pump|surtidor|pompe)\s*(?:n[uo°º]\w*)?\W*[A-Z]?\d{1,3}(?![\d.,]*[.,]\d\d)/im;
 const SERVICE =
-  /(?:^|\t)\W*(?:t[ae]b[l1i]e|mesa|taula|tisch|tavolo|covers?|guests?|comensales|pump|surtidor|pompe)\s*(?:n[uo°º]\w*)?\W*\d{1,3}(?![\d.,]*[.,]\d\d)|^barra\W*\d*$|\b(?:eat|dine)[ -]?in\b|service charge|gratuity|camarer[oa]/im;
-const IN_STORE_CAFE = phrases(
-  'cafe, cafetería, kafetegia, restaurant, petrol, gasolinera, pharmacy',
-);
+  /^barra\W*\d*$|\b(?:eat|dine)[ -]?in\b|service ?charge|gratuity|camarer[oa]|waiter/im;
+const SIDELINES = phrases('cafe, cafetería, kafetegia, restaurant, gasolinera, pharmacy');
 
 /** What cafés and chemists sell too. */
 const SOLD_ANYWHERE: CategoryKey[] = [
@@ -44,6 +45,7 @@ const SOLD_ANYWHERE: CategoryKey[] = [
 const GROCERY_SHARE = 0.5;
 const PRICE_WEIGHT = 0.4;
 const DISH_PRICE: Mills = 4000;
+const LONGEST_TITLE = 3;
 const LINES_SAMPLED = 40;
 
 /** Groceries are mostly cheap foods at odd prices. Dishes cost more, and their prices are round. */
@@ -60,10 +62,20 @@ function looksLikeGroceries({ country, lines }: Receipt): boolean {
   return foods + PRICE_WEIGHT * (oddPrices - Number(dear) - Number(round)) >= GROCERY_SHARE;
 }
 
+/** A short row of the head names a sideline. An advert or a list of telephones is longer. */
+function isSideline({ rows, headRows }: Page): boolean {
+  return headRows.some((words, at) => {
+    const row = rows[at] ?? '';
+    const isTitle = (row.match(/\p{L}{2,}/gu)?.length ?? 0) <= LONGEST_TITLE && !/\d{4}/.test(row);
+    return PLACE.test(row) || (isTitle && mentions(words, SIDELINES));
+  });
+}
+
 export function kindOf(receipt: Receipt): ReceiptKind {
   const { page, chain, lines } = receipt;
-  if (SERVICE.test(page.text) || lines.some(({ name }) => FUEL.test(name))) return 'other';
-  if (chain) return chain.kind ?? (mentions(page.head, IN_STORE_CAFE) ? 'other' : 'grocery');
+  if (FUEL.test(best(lines, ({ amount }) => amount)?.name ?? '')) return 'other';
+  if (chain) return chain.kind ?? (isSideline(page) ? 'other' : 'grocery');
+  if (PLACE.test(page.text) || SERVICE.test(page.text)) return 'other';
 
   const lean = countMentions(page.head, GROCERS) - countMentions(page.head, OTHER_TRADES);
   if (lean !== 0) return lean > 0 ? 'grocery' : 'other';

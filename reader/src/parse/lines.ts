@@ -8,8 +8,8 @@ import type { Item } from './items';
 import type { Layout } from './layout';
 import { best, take } from './lists';
 import { nameOf } from './names';
-import { likeness, wordsOf } from './phrases';
-import { concat, leftOf, meanConfidence, pitchOf } from './print';
+import { likeness, wordsOf, type Words } from './phrases';
+import { concat, leftOf, meanConfidence, pitchOf, SURE } from './print';
 import { pricingOf } from './quantities';
 import { is } from './roles';
 
@@ -17,6 +17,7 @@ import { is } from './roles';
 export interface Draft {
   item: Item;
   name: string;
+  words: Words;
   /** Links a product and its offer. */
   code?: string;
   quantity: number;
@@ -30,7 +31,6 @@ export interface Draft {
 }
 
 const SURE_NAME = 0.85;
-const SURE_AMOUNT = 0.9;
 /** The sum chose a reading this much less likely than the first. */
 const SURPRISING_COST = 2.5;
 const SAME_NAME = 0.8;
@@ -44,11 +44,12 @@ function draftOf({ item, value, cost }: Posting, layout: Layout, balanced: boole
     meanConfidence(print) < SURE_NAME,
     item.entry.row.doubtful,
     agrees === false && !item.amount.negative && (!balanced || pricing.quantity !== 1),
-    balanced ? cost >= SURPRISING_COST : item.amount.confidence < SURE_AMOUNT,
+    balanced ? cost >= SURPRISING_COST : item.amount.confidence < SURE,
   ];
   return {
     item,
     name,
+    words: wordsOf(name),
     code,
     ...pricing,
     amount: value,
@@ -62,8 +63,7 @@ function draftOf({ item, value, cost }: Posting, layout: Layout, balanced: boole
 function cancelledBy(row: Draft, lines: Draft[]): Draft | undefined {
   const { voided, section } = row.item;
   if (!voided && section !== 'list') return undefined;
-  const { letters } = wordsOf(row.name);
-  const alike = (line: Draft) => likeness(wordsOf(line.name).letters, letters);
+  const alike = (line: Draft) => likeness(line.words.letters, row.words.letters);
   const candidates = lines.filter(
     (line) =>
       line.amount === row.amount || (line.unitPrice === row.unitPrice && line.amount > row.amount),

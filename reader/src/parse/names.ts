@@ -28,7 +28,7 @@ export function withoutMarks(print: Print): Print {
 }
 
 /** A name as the till meant it, and the code that links it to an offer. */
-export function nameOf(print: Print, { flag, offerCode }: Layout) {
+export function nameOf(print: Print, { flag, offerCode, prefix }: Layout) {
   const code = offerCode?.exec(print.text)?.[0].trim();
   const bare = [offerCode, PRODUCT_CODE, flag].reduce<Print>(
     (rest, pattern) => (pattern ? strip(rest, pattern) : rest),
@@ -38,5 +38,6 @@ export function nameOf(print: Print, { flag, offerCode }: Layout) {
     .text.replace(ORNAMENTS, '')
     .replace(/\s*\.{4,}$/, '')
     .replace(/\s+/g, ' ');
-  return { name: name.slice(0, LIMITS.nameLength), code };
+  const mended = prefix ? name.replace(prefix.misread, prefix.printed) : name;
+  return { name: mended.slice(0, LIMITS.nameLength), code };
 }

@@ -38,6 +38,8 @@ const TWINS: Record<string, string> = {
   w: 'u',
   m: 'n',
 };
+/** A letter that stands for `&`, without which `M&S` would be any two initials. */
+const AMPERSAND = ' æ ';
 /** A phrase is forgiven one more slip at each of these lengths. */
 const SLIP_LENGTHS = [5, 10, 15];
 /** A phrase that may stand anywhere meets too many near misses when it is shorter than this. */
@@ -53,7 +55,7 @@ function alphabetOf(letters: string): number {
 }
 
 export function wordsOf(text: string): Words {
-  const words = foldWords(text)
+  const words = foldWords(text.replaceAll('&', AMPERSAND))
     .replace(/[0q1l58vwm]/g, (char) => TWINS[char] ?? char)
     .split(' ');
   const letters = words.join('');

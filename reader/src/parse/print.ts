@@ -19,6 +19,8 @@ export type RereadRow = Row & { others?: Row[] };
 
 export const NO_PRINT: Print = { text: '', places: [] };
 
+/** A character read with this much confidence is hardly ever wrong. */
+export const SURE = 0.9;
 /** In characters. */
 const COLUMN_GAP = 1.8;
 /** No till prints a longer row, and patterns stay quick on one this short. */

@@ -11,7 +11,7 @@ import {
 import type { Item } from './items';
 import type { Layout } from './layout';
 import { asPrinted, fitOf, measureOf, type Fit, type Measure } from './measures';
-import { leastConfidence, leftOf, pitchOf, slice, strip, trim, type Print } from './print';
+import { leastConfidence, leftOf, pitchOf, slice, strip, SURE, trim, type Print } from './print';
 
 /** How a product's amount comes about. */
 export interface Pricing {
@@ -32,7 +32,6 @@ const MISREAD_ONE = /^[^\s\d]\s|^[Il|!](?=\p{Lu})/u;
 const COUNT_LAST = /\s(?:(\d)8|(\d\d?)|[Il])\s?[A-D]?$/;
 const PRICE_COLUMN = /\t\D{0,2}\d+[.,]\d\d\D{0,2}$/;
 const PER_UNIT = /\/\s*(kg|l)\W*$/i;
-const SURE_DIGIT = 0.9;
 
 /** Splits the quantity from the start of a title. `expected` is what the unit price implies. */
 function leadingCount(title: Print, item: Item, layout: Layout, expected?: number) {
@@ -60,7 +59,7 @@ function leadingCount(title: Print, item: Item, layout: Layout, expected?: numbe
 
   const implied = String(expected ?? (layout.pricesMultiples ? 1 : ''));
   if (implied && digits.startsWith(implied)) return after(implied.length);
-  const sure = standsApart && leastConfidence(slice(title, 0, match.length)) >= SURE_DIGIT;
+  const sure = standsApart && leastConfidence(slice(title, 0, match.length)) >= SURE;
   return after(match.length, sure || !layout.pricesMultiples ? count : undefined);
 }
 

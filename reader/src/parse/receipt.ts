@@ -38,6 +38,7 @@ function billOf(rows: readonly RereadRow[], chain: Chain | undefined): Bill {
 const isWhole = ({ ledger, lines }: Bill) =>
   ledger.balanced && ledger.total?.stated === true && lines.every(({ name }) => name);
 
+const MOST_PUMP_FIELDS = 4;
 const WHOLE_AMOUNT = /^\D{0,3}\d{1,6}$/;
 
 const withCents = (row: RereadRow): RereadRow => ({
@@ -52,7 +53,8 @@ function bestBillOf(rows: readonly RereadRow[], chain: Chain | undefined, countr
   const bill = billOf(rows, chain);
   if (isWhole(bill)) return bill;
   const { entries, ledger } = bill;
-  const fuel = ledger.total && pumpedLine(entries, ledger.total);
+  const fuel =
+    bill.lines.length <= MOST_PUMP_FIELDS && ledger.total && pumpedLine(entries, ledger.total);
   if (fuel) return { entries, ledger: { ...ledger, balanced: true }, lines: [fuel] };
   const others = country.centless ? [rows.map(withCents)] : realignments(entries);
   return others.map((other) => billOf(other, chain)).find(isWhole) ?? bill;

@@ -1,7 +1,8 @@
 import { valuesIn } from './amounts';
 import type { Draft } from './lines';
-import { shareOf } from './lists';
-import { countMentions, phrases } from './phrases';
+import { median, shareOf } from './lists';
+import { countMentions, phrases, wordsOf, type Phrase, type Words } from './phrases';
+import { rightOf } from './print';
 import type { Receipt } from './receipt';
 import { is, isPlainly } from './roles';
 
@@ -11,22 +12,22 @@ const TILL_WORDS = phrases(`vat no, vat number, vat reg, receipt, tax invoice, c
   factura, simplificada, cif, nif, caja, atendió, atendido, gracias por, gràcies per,
   documento commerciale, kassenbon, mwst, vielen dank, carte bancaire, ticket client, siret`);
 
-/** What lists and apps say. Their figures can add up as well as a receipt's. */
-const LIST_WORDS =
-  phrases(`shopping list, grocery list, to buy, lista de la compra, lista de compra,
+/** What lists, apps and nutrition tables say. Their figures can add up as well as a receipt's. */
+const LIST_WORDS = phrases(`shopping list, grocery list, to buy, lista de la compra,
   llista de la compra, budget, presupuesto, estimated, expenses, spending, gastos, income, ingresos,
-  this month, este mes, recent transactions, movimientos, sort code, settings, ajustes,
-  add to basket, add to cart, your basket, your cart, añadir, carrito`);
+  this month, este mes, recent transactions, movimientos, sort code, settings, ajustes, dashboard,
+  add to basket, add to cart, your basket, your cart, añadir, carrito, carbohydrate, saturates,
+  hidratos de carbono, valor energético`);
 
 /** What menus, labels, leaflets and coupons say. So do the adverts at the foot of a receipt. */
 const ADVERT_WORDS = phrases(`menu, starters, mains, main courses, sides, desserts, appetizers,
-  served with, wine list, price list, allergens, la carta, entrantes, primeros, segundos, postres,
-  raciones, lista de precios, alérgenos, nutrition, kcal, carbohydrate, saturates, ingredients,
-  nutricional, hidratos, use by, best before, keep refrigerated, consumir antes, caducidad,
-  peso neto, net weight, per 100g, per kg, el kilo, el litro, while stocks last, offers valid,
-  offer ends, ofertas válidas, fin de existencias, this coupon, this voucher, when you spend,
-  valid until, next shop, este cupón, este vale, próxima compra, compra mínima, válido hasta,
-  válido del, canjeable`);
+  specials, served with, choice of, wine list, price list, allergens, la carta, entrantes, primeros,
+  segundos, postres, raciones, para compartir, a elegir, lista de precios, alérgenos, nutrition, kcal,
+  ingredients, nutricional, use by, best before, sell by, packed on, keep refrigerated,
+  consumir antes, caducidad, envasado, conservar entre, peso neto, net weight, per 100g, per kg,
+  el kilo, el litro, while stocks last, offers valid, offer ends, ofertas válidas,
+  fin de existencias, this coupon, this voucher, when you spend, valid until, next shop, este cupón,
+  este vale, próxima compra, compra mínima, válido hasta, válido del, canjeable`);
 
 type Sign = [present: unknown, worth: number];
 
@@ -38,6 +39,7 @@ const CONTRARY_WORD = -1.5;
 const SHORTEST_LIST = 4;
 const SHORTEST_HEADED_LIST = 2;
 const LARGE_PRINT = 1.5;
+const RAGGEDNESS = 0.08;
 const SMALL_PRICE = 300;
 
 const isTidy = ({ item: { amount, entry }, name }: Draft) =>
@@ -49,10 +51,12 @@ const isTidy = ({ item: { amount, entry }, name }: Draft) =>
   entry.row.height < LARGE_PRINT;
 
 /** Products one under another, with their amounts in a column and little else between them. */
-function isTillList({ lines, chain, stamp }: Receipt, columns: boolean): boolean {
-  const shortest = chain || stamp?.time || columns ? SHORTEST_HEADED_LIST : SHORTEST_LIST;
+function isTillList(lines: Draft[], shortest: number): boolean {
+  const edgeOf = ({ item }: Draft) => rightOf(item.entry.print);
+  const column = median(lines.map(edgeOf)) ?? 0;
+  const tidy = lines.filter((line) => isTidy(line) && Math.abs(edgeOf(line) - column) < RAGGEDNESS);
   const rows = (lines.at(-1)?.item.entry.index ?? 0) - (lines[0]?.item.entry.index ?? 0);
-  return lines.filter(isTidy).length >= Math.max(shortest, 0.6 * lines.length, 0.3 * rows);
+  return tidy.length >= Math.max(shortest, 0.6 * lines.length, 0.3 * rows);
 }
 
 /** A menu rounds its prices, writes its dishes out, and sells nothing twice or by weight. */
@@ -69,6 +73,13 @@ const signsOfList = (lines: Draft[]): Sign[] => [
   [shareOf(lines, ({ item }) => TILL_COLUMN.test(item.entry.print.text)) > 0.5, 2],
 ];
 
+/** All that is said besides the products, whose names can be anything. */
+function wordsAround({ entries, lines }: Receipt): Words {
+  const products = new Set(lines.filter(isTidy).map(({ item }) => item.entry));
+  const others = entries.filter((entry) => !products.has(entry) || products.size < SHORTEST_LIST);
+  return wordsOf(others.map(({ print }) => print.text).join(' '));
+}
+
 /**
  * Weighs what only a receipt has against what only other papers say. A photo can lack its head,
  * its foot or both, so that no one sign is needed.
@@ -82,7 +93,10 @@ export function isReceipt(receipt: Receipt): boolean {
   if (lines.length === 0 && !ledger.total && !closed) return false;
   const columns = entries.some((entry) => is(entry, 'columns'));
   const totalled = ledger.total?.item.role !== undefined;
-  const said = (list: typeof TILL_WORDS) => Math.min(countMentions(page.words, list), MOST_WORDS);
+  const said = (list: Phrase[], words = page.words) =>
+    Math.min(countMentions(words, list), MOST_WORDS);
+  const tillWords = said(TILL_WORDS);
+  const headed = stamp?.time ?? (columns || (chain && tillWords > 0));
   const signs: Sign[] = [
     [ledger.balanced, 2],
     [totalled || closed, 1],
@@ -92,10 +106,13 @@ export function isReceipt(receipt: Receipt): boolean {
     [chain, 1.5],
     [stamp, stamp?.time ? 2 : 0.5],
     [columns, 1],
-    ...(isTillList(receipt, columns) ? signsOfList(lines) : []),
-    [true, said(TILL_WORDS)],
+    ...(isTillList(lines, headed ? SHORTEST_HEADED_LIST : SHORTEST_LIST) ? signsOfList(lines) : []),
+    [true, tillWords],
     [true, said(LIST_WORDS) * CONTRARY_WORD * (stamp?.time ? 1 : 3)],
-    [!ledger.balanced || lines.length < 2, said(ADVERT_WORDS) * CONTRARY_WORD],
+    [
+      !ledger.balanced || lines.length < 2,
+      said(ADVERT_WORDS, wordsAround(receipt)) * CONTRARY_WORD,
+    ],
     // A bank statement is mostly money going out.
     [!ledger.balanced && shareOf(lines, ({ amount }) => amount < 0) >= 0.5, -3],
   ];

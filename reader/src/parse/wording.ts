@@ -24,8 +24,8 @@ export const WORDING = {
     total estalvi*, descuentos, descomptes, ofertas, ofertes*, promociones, promocions,
     total remise*, uw voordeel`,
   /** A saving on one or a few products. */
-  discount: `*saving*, *discount*, disc, *offer*, *promotion*, *promo*, *multibuy*, *meal deal*,
-    *mix match*, buy any*, *off, off*, *price cut*, *member price*, *clubcard price*, *dto*, desc,
+  discount: `*saving*, save, *discount*, disc, *offer*, *promotion*, *promo*, *multibuy*, *meal deal*,
+    *mix & match*, buy any*, *off, off*, *price cut*, *member price*, *clubcard price*, *dto*, desc,
     dcto*, *descuento*, *descompte*, *oferta*, *promocio*, *rebaja*, *cupon*, sconto*, *rabatt*,
     *nachlass*, preisvorteil*, *remise*, *reduction immediate*, *korting*, *desconto*`,
   /** A saving on the whole basket. */
@@ -65,7 +65,7 @@ export const WORDING = {
     precio anterior*, antes`,
   /** Says that a neighbouring product bears a clearance sticker. */
   reduced: `reduced price, reduced item, price reduction, reduced, reduced to clear`,
-  formerPrice: `original price*, was, reduced to clear was*, precio original`,
+  formerPrice: `original price*, was, was save*, was now*, reduced to clear was*, precio original`,
   void: `*item cancelled*, *item is cancelled*, cancelled item*, cancelled, void, item void*,
     voided item*, line void, error correct*, anulacion*, anulado, anullacio*, linea anulada, storno`,
   /** The headings over the products. */

@@ -5,7 +5,7 @@ import type { Item } from '../parse/items';
 import type { Layout } from '../parse/layout';
 import { best } from '../parse/lists';
 import { changeOf, optionsOf, type Option } from './options';
-import { claimsOf, type Claim } from './totals';
+import { claimsOf, LONGEST_TALLY, type Claim } from './totals';
 
 /** An item as it is finally understood. */
 export interface Posting extends Option {
@@ -43,7 +43,7 @@ const UNLABELLED_BUDGET = 1;
 const UNBALANCED_COST = 7;
 /** Two explanations closer than this cannot be told apart. */
 const CLEAR_MARGIN = 0.8;
-const MOST_PATHS = 150;
+const MOST_PATHS = 100;
 const UNREAD_SUBTOTAL_COST = 2;
 
 function keep(paths: Map<Minor, Path>, path: Path): void {
@@ -117,7 +117,7 @@ export function reconcile(
   return {
     postings: items.flatMap((item, at) => (options[at] ? { ...options[at], item } : [])),
     total,
-    footer: items.slice(options.length),
+    footer: items.slice(options.length, options.length + LONGEST_TALLY),
     balanced: total !== undefined && sumOf(options, changeOf) === total.value,
     cost: path?.cost ?? 0,
   };

@@ -1,6 +1,6 @@
 import { DATE_LIKE } from '../parse/dates';
 import type { Entry } from '../parse/entries';
-import type { RereadRow } from '../parse/print';
+import { SURE, type RereadRow } from '../parse/print';
 import type { Receipt } from '../parse/receipt';
 import type { Cell, Row, Sheet } from '../rows/types';
 
@@ -8,7 +8,6 @@ import type { Cell, Row, Sheet } from '../rows/types';
 const MOST_ROWS = 24;
 /** Below this cost, the readings that made the receipt add up need no second opinion. */
 const EASY_REPAIR = 2;
-const SURE = 0.9;
 const TIME_LIKE = /\d:\d\d/;
 
 export const isSound = ({ ledger }: Receipt): boolean =>

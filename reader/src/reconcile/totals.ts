@@ -21,7 +21,7 @@ const MOST_WITNESSES = 2;
 /** More than it costs to leave the lines unreconciled: a sum never makes a subtotal the total. */
 const SUPERSEDED_COST = 10;
 /** No receipt has more rows of totals, payments and tax than this. */
-const LONGEST_TALLY = 60;
+export const LONGEST_TALLY = 60;
 /** How many of the last rows of no known wording may be a total whose wording was misread. */
 const LAST_UNLABELLED = 3;
 const SMALLEST_BANKNOTE: Minor = 500;

@@ -55,6 +55,13 @@ describe('joining the photos of one receipt', () => {
     expect(linesOn(await readPhotos(blurred, photo(9)))).toEqual(linesOn(whole));
   });
 
+  it('tells apart products whose rows are nearly the same', async () => {
+    const products = Array.from({ length: 40 }, (_, at) => `SEED PACKET ${at + 10}|£1.00`);
+    const rows = ['TESCO', ...products, 'TOTAL|£40.00'];
+    const result = await readPhotos(rows.slice(0, 23).join('\n'), rows.slice(20).join('\n'));
+    expect(linesOn(result)).toEqual(products.map((row) => row.replace('|£1.00', ': 1')));
+  });
+
   it('joins up to six overlapping photos given in any order', async () => {
     const cuts = fc.subarray([4, 7, 10, 13, 16], { minLength: 1 });
     const shuffled = cuts.chain((ends) => {

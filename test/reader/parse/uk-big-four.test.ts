@@ -278,7 +278,7 @@ receipt(
     purchasedAt: '2023-11-02T16:45',
     total: 6.06,
     lines: [
-      'H SAVERS RICE: 0.52',
+      'M SAVERS RICE: 0.52',
       'M PICKLED BEETROOT: 2 x 1.1 - 0.4 = 1.8',
       'M LOOSE TURNIPS: 0.785 kg x 1.4 = 1.1',
       'M PORK PIE: 0.79 reduced',

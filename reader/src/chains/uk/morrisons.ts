@@ -7,6 +7,7 @@ export const morrisons: Chain = {
   names: 'morrisons, wm morrison',
   proofs: '343475355, plc bd3 7dl, morrisons.com, morrisons daily',
   hints: 'bd3 7dl, more points, more card, fresh choice for you, since 1899, multisave',
-  ownBrand: /^(\d+\s*)?('?M'|M\s)/,
+  ownBrand: /^(\d+\s*)?('M'|M (SAVERS|THE BEST))/,
+  prefix: { printed: 'M', misread: /^[HN](?=[ '])|^W(?=')/ },
   wording: { savings: 'multisave*', total: 'items sold total', basket: 'less promotion discount' },
 };

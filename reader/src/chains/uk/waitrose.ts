@@ -8,6 +8,7 @@ export const waitrose: Chain = {
   proofs: 'waitrose.com, mywaitrose, shopping at waitrose',
   hints: 'partner discount, partners',
   ownBrand: /^(V\s+)?(WR|ESS)\s/,
+  prefix: { printed: 'WR', misread: /^(?:[UHM]R|[UL]WR|WUR)(?= )/ },
   flag: /^[Vv]\s/,
   detachedOffer: /^\*|\*$/,
 };
