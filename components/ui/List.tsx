@@ -1,7 +1,18 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { useLayoutEffect, useRef, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
 
-import { ListCell } from './ListCell';
+/**
+ * On the web a layout event comes late, to the handler of the row that the cell held before, and
+ * FlashList throws if that row is gone.
+ */
+function ListCell({ onLayout, ...props }: ViewProps) {
+  const latest = useRef(onLayout);
+  useLayoutEffect(() => {
+    latest.current = onLayout;
+  });
+  return <View {...props} onLayout={(event) => latest.current?.(event)} />;
+}
 
 export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 

@@ -95,8 +95,11 @@ export class SearchIndex {
     return (receipt) => {
       const wanted = everyTerm & ~inStore(receipt.storeId ?? '');
       if (wanted === 0) return receipt.lines;
-      const isFound = this.add(receipt).map((entry) => (inEntry(entry) & wanted) === wanted);
-      return isFound.includes(true) ? receipt.lines.filter((_line, at) => isFound[at]) : null;
+      const entries = this.add(receipt);
+      const found = receipt.lines.filter(
+        (_line, at) => entries[at] && (inEntry(entries[at]) & wanted) === wanted,
+      );
+      return found.length > 0 ? found : null;
     };
   }
 }
