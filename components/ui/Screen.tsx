@@ -60,7 +60,7 @@ function PushedHeader({ title, actions }: HeaderProps) {
         {title}
       </Text>
       <Inline justify="flex-end" style={styles.side}>
-        {actions}
+        {actions || <View style={styles.counterweight} />}
       </Inline>
     </Inline>
   );
@@ -106,7 +106,8 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: layout.column, alignSelf: 'center' },
   header: { paddingHorizontal: space.md, paddingVertical: space.sm },
   tabHeader: { paddingTop: space.md, minHeight: 68 },
-  side: { flexGrow: 1, minWidth: layout.target },
+  side: { flexGrow: 1 },
+  counterweight: { width: layout.target },
   title: { flexShrink: 1 },
   content: { flexGrow: 1, paddingHorizontal: space.md, paddingTop: space.sm, gap: space.md },
   footer: { paddingHorizontal: space.md, paddingVertical: space.gap, gap: space.sm },
