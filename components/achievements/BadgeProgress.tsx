@@ -8,7 +8,7 @@ export function BadgeProgress({ done, goal }: { done: number; goal: number }) {
   return (
     <Stack gap="xs" style={styles.progress}>
       <ProgressBar share={done / goal} height={6} />
-      <Inline gap="xs" justify="center">
+      <Inline gap="xs" wrap justify="center">
         <View role="img" aria-label={t('achievements.badges.locked')}>
           <Icon name="lock" size={12} color="muted" />
         </View>

@@ -19,6 +19,9 @@ export interface SegmentsProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** The choices share one row, where larger type would break them in mid-word. */
+const LARGEST_TYPE = 1.3;
+
 /** A choice of two to four, all in view. */
 export function Segments<Value extends string>({
   label,
@@ -45,6 +48,7 @@ export function Segments<Value extends string>({
                 variant="small"
                 weight="bold"
                 align="center"
+                maxFontSizeMultiplier={LARGEST_TYPE}
                 color={chosen ? 'heading' : 'muted'}
               >
                 {option.label}
