@@ -40,6 +40,7 @@ const SOUND =
 const SMUDGED =
   /(?<=^|\s)-?\S?(?:\d\s*[.,]\s*\d\s*\d|\w{0,3}[.,:;'-]{1,2} ?\w{1,3}|(?:\d{1,3} ?)?\d\d)(?=\s?[^\d\s]{0,2}$)/;
 const SIGNS_BEFORE = /(?:(?<![-=])-\s?)?(?:(?:[£€$]|GBP|EUR|(?<![\p{L}\d])[fECL](?!\s))\s*-?)?$/u;
+const TOTAL_WORD = /^[\W\d]*(sub\W?)?(t[o0][ti]al|summe)|pagar|balance|\btot\b/i;
 const DASH_IN_TEXT = /\S - $/;
 const MINUS_AFTER = /^\s?€?\s?-(?![-\d])/;
 /** A currency, a tax class and some dirt. */
@@ -103,40 +104,37 @@ const endsRow = (print: Print, { end }: Span) =>
 
 const edgeOf = (print: Print, { end }: Span) => rightOf(slice(print, end - 1, end));
 
-/** Where a well-formed amount ends, and what stands before it. */
-interface Sighting {
-  edge: number;
-  before: string;
-  last: boolean;
-  /** How much it says about where the amounts' column is. */
-  weight: number;
-}
-
-function sightingsIn(print: Print): Sighting[] {
-  const spans = soundSpans(print.text);
-  const isTotal = spans.length === 1 && /total|pagar|due/i.test(print.text);
-  return spans.map((span, at) => ({
+/** Where each well-formed amount of a row ends, and what stands before it. */
+const sightingsIn = (print: Print) =>
+  soundSpans(print.text).map((span, at, spans) => ({
     edge: edgeOf(print, span),
     before: print.text.slice(0, span.start),
     last: at === spans.length - 1,
-    weight: isTotal ? 3 : at === spans.length - 1 ? 1 : 0.5,
   }));
+
+/** The amounts down to the first total. Tax tables and card slips have columns of their own. */
+function listedAmounts(prints: readonly Print[]) {
+  const rows = prints.map(sightingsIn).filter((row) => row.length > 0);
+  const totals = rows.map(([first]) => TOTAL_WORD.test(first?.before ?? ''));
+  const end = totals.indexOf(true, totals.indexOf(false));
+  return rows.slice(0, end < 0 ? undefined : end + 1).flat();
 }
 
 export function amountStyleOf(prints: readonly Print[]): AmountStyle {
-  const amounts = prints.flatMap(sightingsIn);
+  const amounts = listedAmounts(prints);
   const apart = amounts.filter(({ before, edge }) => /\t.{0,4}$/.test(before) || edge > MARGIN);
   const around = (centre: number) =>
     apart.filter(({ edge }) => Math.abs(edge - centre) < COLUMN_WIDTH);
-  // Unit prices, tax tables and card slips have columns too, but further left.
+  // Unit prices have a column too, but further left.
   const weightOf = (centre: number) =>
-    around(centre).reduce((sum, { weight }) => sum + weight, 0) * centre ** 3;
+    around(centre).reduce((sum, { last }) => sum + (last ? 1 : 0.5), 0) * centre;
   const centres = new Set(apart.map(({ edge }) => Number(edge.toFixed(2))));
   const edges = around(best(centres, weightOf) ?? 0).map(({ edge }) => edge);
-  const tabulated = amounts.some(({ before }) => before.includes('\t'));
-  const pricedRows = amounts.filter(({ last }) => last).length;
+  const linedUp =
+    amounts.some(({ before }) => before.includes('\t')) &&
+    edges.length >= amounts.filter(({ last }) => last).length / 2;
   return {
-    column: tabulated && edges.length >= pricedRows / 4 ? median(edges) : undefined,
+    column: linedUp ? median(edges) : undefined,
     signed: shareOf(amounts, ({ before }) => /[£$]\s?-?$|\s-?[fECL]$/.test(before)) > 0.05,
   };
 }

@@ -62,7 +62,7 @@ function entryOf(row: RereadRow, print: Print, style: AmountStyle, glossary: Glo
   const found = row.others ? withSecondLooks(first, row.others, style) : first;
   const caption: Caption = isTaxRow(print.text)
     ? { role: 'taxTable', plain: true }
-    : captionOf((found?.label ?? print).text, glossary);
+    : captionOf(found?.label ?? print, glossary);
   const amount = found && isCharged(found, print, caption, style) ? found : undefined;
   const label = amount?.label ?? print;
   const nameless = !caption.role && isNameless(label.text);

@@ -6,7 +6,7 @@ import type { Draft } from './lines';
 import { wordsOf } from './phrases';
 
 export const FUEL =
-  /(?:unleaded|di[eé]sel|gas[oó0](?:le[o0]|il|lina)|gaz[o0]le|(?:sin|sans) ?pl[o0]m|\bsp ?9[58]|\bsuper e(?:5|10))[\w +-]{0,20}/i;
+  /(?:unleaded|di[eé]sel|gas[oó0](?:le[o0]|il|lina)|gaz[o0]le|(?:sin|sans) ?pl[o0]m|\bsp? ?9[58](?!\d)|\bsuper e(?:5|10))[\w +-]{0,20}/i;
 
 const MOST_FIGURES = 40;
 

@@ -49,9 +49,11 @@ function titleRow(entry: Entry, amount: Amount, gap: Entry[]): Entry | undefined
     const saving = gap.findLast((row) => is(row, 'basket', 'discount'));
     if (saving) return saving;
   }
-  if (!holdsAnothersPrice(entry, amount)) return undefined;
   const names = gap.filter((row) => couldName(row) && entry.index - row.index <= NAME_REACH);
-  return names.findLast(({ print }) => isLegible(print)) ?? names.at(-1);
+  const legible = names.findLast(({ print }) => isLegible(print));
+  if (holdsAnothersPrice(entry, amount)) return legible ?? names.at(-1);
+  // Print from the back of the paper can make a row of figures look like words.
+  return !entry.role && !isLegible(entry.label) && gap.length === 1 ? legible : undefined;
 }
 
 function itemOf(entry: Entry, amount: Amount, gap: Entry[], previous?: Item): Item {

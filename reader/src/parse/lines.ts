@@ -156,6 +156,9 @@ export function linesOf({ postings, footer, balanced, total }: Ledger, layout: L
     if (effect === 'takes') deduct(draft, lines, layout, footer);
     else add(draft, lines);
   }
+  // With no total, the photo may have cut off the rest of the last product, or its saving.
+  const last = lines.at(-1);
+  if (last && !total) last.uncertain = true;
   // The lines do not add up, and nothing says which is at fault.
   const allInDoubt = mismatched && !lines.some((line) => line.uncertain);
   return allInDoubt ? lines.map((line) => ({ ...line, uncertain: true })) : lines;

@@ -35,9 +35,9 @@ export interface Fit {
 }
 
 const NUMBER =
-  /(?:\d+|(?<!\p{L})[OoIl](?=[.,]))(?: ?[.,:;] ?\d(?: \d(?![\d.,])|[\dO]*))?|(?<![\p{L}.])[.,]\d+/gu;
+  /(?:\d+|(?<!\p{L})[OoIl](?=[.,]))(?:(?: ?[.,] ?|[:;])\d(?: \d(?![\d.,])|[\dO]*))?|(?<![\p{L}.])[.,]\d+/gu;
 const MEASURE_WORDS =
-  /(?<!\p{L})(?:precio\s*unitario|preu\s*unitari|x?(?:euros?|eur|gbp|chf|usd)|each|kgs?x?|kilos?|lbs?|litr[eo]s?|ltrs?|u[dn]s?x?|unid(?:ad(?:es)?)?|unitats?|stk|pcs|net|per|qty|peso|pvp)(?!\p{L})/giu;
+  /(?<!\p{L})(?:precio\s*unitario|preu\s*unitari|x?(?:euros?|eur|gbp|chf|usd)|each|kgs?x?|kilos?|lbs?|litr[eo]s?|ltrs?|u[dn]s?x?|unid(?:ad(?:es)?)?|unitats?|stk|pcs|net|per|qty|peso|pvp|pump|pompe?|surtidor)(?!\p{L})/giu;
 const WORD = /\p{L}[\p{L}0]0?\p{L}|\p{L}{2}[ ./&]+\p{L}{2}/u;
 /** Such as `7UP`, `J2O` or `M&M`, at the start of a row or after its quantity. */
 const SHORT_NAME = /^(?:\d+\s)?(?:\d?[A-WYZ]{2}|[A-WYZ][\d&][A-WYZ])(?![\d.,]*[.,]\d)/;
@@ -94,6 +94,7 @@ function factorOf(print: Print, start: number, explicit: boolean): Factor {
 /** The figures at the end of some print, after its last word. */
 export function measureOf(print: Print): Measure | undefined {
   const numbers = [...print.text.matchAll(NUMBER)]
+    .filter(([number]) => number !== '0')
     .slice(-MOST_FACTORS)
     .filter(({ index }) => isNameless(print.text.slice(index)))
     .filter((match) => !/^ ?%/.test(print.text.slice(match.index + match[0].length)));

@@ -1,7 +1,7 @@
 import { LIMITS } from '@capazo/core/entities';
 
 import type { Layout } from './layout';
-import { meanConfidence, slice, strip, type Print } from './print';
+import { meanConfidence, pitchOf, slice, strip, type Print } from './print';
 
 const TAX_RATE = /\t\d\d?(?:[.,]\d\d?)? ?%$|\s\d\d?[.,]00 ?%$/;
 /** A lone character far from the name is a tax flag or a speck. */
@@ -11,6 +11,8 @@ const PRODUCT_CODE =
 const ORNAMENTS = /^(?:[*#>.,:;_|=~"\s]|-(?!\/)|x(?=[A-Z\d]{2})|[xX]\t)+|[*#<:;_|=~£€$@(\s-]+$/g;
 /** Print from the back of the paper, and dirt, are read with less confidence than this. */
 const LEGIBLE = 0.75;
+/** In characters. */
+const WIDE_GAP = 3;
 
 export const isLegible = (print: Print): boolean => meanConfidence(print) >= LEGIBLE;
 
@@ -27,6 +29,12 @@ export function withoutMarks(print: Print): Print {
   return rest;
 }
 
+/** Once any quantity is taken off, a digit far from the name can only be a tax class or dirt. */
+function withoutTaxClass(print: Print): Print {
+  const gap = pitchOf(slice(print, -2));
+  return gap > WIDE_GAP * pitchOf(print) ? strip(print, /\t\d$/) : print;
+}
+
 /** A name as the till meant it, and the code that links it to an offer. */
 export function nameOf(print: Print, { flag, offerCode, prefix }: Layout) {
   const code = offerCode?.exec(print.text)?.[0].trim();
@@ -34,7 +42,7 @@ export function nameOf(print: Print, { flag, offerCode, prefix }: Layout) {
     (rest, pattern) => (pattern ? strip(rest, pattern) : rest),
     print,
   );
-  const name = withoutMarks(bare)
+  const name = withoutMarks(withoutTaxClass(bare))
     .text.replace(ORNAMENTS, '')
     .replace(/\s*\.{4,}$/, '')
     .replace(/\s+/g, ' ');

@@ -89,7 +89,9 @@ function inlineFigures(title: Print, layout: Layout, amount: Minor): Figures {
 
   // `COLA 0,50` at 1,50 is one bottle, unless the row starts with a 3 or sets the 0,50 apart.
   const fit = fitOf(measure, amount);
-  const counted = fit?.quantity === 1 || title.text.startsWith(String(fit?.quantity));
+  const counted =
+    title.text.startsWith(String(fit?.quantity)) ||
+    (fit?.quantity === 1 && (layout.quantityColumn !== undefined || found.explicit));
   if (fit && (!fit.divided || counted || column >= 0)) {
     return { title: upTo(title, fit.start), measure, fit };
   }

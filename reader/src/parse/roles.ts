@@ -1,4 +1,5 @@
-import { find, labels, wordsOf, type Phrase } from './phrases';
+import { find, labels, wordsOf, type Match, type Phrase } from './phrases';
+import { leastConfidence, SURE, type Print } from './print';
 import { WORDING, type Role, type Wording } from './wording';
 
 /** What a row's words say that it is. */
@@ -10,9 +11,11 @@ export interface Caption {
 
 export type Glossary = { role: Role; phrase: Phrase }[];
 
-const NUMBERS_AND_CURRENCIES =
-  /(?<!\p{L})\d+(?![\p{L}\d])|\d{3,}|\b(eur|euros?|gbp|usd|chf|aud|cad|sgd|pln|sek|rm)\b|\(.?\)/giu;
+/** Numbers, currencies, and rules of asterisks that were read as `x`. */
+const NOT_WORDING =
+  /(?<!\p{L})\d+(?![\p{L}\d])|\d{3,}|(?<!\p{L})x+(?!\p{L})|\b(eur|euros?|gbp|usd|chf|aud|cad|sgd|pln|sek|rm)\b|\(.?\)/giu;
 const STRAY_LETTERS = 2;
+const SHORT_WORD = 7;
 
 const compile = (wording: Wording): Glossary =>
   (Object.keys(wording) as Role[]).flatMap((role) =>
@@ -24,17 +27,23 @@ const GENERAL = compile(WORDING);
 /** A chain's own wording comes first, so that it wins over the same words in general use. */
 export const glossaryOf = (wording: Wording = {}): Glossary => [...compile(wording), ...GENERAL];
 
-export function captionOf(label: string, glossary: Glossary): Caption {
-  const words = wordsOf(label.replace(NUMBERS_AND_CURRENCIES, ' '));
+/** `PESTO` is one slip from the Italian for change. Read with confidence, it is pesto. */
+const isAnotherWord = ({ role, phrase }: Glossary[number], { strength }: Match, label: Print) =>
+  strength < phrase.letters.length &&
+  phrase.letters.length <= SHORT_WORD &&
+  !is({ role }, 'due', 'total') &&
+  leastConfidence(label) >= SURE;
+
+export function captionOf(label: Print, glossary: Glossary): Caption {
+  const words = wordsOf(label.text.replace(NOT_WORDING, ' '));
   let caption: Caption = { plain: false };
   let strongest = 0;
-  for (const { role, phrase } of glossary) {
-    if (phrase.letters.length - phrase.slips > words.letters.length) continue;
-    const match = find(words, phrase);
-    if (!match || match.strength <= strongest) continue;
+  for (const term of glossary) {
+    const match = find(words, term.phrase);
+    if (!match || match.strength <= strongest || isAnotherWord(term, match, label)) continue;
     strongest = match.strength;
     const unexplained = words.letters.length - (match.end - match.start);
-    caption = { role, plain: role === 'due' || unexplained <= STRAY_LETTERS };
+    caption = { role: term.role, plain: term.role === 'due' || unexplained <= STRAY_LETTERS };
   }
   return caption;
 }

@@ -13,6 +13,9 @@ const MOST_AMOUNTS_IN_HEAD = 2;
 export const isClearProduct = ({ plain, amount, title }: Item): boolean =>
   !plain && amount.sound && !amount.negative && title.text !== '';
 
+export const opensList = (item: Item): boolean =>
+  !item.plain && item.amount.sound && !is(item, 'tender', 'savings', 'tax');
+
 function sectionAfter(section: Section, row: Caption, priced: boolean): Section {
   if (section === 'foot' || (priced && isPlainly(row, 'tender', 'change'))) return 'foot';
   if (is(row, 'taxTable') && (row.plain || !priced)) return 'foot';
@@ -33,11 +36,15 @@ export function markSections(items: readonly Item[]): void {
   for (const item of items.slice(0, start)) item.section = 'head';
 
   // Apps put the total and the payment above the first product, where they close nothing.
-  const first = items.findIndex((item, at) => at >= start && !item.plain && item.amount.sound);
+  const first = items.findIndex((item, at) => at >= start && opensList(item));
+  const lastTotal = items.findLast((item) => isPlainly(item, 'due', 'total'))?.entry.index ?? -1;
   let section: Section = 'list';
   for (const item of first < 0 ? [] : items.slice(first + 1)) {
     for (const row of item.unused) section = sectionAfter(section, row, false);
     item.section = section;
+    // A `CARD` or a `COUPON` before the total is no payment.
+    if (section === 'list' && is(item, 'tender', 'change') && item.entry.index < lastTotal)
+      continue;
     // Products can go on after a subtotal, and even after a balance.
     const resumes = !item.role && isClearProduct(item) && !item.amount.astray;
     section = section === 'tally' && resumes ? 'list' : sectionAfter(section, item, true);

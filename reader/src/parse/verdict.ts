@@ -106,7 +106,9 @@ export function isReceipt(receipt: Receipt): boolean {
     [chain, 1.5],
     [stamp, stamp?.time ? 2 : 0.5],
     [columns, 1],
-    ...(isTillList(lines, headed ? SHORTEST_HEADED_LIST : SHORTEST_LIST) ? signsOfList(lines) : []),
+    ...(isTillList(lines, headed ? SHORTEST_HEADED_LIST : SHORTEST_LIST - Number(!!chain))
+      ? signsOfList(lines)
+      : []),
     [true, tillWords],
     [true, said(LIST_WORDS) * CONTRARY_WORD * (stamp?.time ? 1 : 3)],
     [

@@ -36,9 +36,9 @@ interface Path {
 }
 
 /** With enough unlikely readings any sum can be reached, so that reaching it proves nothing. */
-const BUDGET = 5;
+const BUDGET = 3.5;
 /** Lines a few cents out raise no warning, so there it is worth trying unlikelier readings. */
-const NEAR_MISS_BUDGET = 8;
+const NEAR_MISS_BUDGET = 7;
 const UNLABELLED_BUDGET = 1;
 const UNBALANCED_COST = 7;
 /** Two explanations closer than this cannot be told apart. */

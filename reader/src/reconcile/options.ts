@@ -32,22 +32,24 @@ const hasOfferWords = ({ entry }: Item) => OFFER_WORDS.test(entry.label.text);
 
 export const changeOf = ({ effect, value }: Option): Minor => SIGNS[effect] * value;
 
-/** `sumsOthers`: it equals all the other savings together, and so may be their sum. */
-function effectsOfNegative(item: Item, sumsOthers: boolean): Effects {
+/** `repeats`: it equals a saving among the products, or all the other savings together. */
+function effectsOfNegative(item: Item, repeats: boolean): Effects {
   if (isPlainly(item, 'due', 'total', 'subtotal', 'change')) return { none: 0 };
   if (is(item, 'tender', 'tax') && item.section !== 'list') return { none: 0, takes: 1 };
-  if (sumsOthers) return { takes: 0, none: 1 };
-  // Some tills list savings that the prices already include.
-  if (item.section === 'tally' || item.amount.astray) return { takes: 0, none: 2 };
+  if (repeats) return { takes: 0, none: 1 };
+  // Some tills note, beside the column, savings that the prices already include.
+  if (item.amount.astray) return { takes: 0, none: 2 };
   const isOffer = item.role || item.voided || item.section === 'offers' || hasOfferWords(item);
   // A speck can pass for a minus.
   return isOffer ? { takes: 0 } : { takes: 0, adds: 2.5 };
 }
 
-function effectsOfPlain(item: Item): Effects {
+function effectsOfPlain(item: Item, outside: number): Effects {
   if (is(item, 'discount', 'basket', 'refund', 'void')) return { takes: 0, none: 0.5, adds: 2 };
   if (is(item, 'charge', 'reduced', 'department')) return { adds: 0, none: 0.5 };
   if (is(item, 'tax')) return { none: 0, adds: 0.5 };
+  if (is(item, 'tender', 'change') && item.section === 'list' && outside === 0)
+    return { adds: 0, none: 0.5, takes: 1 };
   if (is(item, 'tender')) return { none: 0, takes: 2, adds: 2 };
   return item.section === 'list' ? { none: 0, adds: 3 } : { none: 0 };
 }
@@ -55,7 +57,7 @@ function effectsOfPlain(item: Item): Effects {
 /** `outside`: how many items it stands above the first clear product or below the last. */
 function effectsOfPositive(item: Item, outside: number): Effects {
   const { amount, section, title } = item;
-  if (item.plain) return effectsOfPlain(item);
+  if (item.plain) return effectsOfPlain(item, outside);
   if (item.voided) return { takes: 0, adds: 1, none: 1 };
   if (section === 'offers') return { takes: 0, adds: 1, none: 2 };
   if (is(item, 'discount', 'basket', 'refund')) {
@@ -97,6 +99,9 @@ export function optionsOf(items: readonly Item[], layout: Layout): Option[][] {
     (item) => item.amount.negative && item.section !== 'foot' && !is(item, 'savings', 'tender'),
   );
   const saved = sumOf(savings, (item) => item.amount.value);
+  const listed = new Set(
+    savings.flatMap((item) => (item.section === 'list' ? item.amount.value : [])),
+  );
   const effectsOf = (item: Item, at: number): Effects => {
     const { negative, value } = item.amount;
     if (item.section === 'head' || item.section === 'foot') {
@@ -106,8 +111,14 @@ export function optionsOf(items: readonly Item[], layout: Layout): Option[][] {
       return saved > 0 || !negative ? { none: 0, takes: 0.5 } : { takes: 0, none: 0.5 };
     }
     return negative
-      ? effectsOfNegative(item, saved === 2 * value)
-      : effectsOfPositive(item, first < 0 ? 0 : Math.max(0, first - at, at - last));
+      ? effectsOfNegative(
+          item,
+          saved === 2 * value || (item.section !== 'list' && listed.has(value)),
+        )
+      : effectsOfPositive(
+          item,
+          first < 0 ? Number(item.plain) : Math.max(0, first - at, at - last),
+        );
   };
 
   return items.map((item, at) =>

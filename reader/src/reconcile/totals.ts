@@ -4,6 +4,7 @@ import { distance } from 'fastest-levenshtein';
 import { valuesIn } from '../parse/amounts';
 import type { Item } from '../parse/items';
 import { is, isPlainly } from '../parse/roles';
+import { opensList } from '../parse/sections';
 
 /** A figure that may be what was owed. */
 export interface Claim {
@@ -84,7 +85,7 @@ function isSuperseded(item: Item, value: Minor, after: readonly Item[]): boolean
   const later = rest.find(
     (next) => isTotal(next) && next.amount.sound && !mayRead(next, value) && valueOf(next) > 0,
   );
-  if (!item.role && rest.some(isTotal)) return true;
+  if (!item.role && rest.some((next) => is(next, 'due', 'total'))) return true;
   if (!later) return !is(item, 'due') && isCarriedOn(value, after);
   if (!isTotal(item)) return true;
 
@@ -121,7 +122,7 @@ function changeFrom(tender: Item, tally: readonly Item[]): Minor {
 /** Where a total heads the receipt, its products run to the tax table or the payment. */
 function endOf(item: Item, items: readonly Item[]): number {
   const at = items.indexOf(item);
-  const first = items.findIndex((one) => !one.plain && one.section !== 'head');
+  const first = items.findIndex((one) => opensList(one) && one.section !== 'head');
   if (!item.plain || at > first) return at;
   const end = items.findIndex((one, index) => index > first && one.section === 'foot');
   return end < 0 ? items.length : end;
@@ -163,7 +164,8 @@ export function claimsOf(items: readonly Item[], subtotalMayStand: boolean): Cla
   const tally = items.filter((item) => item.role && !is(item, 'discount')).slice(-LONGEST_TALLY);
   const unlabelled = items.filter((item) => !item.role && !item.amount.negative);
   return [
-    ...tally.filter((item) => is(item, 'due', 'total', 'subtotal', 'tender')),
+    ...tally.filter((item) => is(item, 'due', 'total', 'tender')),
+    ...tally.filter((item) => is(item, 'subtotal') && item.section !== 'foot'),
     ...unlabelled.filter((item) => item.section !== 'foot').slice(-LAST_UNLABELLED),
     ...unlabelled.filter((item) => item.section === 'foot').slice(0, LAST_UNLABELLED),
   ].flatMap((item) => claimsBy(item, items, tally, subtotalMayStand));

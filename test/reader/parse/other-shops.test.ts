@@ -1,13 +1,14 @@
 import { receipt } from './till';
 
 receipt(
-  'a corner shop, with a bag, a refund and a product called TOTAL',
+  'a corner shop, with a bag, a refund and products that sound like payments',
   `
         Welcome to Patel's Food Mart
         12 Station Road  Tel 01.23.45.67
     CASHEW NUTS|2.49
     TOTAL 0% YOGURT|1.75
-    BIRTHDAY CARD|1.99
+    CARD|0.99
+    PESTO|1.00
     SHAVING FOAM|1.20
     CARRIER BAG|0.10
     REFUND
@@ -25,7 +26,8 @@ receipt(
     lines: [
       'CASHEW NUTS: 2.49',
       'TOTAL 0% YOGURT: 1.75',
-      'BIRTHDAY CARD: 1.99',
+      'CARD: 0.99',
+      'PESTO: 1',
       'SHAVING FOAM: 1.2',
       'CARRIER BAG: 0.1',
       'OLIVE BREAD: -1 x 1.6 = -1.6',

@@ -8,5 +8,5 @@ export const aldi: Chain = {
   proofs: 'aldi stores, aldi.co.uk, aldi everyday amazing',
   hints: "britain's best value supermarket",
   measuresAbove: true,
-  flag: /^\d{4,6}(?!\d)/,
+  flag: /^\S?\d{4,6}(?!\d)/,
 };

@@ -9,6 +9,6 @@ export const coop: Chain = {
     southern co-op`,
   hints: 'your items, total sold, channel islands, given the same amount',
   ownBrand: /^(\d+\s*)?C[Pp]\s/,
-  flag: /^PR\s/,
+  flag: /^PR\s|^[A-Z]{2}\t/,
   wording: { discount: 'mp*' },
 };
