@@ -1,7 +1,9 @@
-import { daySchema, type Day, type WallClock } from '@capazo/core/time';
+import type { Day, WallClock } from '@capazo/core/time';
 
+import { datesIn, isClockRow, timeIn } from './date-forms';
 import type { Entry } from './entries';
 import { best } from './lists';
+import { countOf } from './page';
 import { mentions, phrases, wordsOf } from './phrases';
 import { leastConfidence, printOf, slice, type Print } from './print';
 
@@ -13,60 +15,20 @@ export interface Stamp {
   confidence: number;
 }
 
-/** English, Spanish, Catalan, French, German and Italian, as far as they differ. */
-const MONTHS = [
-  'jan ene gen',
-  'feb fev',
-  'mar',
-  'apr abr avr',
-  'may mai mag',
-  'jun giu juin',
-  'jul lug juil',
-  'aug ago aou',
-  'sep set',
-  'oct okt ott',
-  'nov',
-  'dec dic des dez',
-].map((names) => names.split(' ').map((name) => wordsOf(name).letters));
-
-const YEAR = String.raw`(?<year>20\d\d|(?!20[^\s\d,])\d\d(?=\d\d?:|\D|$))`;
-const FORMS = [
-  String.raw`(?<!\d)(?<year>20\d\d)[/.-](?<month>\d\d)[/.-](?<day>\d\d)`,
-  String.raw`(?<!\d[/.:-]?)(?<day>\d\d?) ?[/.,-] ?(?<month>\d\d?) ?[/.,:-] ?${YEAR}(?![/.-]\d\d?[/.-]|[./]\d(?!\d:))`,
-  // A document number can crowd the day.
-  String.raw`(?<day>\d\d)/(?<month>\d\d)/(?<year>20\d\d)`,
-  String.raw`(?<day>\d\d?)(?:st|nd|rd|th| de)?[\s/.-]*(?<month>[\p{L}0][\p{L}0]\p{L}{1,8})[\s/.,-]*(?:de )?${YEAR}(?!:)`,
-  String.raw`(?<month>\p{L}{3,9})\.? ?(?<day>\d\d?)(?:st|nd|rd|th)?(?:, ?| |')${YEAR}(?!:)`,
-  String.raw`(?<!\d)(?<day>\d\d)\s(?<month>\d\d)\s(?<year>20\d\d)(?=\s\d\d?:)`,
-].map((form) => new RegExp(form, 'giu'));
-
-const TIME_WITH_SECONDS =
-  /(?<!\d)(?=.{0,5}:)(\d\d)[:.;/]([0-5]\d)[:.;]\d\d(?![.:]\d)\s?([ap]\.?m\b)?/i;
-const TIME = /(?<!\d:?)(\d\d?) ?: ?([0-5]\d)(?: ?[:.] ?\d\d)?(?!\d)\s?([ap]\.?m\b)?/i;
-/** Next to a date, or after the word, a time can do with any mark between its parts. */
-const SMUDGED_TIME = /^\W*(\d\d) ?[:;.h-] ?([0-5]\d)(?![/-]\d)/i;
-const TIME_WORD = /time|hora|heure|zeit/i;
-const DATE_WORD = /date|fecha|data|datum/i;
-const MOST_WORDS_BESIDE = 5;
-const DECOYS = phrases(`expiry, expires, exp, effective, valid, until, up to, total up to, refund,
-  before, use by,
-  return by, by the, onwards, ends, closes, from, saldo, acumulado, hasta, válido, válida, caduca,
-  caducidad, antes del, límite, a partir, fins, canjear, devoluciones, jusqu'au, gültig`);
 export const DATE_LIKE = /\d[/.-]\w\w[/.-]|[/.-]\d\d\D?20\d\d|\d[A-Z\d]{3}20\d\d/;
-const MAY_HOLD_DATE = /\w ?[/.,-] ?\w ?\w? ?[/.,:-]|2[0O]\d ?\d|\p{L}[ /.,'-]{0,2}\d\d/u;
+const DATE_WORD = /date|fecha|data|datum/i;
+/** What introduces the dates of cards, points statements and deadlines. */
+const DECOYS = phrases(`expiry, expires, exp, effective, valid, until, up to, total up to, refund,
+  before, use by, return by, by the, onwards, ends, closes, from, saldo, acumulado, hasta, válido,
+  válida, caduca, caducidad, antes del, límite, a partir, fins, canjear, devoluciones, jusqu'au`);
+const MOST_WORDS_BESIDE = 5;
 const LEAST_RUNNER_UP = 0.05;
 const SURE_SPACE = 0.75;
-const FIRST_YEAR = 2000;
 /** In minutes, between a till and its card terminal. */
 const CLOCKS_DIFFER_BY = 5;
 const MOST_STAMPS = 20;
+/** Where a time stands from its date, in rows. */
 const NEARBY = [1, -1, 2];
-
-/** Puts back the digits that were read as letters. */
-const withDigits = (text: string) =>
-  text
-    .replace(/(?<=[\d/.:-]|\b)[Oo](?=\d|[/.:-]\d)(?<!\p{L}.)|(?<=\d[/.:-]\d)[Oo]/gu, '0')
-    .replace(/(?<=[\d/.:-]|\b)[Il](?=\d|[/.:-]\d)(?<!\p{L}.)|(?<=\d[/.:-]\d)[Il]/gu, '1');
 
 /** Closes the spaces inside numbers that the recogniser was unsure of. */
 function withoutStraySpaces({ text, places }: Print): Print {
@@ -76,51 +38,18 @@ function withoutStraySpaces({ text, places }: Print): Print {
   return { text: text.split('').filter(kept).join(''), places: places.filter(kept) };
 }
 
-const pad = (part: number | string) => String(part).padStart(2, '0');
-
-function dayFrom(parts: Record<string, string>, monthFirst: boolean): Day | undefined {
-  const { year = '', month = '', day = '' } = parts;
-  const fullYear = (Number(year) % FIRST_YEAR) + FIRST_YEAR;
-  if (fullYear > new Date().getFullYear() + 1) return undefined;
-  const { letters } = wordsOf(month);
-  const named = MONTHS.findIndex((names) => names.some((name) => letters.startsWith(name))) + 1;
-  const orders = /^\d+$/.test(month) ? [[month, day]] : [[named, day]];
-  if (monthFirst && !named) orders.unshift([day, month]);
-  return orders
-    .map((order) => [fullYear, ...order].map(pad).join('-'))
-    .find((candidate) => daySchema.safeParse(candidate).success);
-}
-
-function timeFrom(match: RegExpExecArray | null): string | undefined {
-  const [, hour, minute, half] = match ?? [];
-  if (!hour || Number(hour) > 23) return undefined;
-  const afternoon = half && /p/i.test(half) ? 12 : 0;
-  return `${pad(half && Number(hour) <= 12 ? (Number(hour) % 12) + afternoon : hour)}:${minute}`;
-}
-
-const timeIn = (text: string) =>
-  timeFrom(TIME_WITH_SECONDS.exec(text)) ??
-  timeFrom(TIME.exec(text)) ??
-  timeFrom(SMUDGED_TIME.exec(text.split(TIME_WORD)[1] ?? ''));
-
 function stampIn(print: Print, entry: Entry, monthFirst: boolean): Stamp | undefined {
-  const text = withDigits(print.text);
-  for (const [at, form] of FORMS.entries()) {
-    for (const { groups, index, 0: date } of text.matchAll(form)) {
-      const day = groups && dayFrom(groups, monthFirst && at > 0);
-      const [before, after] = [text.slice(0, index), text.slice(index + date.length)];
-      if (!day || mentions(wordsOf(before), DECOYS)) continue;
-      const time = timeIn(after) ?? timeFrom(SMUDGED_TIME.exec(after)) ?? timeIn(before);
-      const confidence = leastConfidence(slice(print, index, index + date.length));
-      return { day, time, entry, confidence };
-    }
-  }
-  return undefined;
+  const date = datesIn(print.text, monthFirst).find(
+    ({ start }) => !mentions(wordsOf(print.text.slice(0, start)), DECOYS),
+  );
+  if (!date) return undefined;
+  const { day, time, start, end } = date;
+  return { day, time, entry, confidence: leastConfidence(slice(print, start, end)) };
 }
 
 /** Where what looks like a date and time is none, one of its characters was misread. */
 function stampByRunnerUp(print: Print, entry: Entry, monthFirst: boolean): Stamp | undefined {
-  if (!DATE_LIKE.test(print.text) || !TIME.test(print.text)) return undefined;
+  if (!DATE_LIKE.test(print.text) || !timeIn(print.text)) return undefined;
   const stamps = print.places.flatMap(({ glyph }, at) =>
     (glyph?.runnersUp ?? [])
       .filter(({ char, confidence }) => /[\d/.]/.test(char) && confidence >= LEAST_RUNNER_UP)
@@ -135,27 +64,23 @@ function stampByRunnerUp(print: Print, entry: Entry, monthFirst: boolean): Stamp
 
 function withNearbyTime(stamp: Stamp, entries: readonly Entry[]): Stamp {
   if (stamp.time) return stamp;
-  const labelled = ({ print }: Entry) =>
-    TIME_WORD.test(print.text) || TIME_WITH_SECONDS.test(print.text);
-  const nearby = [
-    ...NEARBY.map((step) => entries[stamp.entry.index + step]),
-    entries.find(labelled),
-  ]
-    // The top row of a screenshot is the phone's own clock.
-    .map((entry) => (entry && (entry.index > 0 || labelled(entry)) ? entry.print.text : ''))
+  const rows = entries.map(({ print }) => print.text);
+  // The top row of a screenshot is the phone's own clock.
+  const nearby = NEARBY.map((step) => stamp.entry.index + step).flatMap(
+    (at) => (at && rows[at]) || [],
+  );
+  const times = [...nearby, ...rows.filter(isClockRow)]
     // Opening hours come in pairs.
-    .filter((text) => (text.match(/(?<![:\d])\d\d?:\d\d/g)?.length ?? 0) < 2)
-    .map((text) => timeIn(withDigits(text)));
-  return { ...stamp, time: nearby.find(Boolean) };
+    .filter((row) => countOf(/(?<![:\d])\d\d?:\d\d/g, row) < 2)
+    .map(timeIn);
+  return { ...stamp, time: times.find(Boolean) };
 }
 
-/** A date in a sentence belongs to an advert or to the small print. */
-function isInSentence({ print, index }: Entry, entries: readonly Entry[]): boolean {
-  const above = entries[index - 1]?.print.text ?? '';
-  const words = print.text.match(/\p{L}{2,}/gu)?.length ?? 0;
-  return (
-    words > MOST_WORDS_BESIDE || (!DATE_WORD.test(print.text) && mentions(wordsOf(above), DECOYS))
-  );
+/** A date with no time is not the purchase's if it stands in a sentence or a product's name. */
+function isIncidental({ print, index, amount }: Entry, entries: readonly Entry[]): boolean {
+  if (countOf(/\p{L}{2,}/gu, print.text) > MOST_WORDS_BESIDE) return true;
+  if (DATE_WORD.test(print.text)) return false;
+  return !!amount?.sound || mentions(wordsOf(entries[index - 1]?.print.text ?? ''), DECOYS);
 }
 
 const minutesOf = (time = '') => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -171,7 +96,6 @@ function agreedTime(chosen: Stamp, timed: readonly Stamp[]): string | undefined 
 /** When the purchase was made. A receipt often says so twice, and each stamp backs the other. */
 export function stampOf(entries: readonly Entry[], monthFirst = false): Stamp | undefined {
   const stamps = entries
-    .filter(({ print }) => MAY_HOLD_DATE.test(print.text))
     .flatMap((entry) =>
       [entry.print, ...(entry.row.others ?? []).map(printOf)].flatMap(
         (print) =>
@@ -181,7 +105,7 @@ export function stampOf(entries: readonly Entry[], monthFirst = false): Stamp | 
           [],
       ),
     )
-    .filter((stamp) => stamp.time ?? !isInSentence(stamp.entry, entries));
+    .filter((stamp) => stamp.time ?? !isIncidental(stamp.entry, entries));
 
   const worth = (stamp: Stamp) => stamp.confidence + (stamp.time ? 2 : 0);
   const votes = new Map<Day, number>();

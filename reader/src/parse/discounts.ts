@@ -104,6 +104,7 @@ export function applyDiscount(offer: Draft, lines: Draft[], layout: Layout): boo
   );
   owners.forEach((line, at) => {
     line.discount += shares[at] ?? 0;
+    line.reduced ||= is(offer.item, 'reduced');
     line.uncertain ||= offer.uncertain;
   });
   return true;

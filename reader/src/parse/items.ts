@@ -41,7 +41,7 @@ const isRemark = (entry: Entry) =>
 const holdsAnothersPrice = (entry: Entry, { negative }: Amount) =>
   entry.nameless ||
   is(entry, 'reduced') ||
-  (!negative && is(entry, 'note', 'discount') && valuesIn(entry.label.text).length > 0);
+  (!negative && is(entry, 'note') && valuesIn(entry.label.text).length > 0);
 
 /** The row of the gap above an amount that says what the amount is for. */
 function titleRow(entry: Entry, amount: Amount, gap: Entry[]): Entry | undefined {

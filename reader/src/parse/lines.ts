@@ -2,13 +2,12 @@ import type { Unit } from '@capazo/core/entities';
 import type { Mills, Minor } from '@capazo/core/money';
 
 import type { Ledger, Posting } from '../reconcile';
-import { applyDiscount } from './discounts';
+import { add, deduct } from './deductions';
 import { couldName } from './entries';
 import type { Item } from './items';
 import type { Layout } from './layout';
-import { best, take } from './lists';
 import { nameOf } from './names';
-import { likeness, wordsOf, type Words } from './phrases';
+import { wordsOf, type Words } from './phrases';
 import { concat, leftOf, meanConfidence, pitchOf, SURE } from './print';
 import { pricingOf } from './quantities';
 import { is } from './roles';
@@ -33,7 +32,6 @@ export interface Draft {
 const SURE_NAME = 0.85;
 /** The sum chose a reading this much less likely than the first. */
 const SURPRISING_COST = 2.5;
-const SAME_NAME = 0.8;
 
 function draftOf({ item, value, cost }: Posting, layout: Layout, balanced: boolean): Draft {
   const { name: title, agrees, ...pricing } = pricingOf(item, layout, value);
@@ -59,73 +57,11 @@ function draftOf({ item, value, cost }: Posting, layout: Layout, balanced: boole
   };
 }
 
-/** The earlier line that a negative row cancels. */
-function cancelledBy(row: Draft, lines: Draft[]): Draft | undefined {
-  const { voided, section } = row.item;
-  if (!voided && section !== 'list') return undefined;
-  const alike = (line: Draft) => likeness(line.words.letters, row.words.letters);
-  const candidates = lines.filter(
-    (line) =>
-      line.amount === row.amount || (line.unitPrice === row.unitPrice && line.amount > row.amount),
-  );
-  const closest = best(candidates.reverse(), alike);
-  return closest && (voided || alike(closest) >= SAME_NAME) ? closest : undefined;
-}
-
 /** Some tills repeat a saving in the footer, and only there say what it was for. */
 const repeatsOf = ({ amount: value }: Draft, footer: readonly Item[], layout: Layout): Draft[] =>
   footer
     .filter((item) => item.amount.value === value && !item.plain && item.section !== 'list')
     .map((item) => draftOf({ item, effect: 'takes', value, cost: 0 }, layout, true));
-
-/** Takes a voided product off the bill. A saving that the till has not taken back stays on it. */
-function cancel(line: Draft, row: Draft, lines: Draft[]): void {
-  if (line.amount > row.amount) {
-    line.amount -= row.amount;
-    line.quantity -= row.quantity;
-  } else {
-    take(lines, line);
-    if (line.discount > 0) lines.push(asBasketDiscount(line, line.discount));
-  }
-}
-
-/** A saving has no negative quantity, and cannot come before anything was bought. */
-function isRefund({ item }: Draft, lines: readonly Draft[]): boolean {
-  if ([item, ...item.unused].some((row) => is(row, 'refund'))) return true;
-  const negativeQuantity = /^-\d+\s(?!%)/.test(item.entry.label.text);
-  return !item.role && (negativeQuantity || lines.every((line) => line.amount < 0));
-}
-
-/** Enters a row that takes from the bill: a void, a refund or a saving. */
-function deduct(row: Draft, lines: Draft[], layout: Layout, footer: readonly Item[]): void {
-  const cancelled = cancelledBy(row, lines);
-  if (cancelled) return cancel(cancelled, row, lines);
-  if (isRefund(row, lines)) {
-    lines.push({ ...row, quantity: -row.quantity, amount: -row.amount });
-    return;
-  }
-  const wordings = [row, ...repeatsOf(row, footer, layout)];
-  if (!wordings.some((offer) => applyDiscount(offer, lines, layout))) {
-    lines.push(asBasketDiscount(row, row.amount));
-  }
-}
-
-/** Enters a row that adds to the bill: a product, or a voided product's saving taken back. */
-function add(row: Draft, lines: Draft[]): void {
-  const last = lines.at(-1);
-  const takenBack = is(row.item, 'discount') && last?.amount === 0 && last.discount === row.amount;
-  if (takenBack) lines.pop();
-  else lines.push(row);
-}
-
-const asBasketDiscount = (row: Draft, discount: Minor): Draft => ({
-  ...row,
-  quantity: 1,
-  unit: 'each',
-  unitPrice: 0,
-  amount: 0,
-  discount,
-});
 
 /** Names above a product whose own amounts could not be read, for the user to fill in. */
 function unpricedAbove({ item }: Posting, layout: Layout): Draft[] {
@@ -140,22 +76,23 @@ function unpricedAbove({ item }: Posting, layout: Layout): Draft[] {
     });
 }
 
+/** A free product is a line. Any other zero is not. */
+const counts = ({ effect, value, item }: Posting) =>
+  value > 0 ? effect !== 'none' : effect === 'adds' && !item.plain && item.section === 'list';
+
 export function linesOf({ postings, footer, balanced, total }: Ledger, layout: Layout): Draft[] {
   const mismatched = total !== undefined && !balanced;
   const lines: Draft[] = [];
-  for (const posting of postings) {
-    const { effect, value, item } = posting;
-    if (
-      effect === 'none' ||
-      (value === 0 && (effect === 'takes' || item.plain || item.section !== 'list'))
-    )
-      continue;
+  for (const posting of postings.filter(counts)) {
     const draft = draftOf(posting, layout, balanced);
-    if (mismatched && lines.length > 0 && effect === 'adds')
-      lines.push(...unpricedAbove(posting, layout));
-    if (effect === 'takes') deduct(draft, lines, layout, footer);
-    else add(draft, lines);
+    if (posting.effect === 'takes') {
+      deduct(draft, repeatsOf(draft, footer, layout), lines, layout);
+    } else {
+      if (mismatched && lines.length > 0) lines.push(...unpricedAbove(posting, layout));
+      add(draft, lines);
+    }
   }
+
   // With no total, the photo may have cut off the rest of the last product, or its saving.
   const last = lines.at(-1);
   if (last && !total) last.uncertain = true;

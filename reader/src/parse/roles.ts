@@ -15,7 +15,7 @@ export type Glossary = { role: Role; phrase: Phrase }[];
 const NOT_WORDING =
   /(?<!\p{L})\d+(?![\p{L}\d])|\d{3,}|(?<!\p{L})x+(?!\p{L})|\b(eur|euros?|gbp|usd|chf|aud|cad|sgd|pln|sek|rm)\b|\(.?\)/giu;
 const STRAY_LETTERS = 2;
-const SHORT_WORD = 7;
+const SHORT_WORD = 9;
 
 const compile = (wording: Wording): Glossary =>
   (Object.keys(wording) as Role[]).flatMap((role) =>
@@ -31,7 +31,8 @@ export const glossaryOf = (wording: Wording = {}): Glossary => [...compile(wordi
 const isAnotherWord = ({ role, phrase }: Glossary[number], { strength }: Match, label: Print) =>
   strength < phrase.letters.length &&
   phrase.letters.length <= SHORT_WORD &&
-  !is({ role }, 'due', 'total') &&
+  role !== 'due' &&
+  !phrase.letters.includes('tot') &&
   leastConfidence(label) >= SURE;
 
 export function captionOf(label: Print, glossary: Glossary): Caption {

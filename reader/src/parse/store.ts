@@ -10,12 +10,14 @@ const NOT_A_NAME =
   thank you, gracias, order, table, mesa, tel, cif, nif, date, fecha, eur, gbp, www, http, jpg, pdf`);
 const GREETING = /^\W*(?:welcome to|bienvenid[oa]s? a)\s*/i;
 const LETTER_SPACE = /(?<=(?:^| )\p{Lu}) (?=\p{Lu}(?: |$))/gu;
+const STREET = /^(c\/|calle |av(da)?\b|avenida |ctra\b|carrer |\d+\w? .*\b(street|road|lane)\b)/i;
 const ROWS_SEARCHED = 6;
 /** A logo is at least this much taller than ordinary print. */
 const LARGE_PRINT = 1.4;
 
 const couldBeName = ({ role, print }: Entry) =>
-  !role &&
+  (!role || role === 'department') &&
+  !STREET.test(print.text) &&
   isLegible(print) &&
   /(?:\p{L}\s?){3}/u.test(print.text.replace(GREETING, '')) &&
   !/\d{3}|\d:\d/.test(print.text) &&

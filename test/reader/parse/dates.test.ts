@@ -33,6 +33,9 @@ describe('the date of a purchase', () => {
     'Válido hasta 19/03/2024 23:59',
     'Any points that you collect after 27/01/24 will be added later',
     'Tel 01.02.03.04.05',
+    '1 MARGARINA  10,50',
+    '6 SETAS 20 UD',
+    'Till software v2.1.15',
     '31/02/2024 10:00',
     '05/03/2091 10:00',
   ])('is not %j', async (foot) => {
