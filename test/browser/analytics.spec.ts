@@ -1,7 +1,7 @@
 import { restaurantRows } from '../../dev/receipts/invented';
 import { renderReceipt } from '../../dev/receipts/render';
 import { coupon, item, recordsOf, visit } from '../core/support/shopping';
-import { card, chartIn, daysAgo, fixToday, scrollTo, TODAY } from './support/figures';
+import { card, chartIn, daysAgo, fixToday, leaveBy, scrollTo, TODAY } from './support/figures';
 import { button, expect, openTab, screen, test } from './support/fixtures';
 import { scanFile } from './support/scanning';
 
@@ -41,7 +41,7 @@ test('acceptance 7: a restaurant receipt is Other spending, in no grocery catego
 }) => {
   await enter(recordsOf([visit('Tesco', daysAgo(1), [item('MILK', 1.65)])]));
   await scanFile(page, await renderReceipt(restaurantRows(daysAgo(2))));
-  await button(screen(page), 'Save').click();
+  await leaveBy(page, 'Save');
   await openTab(page, 'Analytics');
 
   await expect(card(page, 'Other spending')).toContainText(/£34\.50.*Copper Pot.*£34\.50/i);

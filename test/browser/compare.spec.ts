@@ -3,7 +3,7 @@ import { inventHistory } from '../../dev/demo/history';
 import { sainsburysRows } from '../../dev/receipts/invented';
 import { renderReceipt } from '../../dev/receipts/render';
 import { item, recordsOf, visit } from '../core/support/shopping';
-import { card, chartIn, daysAgo, fixToday, TODAY } from './support/figures';
+import { card, chartIn, daysAgo, fixToday, leaveBy, TODAY } from './support/figures';
 import { button, expect, field, openTab, screen, test } from './support/fixtures';
 import { scanFile } from './support/scanning';
 
@@ -27,7 +27,7 @@ test('acceptance 8: the cheaper store is highlighted and the saving is shown', a
 
   await openTab(page, 'Home');
   await scanFile(page, await renderReceipt(sainsburysRows(daysAgo(1))));
-  await button(screen(page), 'Save').click();
+  await leaveBy(page, 'Save');
   await openTab(page, 'Compare');
 
   await expect(cheapest(page)).toHaveText(/Tesco18 Sep£1\.25Cheapest/);
@@ -118,7 +118,7 @@ test('a product can be renamed, recategorised, separated and merged while offlin
   await page.getByRole('dialog').getByRole('button', { name: 'Whole milk' }).click();
   await expect(screen(page)).toContainText('Bought 3 times · £4.00 spent');
 
-  await button(page, 'Back').click();
+  await leaveBy(page, 'Back');
   await openTab(page, 'Analytics');
   await expect(card(page, 'By category').getByRole('button')).toHaveText([/Drinks£4\.00/]);
   await expect(card(page, 'Top products').getByRole('button')).toHaveText([/Blue top.*£4\.00/]);

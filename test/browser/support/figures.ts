@@ -1,6 +1,6 @@
 import { addDays } from '@capazo/core/time';
 
-import { screen } from './fixtures';
+import { button, expect, screen } from './fixtures';
 
 /** A Wednesday. Figures depend on the day, so their tests fix it. */
 export const TODAY = '2026-09-23';
@@ -18,3 +18,13 @@ export async function scrollTo(locator) {
 }
 
 export const chartIn = (within) => within.getByRole('img', { name: /./ });
+
+/**
+ * Presses a button that goes back, and waits for the address to follow. On a busy machine the
+ * browser can take so long that React Navigation lets it undo the next step.
+ */
+export async function leaveBy(page, name) {
+  const address = page.url();
+  await button(screen(page), name).click();
+  await expect(page).not.toHaveURL(address);
+}

@@ -1,6 +1,6 @@
 import { inventHistory } from '../../../dev/demo/history';
 import { item, recordsOf, visit } from '../../core/support/shopping';
-import { card, daysAgo, fixToday, scrollTo, TODAY } from '../support/figures';
+import { card, daysAgo, fixToday, leaveBy, scrollTo, TODAY } from '../support/figures';
 import { button, openTab, screen } from '../support/fixtures';
 import { tour } from '../support/tour';
 
@@ -58,7 +58,7 @@ tour('compare with questions for the user', async ({ page, enter, country, t, sh
   await shot('product-size');
 
   await button(page, t('common.close')).click();
-  await button(page, t('common.back')).click();
+  await leaveBy(page, t('common.back'));
   await button(page, t('compare.suggest.yes')).click();
   await screen(page).getByTestId('compare-saving').waitFor();
   await shot('compare-merged');
