@@ -50,7 +50,7 @@ const COUNTRIES: Country[] = [
     language: 'en',
     monthFirst: true,
     words: phrases('sales tax, usd, tax, guests, server, tip'),
-    signs: [/\b[A-Z]{2},? \d{5}(-\d{4})?$/m, /\$\s?\d+\.\d\d/],
+    signs: [/\b[A-Z]{2},? \d{5}(-\d{4})?$/m, /\$\s?\d+\.\d\d|^\W*tax\s+\d*\.\d\d/im],
   },
   {
     code: 'AU',
@@ -149,7 +149,7 @@ const COUNTRIES: Country[] = [
 const SIGN_VOTES = 2;
 /** Most receipts are from these, and one stray word should not move them abroad. */
 const HOME_COUNTRIES = ['GB', 'ES'];
-const HOME_VOTES = 0.5;
+const HOME_VOTES = 1;
 const CHAIN_VOTES = 1;
 
 /** Where a receipt was printed. `chainCountries` are those in which its chain is known. */

@@ -10,12 +10,14 @@ import { countMentions, mentions, phrases } from './phrases';
 import type { Receipt } from './receipt';
 
 /** How a business that is no grocer describes itself. */
-const OTHER_TRADES = phrases(`restaurant, restaurante, ristorante, cafe, caffe, cafetería,
-  kafetegia, coffee, bar, pub, inn, tavern, taberna, bistro, brasserie, pizzeria, trattoria, grill,
-  diner, kitchen, sushi, burger, kebab, takeaway, cervecería, mesón, asador, heladería, hostelería,
-  hotel, mcdonald's, kfc, starbucks, greggs, pret a manger, nando's, wetherspoon, pharmacy, chemist,
-  farmacia, pharmacie, apotheke, drogerie, superdrug, petrol, filling station, service station,
-  gasolinera, estación de servicio, tankstelle, ferretería, parking`);
+const OTHER_TRADES = phrases(`restaurant, ristorante, cafe, caffe, cafetería, kafetegia, coffee,
+  tea room, bar, pub, inn, arms, tavern, taberna, tapas, bistro, brasserie, pizza, pizzeria,
+  trattoria, grill, diner, kitchen, sushi, tandoori, burger, kebab, takeaway, cervecería, mesón,
+  asador, marisquería, chiringuito, churrería, heladería, hostelería, restauración, hotel,
+  mcdonald's, kfc, subway, starbucks, costa, greggs, pret a manger, nando's, wagamama, wetherspoon,
+  telepizza, vips, pharmacy, chemist, farmacia, pharmacie, apotheke, drogerie, superdrug, petrol,
+  filling station, service station, gasolinera, estación de servicio, tankstelle, repsol, cepsa,
+  ferretería, parking, ikea, decathlon, primark, argos`);
 
 const GROCERS = phrases(`supermarket, supermercado, supermercat, supermarkt, supermarché,
   supermercato, hipermercado, market, mart, foods, grocer, grocery, convenience, farm shop, butcher,
@@ -27,7 +29,7 @@ const GROCERS = phrases(`supermarket, supermercado, supermercat, supermarkt, sup
 
 /** A numbered table or pump. Supermarkets print these in their cafés and filling stations. */
 const PLACE =
-  /(?:^|\t|\d )\W*(?:t[ae]b[l1i]e|mesa|taula|tisch|tavolo|covers?|guests?|comensales|pump|surtidor|pompe)\s*(?:n[uo°º]\w*)?\W*[A-Z]?\d{1,3}(?![\d.,]*[.,]\d\d)/im;
+  /(?:^|\t|\d )\W*(?:t[ae]b[l1i]e|tbl|mesa|taula|tisch|tavolo|covers?|guests?|comensales|pump|surtidor|pompe)\s*(?:n[uo°º]\w*)?\W*[A-Z]?\d{1,3}(?![\d.,]*[.,]\d\d)/im;
 const SERVICE =
   /^barra\W*\d*$|\b(?:eat|dine)[ -]?in\b|service ?charge|gratuity|camarer[oa]|waiter/im;
 const SIDELINES = phrases('cafe, cafetería, kafetegia, restaurant, gasolinera, pharmacy');

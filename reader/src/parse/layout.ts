@@ -65,7 +65,11 @@ function quantityColumnOf(names: string[], habits: Habits, heading = '') {
   if (fills('before', COUNT_FIRST, oneFirst, QUANTITY_HEADING.test(heading))) return 'before';
   const last =
     habits.quantityColumn === 'after' ? COUNT_LAST : /(?<![.,]\d\d\s?x?)\t\d\d?\s?[A-D]?$/;
-  return fills('after', last, /\t1\s?[A-D]?$/, false) ? 'after' : undefined;
+  const unspaced =
+    names.every((name) => / (x ?)?\d$/.test(name)) && names.some((name) => /\D1$/.test(name));
+  return (unspaced && names.length > 1) || fills('after', last, /\t1\s?[A-D]?$/, false)
+    ? 'after'
+    : undefined;
 }
 
 export function layoutOf(entries: readonly Entry[], habits: Habits = {}): Layout {

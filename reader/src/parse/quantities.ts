@@ -24,12 +24,13 @@ export interface Pricing {
   agrees?: boolean;
 }
 
-const COUNT = /^-?(\d{1,3}(?:[.,]\d{2,3})?) ?(?:kg\s?)?(?:[x×](?=\s|\p{Lu})|X\s|uds?\.?\s)?/u;
+const COUNT =
+  /^(?![\d.,]+%)-?(\d{1,3}(?:[.,]\d{2,3})?) ?(?:kg\s?)?(?:[x×](?=\s|\p{Lu})|X\s|uds?\.?\s)?/u;
 /** Only a quantity is written like this at the start of a name. */
 const PLAIN_COUNT = /^\d{1,2} ?[x×X]\s(?!\d)|^\d[.,]\d{3}\s/;
 const LONG_CODE = /^(?=(?:[A-Z]?\d){6})\w+\s/;
 const MISREAD_ONE = /^[^\s\d]\s|^[Il|!](?=\p{Lu})/u;
-const COUNT_LAST = /\s(?:(\d)8|(\d\d?)|[Il])\s?[A-D]?$/;
+const COUNT_LAST = /\s(?:x ?)?(?:(\d)8|(\d\d?)|[Il])\s?[A-D]?$/;
 const PRICE_COLUMN = /\t\D{0,2}\d+[.,]\d\d\D{0,2}$/;
 const PER_UNIT = /\/\s*(kg|l)\W*$/i;
 

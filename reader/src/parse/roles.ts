@@ -15,7 +15,7 @@ export type Glossary = { role: Role; phrase: Phrase }[];
 const NOT_WORDING =
   /(?<!\p{L})\d+(?![\p{L}\d])|\d{3,}|(?<!\p{L})x+(?!\p{L})|\b(eur|euros?|gbp|usd|chf|aud|cad|sgd|pln|sek|rm)\b|\(.?\)/giu;
 const STRAY_LETTERS = 2;
-const SHORT_WORD = 9;
+export const SHORT_WORD = 9;
 
 const compile = (wording: Wording): Glossary =>
   (Object.keys(wording) as Role[]).flatMap((role) =>

@@ -1,5 +1,6 @@
+import type { Entry } from './entries';
 import type { Item } from './items';
-import { is, isPlainly, type Caption } from './roles';
+import { is, isPlainly, SHORT_WORD, type Caption } from './roles';
 
 /**
  * The parts of a receipt, in order: above the column headings, the products, under a heading of
@@ -15,6 +16,9 @@ export const isClearProduct = ({ plain, amount, title }: Item): boolean =>
 
 export const opensList = (item: Item): boolean =>
   !item.plain && item.amount.sound && !is(item, 'tender', 'savings', 'tax');
+
+/** One word alone, such as `Base`, is more likely the end of a name than the head of a tax table. */
+const isHeading = (row: Entry) => !is(row, 'taxTable') || row.print.text.length > SHORT_WORD;
 
 function sectionAfter(section: Section, row: Caption, priced: boolean): Section {
   if (section === 'foot' || (priced && isPlainly(row, 'tender', 'change'))) return 'foot';
@@ -40,7 +44,7 @@ export function markSections(items: readonly Item[]): void {
   const lastTotal = items.findLast((item) => isPlainly(item, 'due', 'total'))?.entry.index ?? -1;
   let section: Section = 'list';
   for (const item of first < 0 ? [] : items.slice(first + 1)) {
-    for (const row of item.unused) section = sectionAfter(section, row, false);
+    for (const row of item.unused.filter(isHeading)) section = sectionAfter(section, row, false);
     item.section = section;
     // A `CARD` or a `COUPON` before the total is no payment.
     if (section === 'list' && is(item, 'tender', 'change') && item.entry.index < lastTotal)

@@ -8,9 +8,9 @@ import { is, isPlainly } from './roles';
 
 /** What tills and card terminals print around the products. */
 const TILL_WORDS = phrases(`vat no, vat number, vat reg, receipt, tax invoice, cashier, till,
-  operator, served by, thank you for, subtotal, auth code, merchant, aid, contactless, cardholder,
-  factura, simplificada, cif, nif, caja, atendió, atendido, gracias por, gràcies per,
-  documento commerciale, kassenbon, mwst, vielen dank, carte bancaire, ticket client, siret`);
+  operator, served by, for shopping, subtotal, auth code, merchant, aid, contactless, cardholder,
+  factura, simplificada, cif, nif, caja, atendió, atendido, por su compra, documento commerciale,
+  kassenbon, mwst, carte bancaire, ticket client, siret`);
 
 /** What lists, apps and nutrition tables say. Their figures can add up as well as a receipt's. */
 const LIST_WORDS = phrases(`shopping list, grocery list, to buy, lista de la compra,

@@ -4,6 +4,7 @@ import type { Layout } from './layout';
 import { take } from './lists';
 import { isLegible, withoutMarks } from './names';
 import { leastConfidence, leftOf, pitchOf, rightOf, slice, type Print } from './print';
+import { is } from './roles';
 import { isClearProduct } from './sections';
 
 const PRICED_EXTRA = /\t.*\d[.,]\d\d/;
@@ -72,7 +73,8 @@ export function runOn(item: Item, gap: Entry[], layout: Layout, margin: number):
   for (const row of [...gap]) {
     const { print } = row;
     if (!isLegible(print) || !/\w/.test(print.text) || !startsLevel(print, item)) continue;
-    if ((!couldName(row) && !row.nameless) || PRICED_EXTRA.test(print.text)) return;
+    const oneWord = /^\p{L}+$/u.test(print.text) && is(row, 'tender', 'taxTable', 'discount');
+    if (!(couldName(row) || row.nameless || oneWord) || PRICED_EXTRA.test(print.text)) return;
     const wraps = layout.wrapsNames ?? overflowed(item, print, layout, margin);
     if (!wraps && (row.row.advance > HALF_ROW || layout.wrapsNames === false)) return;
     item.runOn.push(withoutMarks(print));

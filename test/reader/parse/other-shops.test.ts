@@ -252,3 +252,40 @@ receipt(
     lines: ['Laksa: 10', 'Service Charge: 1', 'GST 9%: 0.99'],
   },
 );
+
+receipt(
+  "a pump's slip, which has fields and no product row",
+  `
+         RELAIS DU LAC
+    Pompe   4    SP98
+    Volume|20.00 l
+    Prix|€ 1.589/l
+    TOT TTC|€ 31.78
+    TVA 20.00 %|€ 5.30`,
+  { kind: 'other', currency: 'EUR', total: 31.78, lines: ['SP98: 20 l x 1.589 = 31.78'] },
+);
+
+receipt(
+  'a pub that sums its groups before the total',
+  `
+         The Drovers Arms
+    2 Best Bitter|8.90
+    1 Pork Scratchings|1.05
+    Product Group Summary
+    Wet Sales|8.90
+    Bar Snacks|1.05
+    Total|£9.95`,
+  { kind: 'other', total: 9.95, lines: ['Best Bitter: 2 x 4.45 = 8.9', 'Pork Scratchings: 1.05'] },
+);
+
+receipt(
+  'India, with no decimals',
+  `
+         HOTEL LOTUS
+         GSTIN 00AAAAA   FSSAI 000
+    Item          Qty    Rate|Amount
+    Rava Dosa      2     120|240
+    Lassi          1      60|60
+    Total|300`,
+  { kind: 'other', currency: 'INR', total: 300, lines: ['Rava Dosa: 2 x 120 = 240', 'Lassi: 60'] },
+);

@@ -84,7 +84,8 @@ receipt(
          Cc Any 2 For £4|-£1.10
     1   Tesco Celeriac Loose|£1.17
           0.365kg @ (£3.20/kg)
-    1   Egg And Cress Sandwich|£2.10
+    1   Egg And Cress Roll On A Brioche|£2.10
+        Base
          Meal Deal|-£0.40
            Subtotal:|£11.97
            Savings:|-£1.75
@@ -102,7 +103,7 @@ receipt(
       'Tesco Stonebaked Goat Cheese And Caramelised Onion Flatbread Sharing 310g: 3.6 - 0.65 = 2.95',
       'Fizzwell Cloudy Lemonade 4 X 330ml: 2 x 2.55 - 1.1 = 4',
       'Tesco Celeriac Loose: 0.365 kg x 3.2 = 1.17',
-      'Egg And Cress Sandwich: 2.1 - 0.4 = 1.7',
+      'Egg And Cress Roll On A Brioche Base: 2.1 - 0.4 = 1.7',
     ],
   },
 );
