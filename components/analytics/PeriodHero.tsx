@@ -13,6 +13,7 @@ import { Hero, Icon, IconButton, Inline, Money, Stack, Text } from '@/components
 import { radius, space } from '@/constants/scales';
 import { brand } from '@/constants/theme';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { capitalize } from '@/locales/format';
@@ -50,6 +51,7 @@ function Stepper({ period, onChange }: PeriodControl) {
   const { t } = useTranslation();
   const history = wholeHistory(useFocusedSelector(selectPurchases), useToday());
   const title = usePeriodTitle()(period, period.unit);
+  useAnnouncement(title);
   return (
     <Inline justify="space-between">
       <IconButton
@@ -63,7 +65,7 @@ function Stepper({ period, onChange }: PeriodControl) {
       />
       <Text
         testID="period-title"
-        aria-live="polite"
+        role="status"
         variant="strong"
         color="onBrand"
         align="center"

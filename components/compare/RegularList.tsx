@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OtherCurrencyNote } from '@/components/analytics/OtherCurrencyNote';
-import { List, Stack, Text } from '@/components/ui';
+import { aboveKeyboard, List, Stack, Text } from '@/components/ui';
 import { space } from '@/constants/scales';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
@@ -88,7 +88,7 @@ export function RegularList() {
       getItemType={(row) => typeof row}
       ListHeaderComponent={header}
       ListFooterComponent={<View style={styles.row}>{footer}</View>}
-      automaticallyAdjustKeyboardInsets
+      renderScrollComponent={aboveKeyboard}
       contentContainerStyle={{ ...styles.content, paddingBottom: useBottomClearance() }}
     />
   );

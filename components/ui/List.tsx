@@ -1,6 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View, type ScrollViewProps, type ViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { space } from '@/constants/scales';
 
 /**
  * On the web a layout event comes late, to the handler of the row that the cell held before, and
@@ -13,6 +16,11 @@ function ListCell({ onLayout, ...props }: ViewProps) {
   });
   return <View {...props} onLayout={(event) => latest.current?.(event)} />;
 }
+
+/** The `renderScrollComponent` of a list that holds a field. */
+export const aboveKeyboard = (props: ScrollViewProps) => (
+  <KeyboardAwareScrollView {...props} bottomOffset={space.xxl} />
+);
 
 export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
