@@ -3,7 +3,7 @@ import { NOT_A_RECEIPT, type ExtractedLine, type Extraction } from '@capazo/core
 import { toQuantity } from '@capazo/core/money';
 
 import { categorise, respell } from '../categories';
-import { InputError } from '../errors';
+import { tooManyLines } from '../errors';
 import { interpretJoined } from '../join';
 import { doubtfulCells, isDated, isSound, rereadRows } from '../reconcile/reread';
 import type { Row, Sheet } from '../rows/types';
@@ -18,9 +18,6 @@ import { isReceipt } from './verdict';
 
 /** A line takes a few rows at most, so that more rows than this are refused unread. */
 const MOST_ROWS = 3.2 * LIMITS.linesPerReceipt;
-
-const tooManyLines = () =>
-  new InputError('too_many_lines', `A receipt may have at most ${LIMITS.linesPerReceipt} lines.`);
 
 function lineOf(
   draft: Draft,

@@ -10,7 +10,6 @@ import { nameOf } from './names';
 import { wordsOf, type Words } from './phrases';
 import { concat, leftOf, meanConfidence, pitchOf, SURE } from './print';
 import { pricingOf } from './quantities';
-import { is } from './roles';
 
 /** A line of the receipt, before its name is mended and categorised. */
 export interface Draft {

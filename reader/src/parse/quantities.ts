@@ -14,7 +14,7 @@ import { asPrinted, fitOf, measureOf, type Fit, type Measure } from './measures'
 import { leastConfidence, leftOf, pitchOf, slice, strip, SURE, trim, type Print } from './print';
 
 /** How a product's amount comes about. */
-export interface Pricing {
+interface Pricing {
   /** Its title without the figures. */
   name: Print;
   quantity: number;

@@ -1,4 +1,4 @@
-import { sumOf, type Minor } from '@capazo/core/money';
+import type { Minor } from '@capazo/core/money';
 
 import type { Item } from '../parse/items';
 import type { Layout } from '../parse/layout';

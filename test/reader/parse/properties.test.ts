@@ -66,7 +66,7 @@ const LAYOUTS = {
 
 const name = fc
   .tuple(
-    fc.constantFrom('KALE', 'QUINCE JELLY', 'TOMATE PERA', 'CASHEWS', 'SAL', 'P.MOLDE', 'T/ROLL'),
+    fc.constantFrom('KALE', 'QUINCE JELLY', 'HIGO CHUMBO', 'CASHEWS', 'SAL', 'P.MOLDE', 'T/ROLL'),
     fc.constantFrom('', ' 500G', ' X6', ' 1,5L', ' 2 KG', ' 0%', ' 4X330', ' N.5', ' 12'),
   )
   .map((parts) => parts.join(''));
