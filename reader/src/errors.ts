@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@capazo/core/api';
+import { LIMITS } from '@capazo/core/entities';
 
 export type InputErrorCode = Extract<
   ErrorCode,
@@ -15,3 +16,6 @@ export class InputError extends Error {
     this.code = code;
   }
 }
+
+export const tooManyLines = (): InputError =>
+  new InputError('too_many_lines', `A receipt can have at most ${LIMITS.linesPerReceipt} lines.`);
