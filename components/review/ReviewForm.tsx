@@ -4,14 +4,11 @@ import { blankLine, checkDraft } from '@capazo/core/review';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { DeleteButton } from '@/components/receipt/DeleteButton';
 import { LineList } from '@/components/receipt/LineList';
 import { PhotoThumb } from '@/components/receipt/PhotoThumb';
-import { IconButton, Screen, Stack } from '@/components/ui';
-import { space } from '@/constants/scales';
+import { aboveKeyboard, IconButton, Screen, Stack } from '@/components/ui';
 import { useReceiptImages } from '@/hooks/useReceiptImages';
 import { newId } from '@/services/ids';
 
@@ -27,10 +24,6 @@ import { Suggestion } from './Suggestion';
 import { useDocking } from './useDocking';
 import { useDraft } from './useDraft';
 import { useSaveReceipt } from './useSaveReceipt';
-
-const aboveKeyboard = (props: ScrollViewProps) => (
-  <KeyboardAwareScrollView {...props} bottomOffset={space.xxl} />
-);
 
 interface ReviewFormProps {
   /** Absent for a new receipt that is entered by hand. */

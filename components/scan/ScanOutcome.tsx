@@ -18,6 +18,7 @@ import {
   type ButtonProps,
 } from '@/components/ui';
 import { space } from '@/constants/scales';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRequest } from '@/hooks/useRequest';
 import { knownCode, type AppErrorCode } from '@/services/errors';
 import { retryScan, selectAllowance, useAppDispatch, useAppSelector } from '@/store';
@@ -85,6 +86,7 @@ export function ScanOutcome(props: ScanOutcomeProps) {
   const { t } = useTranslation();
   const { receipt, title, onLeave } = props;
   const status = useScanStatus(receipt);
+  useAnnouncement(status.title);
   const { scansLeft } = useAppSelector(selectAllowance);
 
   return (
@@ -99,7 +101,7 @@ export function ScanOutcome(props: ScanOutcomeProps) {
         {status.sent !== undefined && (
           <ProgressBar share={status.sent} label={t('scan.progress.uploading')} height={4} />
         )}
-        <Stack aria-live="polite" gap="sm" align="center" style={styles.status}>
+        <Stack role="status" gap="sm" align="center" style={styles.status}>
           <Inline wrap justify="center">
             <StateTag state={receipt.state} />
             <Tag label={t('scan.left', { count: scansLeft })} />
