@@ -34,7 +34,8 @@ export type StackParams = {
   Privacy: undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Scan: undefined;
+  /** `tray` holds the photos from before the app was closed. A typed URL can name it too. */
+  Scan: { tray?: unknown } | undefined;
   /** `batch` lists the receipts that were chosen together, with commas between their ids. */
   Review: { id: string; batch?: string };
   Receipt: { id: string };

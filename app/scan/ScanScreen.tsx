@@ -10,12 +10,12 @@ import { useCapture } from '@/components/scan/useCapture';
 import { Notice, Screen } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { reportError } from '@/services/crashReports';
-import { hasCameraAccess, photoDevice } from '@/services/photos';
+import { hasCameraAccess, photoDevice, traySchema } from '@/services/photos';
 import { selectAllowance, useAppSelector } from '@/store';
 
 import type { StackScreen } from '../navigation/routes';
 
-export function ScanScreen({ navigation }: StackScreen<'Scan'>) {
+export function ScanScreen({ navigation, route }: StackScreen<'Scan'>) {
   const { t } = useTranslation();
   const { errorText } = useMessages();
   const { scansLeft, resetAt } = useAppSelector(selectAllowance);
@@ -23,12 +23,12 @@ export function ScanScreen({ navigation }: StackScreen<'Scan'>) {
   const review = ([id = NEW_RECEIPT, ...rest]: string[]) =>
     navigation.replace('Review', rest.length > 0 ? { id, batch: [id, ...rest].join() } : { id });
   const enterByHand = () => review([NEW_RECEIPT]);
-  const capture = useCapture(review);
+  const capture = useCapture(review, traySchema.safeParse(route.params?.tray).data);
   const { tray, busy, error } = capture;
 
   // The first visit shows how to frame a receipt. Once the camera is allowed, it opens at once.
   const openCamera = useEffectEvent(async () => {
-    const mayOpen = photoDevice.opensCameraUnasked && scansLeft > 0;
+    const mayOpen = photoDevice.opensCameraUnasked && scansLeft > 0 && !tray;
     if (mayOpen && (await hasCameraAccess())) capture.pick('camera');
   });
   useEffect(() => void openCamera().catch(reportError), []);

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { STATE_LOOKS } from '@/components/receipt/StateTag';
 import { showToast } from '@/components/ui';
 import { reportError } from '@/services/crashReports';
-import { recoverPhotos, withPrepared } from '@/services/photos';
+import { photoDevice, withPrepared } from '@/services/photos';
 import { addAppListener, queueScan, scanFinished, useAppDispatch } from '@/store';
 
 /** Looks after scans that the user is not watching. It draws nothing. */
@@ -15,13 +15,19 @@ export function ScanWatcher() {
   const navigation = useNavigation();
 
   useEffect(() => {
-    // Several files come from the library, where they still are. One may be the camera's only copy.
-    recoverPhotos()
-      .then(async (files) => {
-        if (files.length === 1) await withPrepared(files, (ready) => dispatch(queueScan(ready)));
+    photoDevice
+      .recover()
+      .then(async ({ tray, files }) => {
+        if (tray)
+          navigation.dispatch(
+            StackActions.push('Scan', { tray: { ...tray, files: [...tray.files, ...files] } }),
+          );
+        // Several files come from the library, where they still are. One may be the camera's only copy.
+        else if (files.length === 1)
+          await withPrepared(files, (ready) => dispatch(queueScan(ready)));
       })
       .catch(reportError);
-  }, [dispatch]);
+  }, [dispatch, navigation]);
 
   useEffect(
     () =>

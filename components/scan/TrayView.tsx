@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Segments, Stack, Text } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
-import { photoDevice, type PickedFile } from '@/services/photos';
+import { GROUPINGS, photoDevice, type PickedFile, type Tray } from '@/services/photos';
 
 import { CameraDenied } from './Sources';
 import { TrayFile } from './TrayFile';
-import { GROUPINGS, receiptsIn, type Capture, type Tray } from './useCapture';
+import { receiptsIn, type Capture } from './useCapture';
 
 interface TrayProps {
   tray: Tray;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useRequest } from '@/hooks/useRequest';
 import { errorCodeOf } from '@/services/errors';
@@ -10,6 +10,7 @@ import {
   takePhoto,
   withPrepared,
   type PickedFile,
+  type Tray,
 } from '@/services/photos';
 import { queueScan, useAppDispatch } from '@/store';
 
@@ -20,23 +21,16 @@ const SOURCES = {
 };
 type Source = keyof typeof SOURCES;
 
-export const GROUPINGS = ['together', 'apart'] as const;
-
-/** Files that wait for more of their kind, or for the user to say how many receipts they are. */
-export interface Tray {
-  files: PickedFile[];
-  grouping: (typeof GROUPINGS)[number];
-}
-
 export const receiptsIn = ({ files, grouping }: Tray): PickedFile[][] =>
   grouping === 'together' ? [files] : files.map((file) => [file]);
 
 /** Takes files from the camera or a picker to the queue. A single one goes there at once. */
-export function useCapture(onQueued: (receiptIds: string[]) => void) {
+export function useCapture(onQueued: (receiptIds: string[]) => void, recovered?: Tray) {
   const dispatch = useAppDispatch();
-  const [tray, setTray] = useState<Tray>();
+  const [tray, setTray] = useState(recovered);
   const [denied, setDenied] = useState(false);
   const [error, setError] = useState<unknown>();
+  const isPicking = useRef(false);
 
   const { send, busy } = useRequest(async (receipts: PickedFile[][]) => {
     const ids: string[] = [];
@@ -71,15 +65,23 @@ export function useCapture(onQueued: (receiptIds: string[]) => void) {
     else send([files]);
   };
 
+  const pick = (source: Source) => {
+    // On iOS a second picker would cut off the first, and the photo taken there would be lost.
+    if (busy || isPicking.current) return;
+    isPicking.current = photoDevice.tellsOfCancelling;
+    photoDevice
+      .keepingTray(tray, SOURCES[source])
+      .finally(() => (isPicking.current = false))
+      .then(receive, setError);
+  };
+
   return {
     tray,
     setTray,
     denied,
     busy,
     error,
-    pick: (source: Source) => {
-      if (!busy) SOURCES[source]().then(receive, setError);
-    },
+    pick,
     sendTray: () => tray && send(receiptsIn(tray)),
   };
 }

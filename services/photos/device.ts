@@ -2,12 +2,15 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import { interruptions } from './interruptions';
 import { filesOf } from './pickers';
 import { JPEG_QUALITY, uploadSize } from './size';
 import type { PhotoDevice } from './types';
 
 export const photoDevice: PhotoDevice = {
   opensCameraUnasked: true,
+  tellsOfCancelling: true,
+  ...interruptions,
 
   chooseFromLibrary: async () =>
     filesOf(

@@ -15,6 +15,11 @@ const load = (uri: string) =>
 
 export const photoDevice: PhotoDevice = {
   opensCameraUnasked: false,
+  tellsOfCancelling: false,
+
+  // Picked files do not outlive the page.
+  keepingTray: (_tray, pick) => pick(),
+  recover: () => Promise.resolve({ files: [] }),
 
   // A browser has one chooser for everything, and the image picker throws on a PDF given to it.
   chooseFromLibrary: chooseDocuments,

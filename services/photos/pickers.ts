@@ -23,12 +23,6 @@ export async function takePhoto(): Promise<PickedFile[] | 'denied'> {
   return filesOf(await ImagePicker.launchCameraAsync({ mediaTypes: 'images', cameraType }));
 }
 
-/** Android may close the app while the camera is open. The photo then waits for the next start. */
-export async function recoverPhotos(): Promise<PickedFile[]> {
-  const result = await ImagePicker.getPendingResultAsync();
-  return result && 'assets' in result ? filesOf(result) : [];
-}
-
 export async function chooseDocuments(): Promise<PickedFile[]> {
   const type = [PDF, 'image/*', 'image/heic'];
   const { assets } = await getDocumentAsync({ type, multiple: true, base64: false });

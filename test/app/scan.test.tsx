@@ -1,5 +1,6 @@
 import { extractionSchema } from '@capazo/core/extraction';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
@@ -146,10 +147,59 @@ test('a picture with too many pixels is refused before it is opened', async () =
   expect(ImageManipulator.manipulate).not.toHaveBeenCalled();
 });
 
-test('a photo taken as Android closed the app is read at the next start', async () => {
-  ImagePicker.getPendingResultAsync.mockResolvedValueOnce(picked(1));
-  await renderApp({ phone });
-  await see('To review');
+const NEVER = new Promise(() => {});
+
+test('a tap while the camera is opening does not open a second picker', async () => {
+  allowCamera(true);
+  ImagePicker.launchCameraAsync.mockReturnValue(NEVER);
+  await renderApp({ path: 'scan', phone });
+  await press('Take photo');
+  expect(ImagePicker.launchCameraAsync).toHaveBeenCalledTimes(1);
+});
+
+describe('when Android closes the app behind the camera', () => {
+  /** As the camera app does: into the file that the picker made for it. */
+  function shoot(name, contents = 'a photo') {
+    const folder = new Directory(Paths.cache, 'ImagePicker');
+    folder.create({ idempotent: true });
+    const file = new File(folder, name);
+    file.write(contents);
+    return { canceled: false, assets: [{ uri: file.uri, width: 3000, height: 4000 }] };
+  }
+
+  async function restart() {
+    screen.unmount();
+    await renderApp({ phone, signedIn: false });
+  }
+
+  test('the photo is read at the next start', async () => {
+    allowCamera(true);
+    ImagePicker.launchCameraAsync.mockReturnValue(NEVER);
+    await renderApp({ path: 'scan', phone });
+    ImagePicker.getPendingResultAsync.mockResolvedValueOnce(picked(1));
+    await restart();
+    await see('To review');
+  });
+
+  test.each([
+    ['with the part that the picker lost', 'a photo', ['Part 1', 'Part 2']],
+    ['as it was, if no photo was taken', '', ['Part 1']],
+  ])('a long receipt comes back %s', async (_, lastPhoto, parts) => {
+    allowCamera(true);
+    await renderApp({ path: 'scan', phone });
+    await press(/Long receipt/);
+    ImagePicker.launchCameraAsync.mockImplementation(async () => shoot('top.jpg'));
+    await press('Take photo');
+    await see('Part 1');
+    ImagePicker.launchCameraAsync.mockClear().mockReturnValue(NEVER);
+    await press('Add another photo');
+    shoot('foot.jpg', lastPhoto);
+
+    await restart();
+    await see('Part 1');
+    expect(screen.getAllByText(/^Part/).map(({ props }) => props.children)).toEqual(parts);
+    expect(ImagePicker.launchCameraAsync).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('a screen reader deletes from History without swiping', async () => {
