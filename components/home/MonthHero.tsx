@@ -20,16 +20,18 @@ interface FaceProps {
   icon?: IconName;
   /** In degrees. The face is in view at 0. */
   angle: number;
+  isBack?: boolean;
   children: ReactNode;
 }
 
-function Face({ title, icon, angle, children }: FaceProps) {
+function Face({ title, icon, angle, isBack, children }: FaceProps) {
   const still = useReducedMotion();
   return (
     <Animated.View
       aria-hidden={angle !== 0}
       style={[
         styles.face,
+        isBack && styles.back,
         {
           transform: [{ perspective: 1200 }, { rotateY: `${angle}deg` }],
           transitionProperty: 'transform',
@@ -139,7 +141,7 @@ export function MonthHero({ summary }: { summary: PeriodSummary }) {
       style={styles.card}
     >
       {front}
-      <Face title={t('home.breakdown')} icon="arrow-u-left-top" angle={turned ? 0 : -180}>
+      <Face isBack title={t('home.breakdown')} icon="arrow-u-left-top" angle={turned ? 0 : -180}>
         <Breakdown summary={summary} />
       </Face>
     </Touchable>
@@ -149,7 +151,8 @@ export function MonthHero({ summary }: { summary: PeriodSummary }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', borderRadius: radius.xl },
   // The faces share one place, so the card is as tall as the taller of them.
-  face: { width: '100%', marginRight: '-100%', backfaceVisibility: 'hidden' },
+  face: { width: '100%', backfaceVisibility: 'hidden' },
+  back: { left: '-100%' },
   hero: { flexGrow: 1, minHeight: 152, justifyContent: 'space-between' },
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },

@@ -60,7 +60,7 @@ export function LineFields({
   const unit = useController({ control, name: 'unit' }).field;
 
   const figure = (name: 'quantity' | 'unitPrice' | 'discount', label: string) => (
-    <Stack grow>
+    <Stack style={styles.half}>
       <BoundField
         control={control}
         name={name}
@@ -97,7 +97,7 @@ export function LineFields({
         <>
           <Inline gap="gap" align="flex-start">
             {figure('quantity', t('review.line.quantity'))}
-            <Stack grow style={styles.units}>
+            <Stack style={[styles.half, styles.units]}>
               <FieldFrame label={t('review.line.unit')}>
                 <Stack style={styles.level}>
                   <Segments
@@ -123,6 +123,7 @@ export function LineFields({
 const styles = StyleSheet.create({
   category: { paddingLeft: space.sm, paddingRight: space.sm, gap: space.gap },
   grow: { flex: 1 },
-  units: { minWidth: 156 },
+  half: { flexBasis: 156, flexGrow: 1, flexShrink: 1 },
+  units: { flexShrink: 0 },
   level: { paddingTop: space.xs },
 });
