@@ -35,7 +35,7 @@ interface ReviewFormProps {
 
 export function ReviewForm({ receipt, title, onFinish }: ReviewFormProps) {
   const { t } = useTranslation();
-  const { draft, change, resumed, startOver } = useDraft(receipt);
+  const { draft, change, resumed, hold, startOver } = useDraft(receipt);
   const saving = useSaveReceipt(receipt, onFinish);
   const images = useReceiptImages(receipt);
   const list = useRef<FlashListRef<UnfiledLine>>(null);
@@ -48,7 +48,10 @@ export function ReviewForm({ receipt, title, onFinish }: ReviewFormProps) {
   const details = { draft, check, onChange: change };
 
   const save = () => {
-    if (check.reviewed) return saving.send(check.reviewed);
+    if (check.reviewed) {
+      hold();
+      return saving.send(check.reviewed);
+    }
     setShowErrors(true);
     list.current?.scrollToTop({ animated: true });
   };

@@ -53,6 +53,8 @@ export function useDraft(receipt: Receipt | undefined) {
       const before = latest.current ?? untouched;
       keep({ ...before, ...(typeof part === 'function' ? part(before) : part) });
     },
+    /** Stops following the receipt, so that saving it does not redraw every line. */
+    hold: () => setEdited(latest.current ?? untouched),
     startOver: () => {
       setResumed(false);
       keep(undefined);
