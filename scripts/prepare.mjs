@@ -1,8 +1,15 @@
-// npm runs this in a clone after every install, and when another project installs Capazo from git.
-// Only the second needs a build now; a clone builds when a command first needs it.
+// npm runs this after every install in a clone, which builds later, when a command needs it.
+// It also runs it before packing, and when another project installs Capazo from git.
 import fs from 'node:fs';
 
-import { ensureBuilt } from './lib/build.mjs';
+import { carryRuntime, ensureBuilt } from './lib/build.mjs';
+import { ensureInstalled } from './lib/install.mjs';
 import { ROOT } from './lib/shell.mjs';
 
-if (fs.realpathSync(process.env.INIT_CWD ?? ROOT) !== ROOT) await ensureBuilt();
+const forAnotherProject = fs.realpathSync(process.env.INIT_CWD ?? ROOT) !== ROOT;
+
+if (forAnotherProject || process.env.npm_command === 'pack') {
+  if (!forAnotherProject) await ensureInstalled();
+  await ensureBuilt();
+  carryRuntime();
+}

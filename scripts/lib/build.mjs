@@ -16,6 +16,12 @@ const WEB_SOURCES = [
   ...['app', 'assets', 'components', 'constants', 'hooks', 'locales', 'services', 'store'],
 ];
 
+/**
+ * The package carries ONNX Runtime rather than depending on it: as a dependency, its install
+ * script would download CUDA libraries that Capazo never uses, and fail where it cannot.
+ */
+const RUNTIME = ['onnxruntime-node', 'onnxruntime-common'];
+
 function filesIn(source) {
   if (!fs.existsSync(source)) return [];
   if (fs.statSync(source).isFile()) return [source];
@@ -53,7 +59,7 @@ export const ensureServerBuilt = () =>
       outdir,
       outExtension: { '.js': '.mjs' },
       bundle: true,
-      external: Object.keys(dependencies),
+      external: [...Object.keys(dependencies), ...RUNTIME],
       platform: 'node',
       format: 'esm',
       target: 'node20',
@@ -77,4 +83,11 @@ export const ensureWebBuilt = () =>
 export async function ensureBuilt() {
   await ensureServerBuilt();
   await ensureWebBuilt();
+}
+
+export function carryRuntime() {
+  for (const name of RUNTIME) {
+    const copy = path.join(ROOT, DIST, 'server/node_modules', name);
+    fs.cpSync(path.join(ROOT, 'node_modules', name), copy, { recursive: true });
+  }
 }
