@@ -67,7 +67,7 @@ async function shoot(
   if (happens(0.3)) image.sharpen();
   const jpeg = await image.jpeg({ quality: whole(40, 95) }).toBuffer();
   const { data, info } = await sharp(jpeg).raw().toBuffer({ resolveWithObject: true });
-  return createPage({ ...info, pixels: data });
+  return createPage({ ...info, pixels: data }, new ArrayBuffer(data.length));
 }
 
 /** Gives the photo, and about where a detector would find the line on it. */
@@ -77,7 +77,10 @@ export async function photograph(
   fonts: Fonts,
 ): Promise<{ page: Page; strip: Strip }> {
   const size = style.height;
-  const [margin, baseline] = [2 * size, 2 * size];
+  const showsThrough = happens(0.25);
+  // Show-through beside a line draws the detector beyond its ends.
+  const overshoot = showsThrough ? oneOf([0, 0, 1, 3]) * size : 0;
+  const [margin, baseline] = [2 * size + overshoot, 2 * size];
   const marks = layOut(text, style);
   const left = margin + (marks[0]?.left ?? 0);
   const right = margin + Math.max(...marks.map((mark) => mark.left + mark.width));
@@ -89,7 +92,7 @@ export async function photograph(
     if (happens(0.7))
       print(front, inventProse().toUpperCase(), style, whole(0, margin), baseline + offset);
   }
-  if (happens(0.25)) print(back, inventProse(), inventStyle(fonts), 0, whole(size, 3 * size));
+  if (showsThrough) print(back, inventProse(), inventStyle(fonts), 0, whole(size, 3 * size));
   if (style.threshold) wear(front, size);
 
   const scale = clamp(17 * Math.exp(0.45 * normal()), 7.5, 36) / size;
@@ -98,7 +101,7 @@ export async function photograph(
     x: x * scale,
     y: (baseline - size / 2 + 0.04 * Math.min(size, (right - left) / 3) * normal()) * scale,
   }));
-  const slack = () => size * between(-0.1, 0.35);
+  const slack = () => size * between(-0.1, 0.35) + oneOf([0, overshoot]);
   const ends = { left: (left - slack()) * scale, right: (right + slack()) * scale };
   return { page, strip: { ...ends, spine, height: size * scale, contrast: 1 } };
 }

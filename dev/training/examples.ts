@@ -2,7 +2,8 @@ import { replaceEnd } from '../../reader/src/text/models/adapter';
 import { fitToInk } from '../../reader/src/text/fit';
 import { FIRST_LOOK, lookAt, SECOND_LOOKS } from '../../reader/src/text/looks';
 import { intAttribute } from '../../reader/src/text/models/graph';
-import { openRecogniser, start } from '../../reader/src/text/models/session';
+import { openRecogniser } from '../../reader/src/text/models/prepare';
+import { start } from '../../reader/src/text/models/session';
 import { photograph } from './camera';
 import { between, happens, oneOf, reseed } from './chance';
 import { loadFonts } from './fonts';
@@ -20,7 +21,7 @@ export async function createExampleMaker(): Promise<(seed: number) => Promise<Ex
   const fonts = await loadFonts();
   const graph = await openRecogniser();
   replaceEnd(graph, (...both) => [graph.node('Concat', both, intAttribute('axis', 2))]);
-  const observe = await start(graph);
+  const observe = await start(graph.save());
 
   return async (seed) => {
     reseed(seed);

@@ -24,7 +24,7 @@ function inventFont({ families, tills }: Fonts, isTill: boolean): Font {
   const [till, share] = [oneOf(tills), isTill ? oneOf([0, 0.3, 0.9, 1, 1]) : 0];
   for (const [char, shape] of till) {
     // Most typewriter faces strike their zero through and few tills do; blurred, it is an 8.
-    if (happens(char === '0' ? Math.max(share, 0.85) : share)) font.set(char, shape);
+    if (happens(char === '0' ? Math.max(share, isTill ? 0.8 : 0.3) : share)) font.set(char, shape);
   }
   return font;
 }

@@ -89,13 +89,17 @@ function measure(): string {
   ]);
 }
 
+const quotedInitial = () => maybe(0.4, `'${oneOf(INITIALS).toUpperCase()}'${maybe(0.4, ' ')}`);
+const code = () => maybe(0.3, '00') + digits(whole(5, 12)) + maybe(0.2, oneOf('KLF'));
+
 const KINDS = [
   name,
   name,
   name,
   () =>
     `${oneOf(['1', '1', '1', '2', `${whole(1, 12)}`, digits(5), '*', `1 ${whole(2, 24)}`])} ${name()}`,
-  () => `${oneOf(['1 ', '*', `${whole(2, 9)} `, ''])}${name()}${maybe(0.3, ` ${amount()}`)}`,
+  () =>
+    `${oneOf(['1 ', '*', `${whole(2, 9)} `, '', quotedInitial()])}${name()}${maybe(0.4, ` ${oneOf([amount(), code()])}`)}`,
   taxed,
   taxed,
   taxed,

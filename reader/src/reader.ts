@@ -3,10 +3,14 @@ import { sumOfLines } from '@capazo/core/receipts';
 import pLimit from 'p-limit';
 
 import { extract, isSettled } from './parse';
-import { inspect } from './picture/inspect';
-import { readSheets } from './rows/sheets';
+import { type Format, inspect } from './picture/inspect';
+import { createShelf } from './picture/shelf';
+import { holdsFigure } from './rows/assemble';
+import { type Approach, readSheets } from './rows/sheets';
+import type { Sheet } from './rows/types';
 import { QUICK, THOROUGH } from './text/locate';
-import { createPool, type Pool } from './workers/pool';
+import { prepareModels } from './text/models/prepare';
+import { createPool } from './workers/pool';
 
 export interface Reader {
   /** Reads one receipt from its photos or its PDF. Throws `InputError` for files it cannot take. */
@@ -23,27 +27,42 @@ const FEW_ROWS = 20;
 
 const addsUp = ({ total, lines }: Extraction) => lines.length > 0 && total === sumOfLines(lines);
 
-async function readReceipt(pool: Pool, files: Uint8Array[], hasPdf: boolean): Promise<Extraction> {
-  // The foot of one photo may be where the next overlaps it.
-  const isEnough = files.length === 1 ? isSettled : undefined;
-  const sheets = await readSheets(pool, files, { effort: QUICK, trustsPdfText: true, isEnough });
-  const first = await extract(sheets);
-  const mayHaveMissedIt =
-    hasPdf || sheets.every(({ rows }) => rows.length > 0 && rows.length < FEW_ROWS);
-  if (addsUp(first) || !(first.isReceipt || mayHaveMissedIt)) return first;
+const mayHideReceipt = ({ rows }: Sheet) =>
+  rows.some((row) => rows.length < FEW_ROWS || holdsFigure(row));
 
-  const second = await extract(await readSheets(pool, files, { effort: THOROUGH }));
-  return addsUp(second) ? second : first;
+type Pass = (
+  approach: Omit<Approach, 'borrow'>,
+) => Promise<{ sheets: Sheet[]; extraction: Extraction }>;
+
+/** A quick pass reads most receipts. One that does not add up gets a slower, different pass. */
+async function readReceipt(pass: Pass, formats: Format[]): Promise<Extraction> {
+  // The foot of one photo may be where the next overlaps it.
+  const isEnough = formats.length === 1 ? isSettled : undefined;
+  const { sheets, extraction: first } = await pass({
+    effort: QUICK,
+    trustsPdfText: true,
+    isEnough,
+  });
+  const mayBeReceipt = first.isReceipt || formats.includes('pdf') || sheets.some(mayHideReceipt);
+  if (addsUp(first) || !mayBeReceipt) return first;
+
+  const { extraction: second } = await pass({ effort: THOROUGH });
+  return addsUp(second) || !first.isReceipt ? second : first;
 }
 
 /** Starts the worker threads, and resolves once their models are loaded. */
 export async function createReader(): Promise<Reader> {
-  const pool = await createPool();
-  const inTurn = pLimit(RECEIPTS_AT_ONCE);
+  const pool = await createPool(await prepareModels());
+  const [inTurn, lendTo] = [pLimit(RECEIPTS_AT_ONCE), createShelf()];
   return {
     async read(files) {
-      const hasPdf = (await inspect(files)).some(({ format }) => format === 'pdf');
-      return inTurn(() => readReceipt(pool, files, hasPdf));
+      const formats = (await inspect(files)).map(({ format }) => format);
+      const pass: Pass = (approach) =>
+        lendTo(async (borrow) => {
+          const sheets = await readSheets(pool, files, { ...approach, borrow });
+          return { sheets, extraction: await extract(sheets) };
+        });
+      return inTurn(() => readReceipt(pass, formats));
     },
 
     async pictures(file) {

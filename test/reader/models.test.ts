@@ -8,7 +8,8 @@ import { expect, it } from 'vitest';
 import { renderReceipt } from '@/dev/receipts/render';
 import { ctcGradient } from '@/dev/training/ctc';
 import { ALPHABET, nearestClasses } from '@/reader/src/text/models/alphabet';
-import { openDetector, openRecogniser, start } from '@/reader/src/text/models/session';
+import { openRecogniser, prepareModels } from '@/reader/src/text/models/prepare';
+import { start } from '@/reader/src/text/models/session';
 
 import { greyPixels } from './support/photos';
 
@@ -34,7 +35,7 @@ it('simplifies the detector without changing what it finds', async () => {
     96,
   );
   const published = await runAsPublished(files.detectionPath, patch);
-  const simplified = await (await start(await openDetector()))(patch);
+  const simplified = await (await start((await prepareModels()).detector))(patch);
   expect(Math.max(...published)).toBeGreaterThan(0.9);
   expect(
     Math.max(...simplified.map((chance, at) => Math.abs(chance - published[at]))),
@@ -44,7 +45,7 @@ it('simplifies the detector without changing what it finds', async () => {
 it('simplifies the recogniser without changing the odds between the classes it keeps', async () => {
   const patch = await patchOf(sharp(await renderReceipt(['Plum jam 2.40'])).trim(), 240, 48);
   const published = await runAsPublished(files.recognitionPath, patch);
-  const simplified = await (await start(await openRecogniser()))(patch);
+  const simplified = await (await start((await openRecogniser()).save()))(patch);
   const classes = nearestClasses(await readFile(files.dictionaryPath, 'utf8'));
   const steps = simplified.length / ALPHABET.length;
   expect(classes).not.toContain(-1);

@@ -76,6 +76,12 @@ it('reads a total printed white on black', async () => {
   expect(await reader.read([banded])).toMatchObject(TESCO);
 });
 
+it('reads print of double height', async () => {
+  const { width, height } = await sharp(photo).metadata();
+  const narrow = sharp(photo).resize(Math.round(width * 0.75), height * 2, { fit: 'fill' });
+  expect(await reader.read([await narrow.toBuffer()])).toMatchObject(TESCO);
+});
+
 it('reads every line of a receipt a metre long', async () => {
   const goods = ['OAT BISCUITS', 'GARDEN PEAS', 'PLAIN FLOUR', 'GREEK YOGURT', 'RED LENTILS'];
   const lines = Array.from({ length: 200 }, (_, index) => ({

@@ -12,6 +12,8 @@ export interface Box {
   bottom: number;
 }
 
+export const QUARTER_TURN = Math.PI / 2;
+
 export const clamp = (value: number, least: number, most: number): number =>
   value < least ? least : value > most ? most : value;
 

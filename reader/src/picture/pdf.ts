@@ -4,7 +4,7 @@ import { type Handle, mapPages, pdfium } from './pdfium';
 import { encodeForDisplay } from './photo';
 import { createPage, type Page, type Raster } from './raster';
 
-const PAGE_PIXELS = 6_000_000;
+const DRAWN_PIXELS = 6_000_000;
 const LONGEST_SIDE = 16_000;
 /** Pixels to a point, so 360 to an inch. */
 const FINEST_SCALE = 5;
@@ -16,7 +16,7 @@ function render(page: Handle): Raster {
   const [across, down] = [pdfium._FPDF_GetPageWidth(page), pdfium._FPDF_GetPageHeight(page)];
   const scale = Math.min(
     FINEST_SCALE,
-    Math.sqrt(PAGE_PIXELS / (across * down)),
+    Math.sqrt(DRAWN_PIXELS / (across * down)),
     LONGEST_SIDE / Math.max(across, down),
   );
   const [width, height] = [Math.ceil(across * scale), Math.ceil(down * scale)];
@@ -38,10 +38,10 @@ function render(page: Handle): Raster {
 }
 
 /** Draws one page, to be read as a photo is. */
-export function renderPdfPage(file: Uint8Array, wanted: number): Page {
+export function renderPdfPage(file: Uint8Array, wanted: number, memory: SharedArrayBuffer): Page {
   const raster = mapPages(file, (page, index) => index === wanted && render(page))[wanted];
   if (!raster) throw new RangeError(`The PDF has no page ${wanted + 1}.`);
-  return createPage(raster);
+  return createPage(raster, memory);
 }
 
 export const displayPdf = (file: Uint8Array): Promise<Uint8Array[]> =>

@@ -1,11 +1,11 @@
 import { LIMITS } from '@capazo/core/entities';
 import sharp, { type Sharp } from 'sharp';
 
+import { QUARTER_TURN } from './geometry';
+import { withHeic } from './heic';
 import { damagedFile, formatOf } from './inspect';
-import { createPage, type Page } from './raster';
+import { createPage, type Page, PAGE_PIXELS } from './raster';
 
-/** Shrinking costs more time than it saves, so it only bounds the memory that a photo takes. */
-const READING_PIXELS = 26_000_000;
 const DISPLAY_PIXELS = 8_000_000;
 /** The longest side that phones can hold in one texture. */
 const DISPLAY_SIDE = 8192;
@@ -18,34 +18,31 @@ sharp.cache(false);
 /** The EXIF orientations that only turn a photo, in quarter turns. The others also mirror it. */
 const QUARTER_TURNS: Record<number, number> = { 1: 0, 3: 2, 6: -1, 8: 1 };
 
-async function open(file: Uint8Array): Promise<Sharp> {
-  if (formatOf(file) !== 'heic') {
-    // Cameras write slightly malformed files that every viewer shows; only missing data is refused.
-    return sharp(file, { failOn: 'truncated', limitInputPixels: LIMITS.filePixels });
-  }
-  const { default: decodeHeic } = await import('heic-decode');
-  const { data, width, height } = await decodeHeic({ buffer: file });
-  return sharp(data, { raw: { width, height, channels: 4 } });
-}
+/** Cameras write slightly malformed files that every viewer shows; only missing data is refused. */
+const LENIENT = { failOn: 'truncated', limitInputPixels: LIMITS.filePixels } as const;
 
-async function withPhoto<T>(file: Uint8Array, use: (image: Sharp) => Promise<T>): Promise<T> {
+async function withPhoto<T>(file: Uint8Array, work: (image: Sharp) => Promise<T>): Promise<T> {
+  const onWhite = (image: Sharp) => work(image.flatten({ background: 'white' }));
   try {
-    return await use((await open(file)).flatten({ background: 'white' }));
+    return await (formatOf(file) === 'heic'
+      ? withHeic(file, onWhite)
+      : onWhite(sharp(file, LENIENT)));
   } catch {
     throw damagedFile();
   }
 }
 
-export const decodePhoto = (file: Uint8Array): Promise<Page> =>
+export const decodePhoto = (file: Uint8Array, memory: SharedArrayBuffer): Promise<Page> =>
   withPhoto(file, async (image) => {
     const { width, height, orientation = 1 } = await image.metadata();
     const turns = QUARTER_TURNS[orientation];
     if (turns === undefined) image.autoOrient();
-    const shrink = Math.ceil(Math.sqrt((width * height) / READING_PIXELS));
+    // Shrinking costs more time than it saves, so it is done only to bound memory.
+    const shrink = Math.ceil(Math.sqrt((width * height) / PAGE_PIXELS));
     const side = Math.ceil(Math.max(width, height) / shrink);
     if (shrink > 1) image.resize(side, side, { fit: 'inside', kernel: 'linear' });
     const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
-    return createPage({ ...info, pixels: data }, ((turns ?? 0) * Math.PI) / 2);
+    return createPage({ ...info, pixels: data }, memory, (turns ?? 0) * QUARTER_TURN);
   });
 
 function displaySide(width: number, height: number): number {

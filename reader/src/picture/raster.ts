@@ -14,18 +14,22 @@ export interface Page {
   levels: [Raster, ...Raster[]];
   /** The direction in which the print runs through the stored pixels, clockwise in radians. */
   angle: number;
+  /** Room for one more raster, of up to `SPARE_PIXELS`. */
+  spare: Uint8Array;
 }
 
+export const PAGE_PIXELS = 26_000_000;
+export const SPARE_PIXELS = 6_000_000;
+/** The smaller levels add a third. Memory that a page does not fill is never really taken. */
+export const PAGE_BYTES = 1.5 * PAGE_PIXELS + SPARE_PIXELS;
 const SMALLEST_LEVEL = 100_000;
 
-export const createRaster = (width: number, height: number): Raster => ({
-  pixels: new Uint8Array(new SharedArrayBuffer(width * height)),
-  width,
-  height,
-});
+const after = ({ buffer, byteOffset, length }: Uint8Array, size?: number) =>
+  new Uint8Array(buffer, byteOffset + length, size);
 
 function halve({ pixels, width, height }: Raster): Raster {
-  const half = createRaster(width >> 1, height >> 1);
+  const size = { width: width >> 1, height: height >> 1 };
+  const half = { ...size, pixels: after(pixels, size.width * size.height) };
   for (let y = 0, to = 0; y < half.height; y++) {
     for (let x = 0, from = 2 * y * width; x < half.width; x++, from += 2) {
       const upper = (pixels[from] ?? 0) + (pixels[from + 1] ?? 0);
@@ -40,9 +44,12 @@ function halve({ pixels, width, height }: Raster): Raster {
  * Takes RGB or RGBA pixels. The darker of red and green stands for grey: print of any colour stays
  * dark in it, and yellow highlighter vanishes.
  */
-export function createPage({ pixels, width, height }: Raster, angle = 0): Page {
-  let level = createRaster(width, height);
-  const grey = level.pixels;
+export function createPage(
+  { pixels, width, height }: Raster,
+  memory: ArrayBufferLike,
+  angle = 0,
+): Page {
+  const grey = new Uint8Array(memory, 0, width * height);
   const channels = pixels.length / grey.length;
   for (let to = 0, from = 0; to < grey.length; to++, from += channels) {
     const red = pixels[from] ?? 0;
@@ -50,10 +57,11 @@ export function createPage({ pixels, width, height }: Raster, angle = 0): Page {
     // The minimum, with no branch for a photo's noise to defeat.
     grey[to] = red + (excess & (excess >> 31));
   }
+  let level: Raster = { pixels: grey, width, height };
   const levels: Page['levels'] = [level];
   while (level.pixels.length > SMALLEST_LEVEL && Math.min(level.width, level.height) > 3) {
     level = halve(level);
     levels.push(level);
   }
-  return { levels, angle };
+  return { levels, angle, spare: after(level.pixels) };
 }

@@ -3,6 +3,7 @@ import { max, mean, median, min, pairs } from 'd3-array';
 
 import { clamp } from '../picture/geometry';
 import {
+  FIGURE,
   fullContrast,
   hasFigure,
   type Letter,
@@ -10,7 +11,7 @@ import {
   textOf,
   usualHeight,
 } from '../text/strip';
-import { linkLines } from './link';
+import { type Line, linkLines } from './link';
 import type { Cell, Row } from './types';
 
 /** In heights: half the width of a letter, and the distance between letters that parts two cells. */
@@ -49,15 +50,16 @@ export const readingOf = ({ letters }: Phrase): Pick<Cell, 'text' | 'glyphs'> =>
   glyphs: letters.map(({ x, ...glyph }) => glyph),
 });
 
+export const holdsFigure = ({ cells }: Row): boolean => cells.some(({ text }) => FIGURE.test(text));
+
 export interface Layout {
   rows: Row[];
   /** Where each cell lies on the page. */
   places: Map<Cell, Phrase>;
 }
 
-export function assembleRows(phrases: Phrase[]): Layout {
-  const print = withoutClutter(phrases);
-  const lines = linkLines(print);
+export function layOut(lines: Line[]): Layout {
+  const print = lines.flatMap(({ phrases }) => phrases);
   const words = print.filter(({ letters }) => letters.length > 3);
   const left = min(words, (phrase) => phrase.left) ?? 0;
   const right = max(words, (phrase) => phrase.right) ?? 1;
@@ -79,3 +81,6 @@ export function assembleRows(phrases: Phrase[]): Layout {
   }));
   return { rows, places };
 }
+
+export const assembleRows = (phrases: Phrase[]): Layout =>
+  layOut(linkLines(withoutClutter(phrases)));

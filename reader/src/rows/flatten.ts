@@ -1,64 +1,70 @@
 /** Learns from the slope of the print how the paper is tilted, curled and creased. */
-import { extent, pairs, range } from 'd3-array';
+import { extent, pairs } from 'd3-array';
 
-import { clamp, type Point, slopeBetween } from '../picture/geometry';
+import { blend, clamp, type Point, slopeBetween } from '../picture/geometry';
 import { type Strip, usualHeight } from '../text/strip';
 
-/** How far the slope of a piece of print speaks for the paper around it, in heights. */
-const REACH_ACROSS = 3;
-const REACH_DOWN = 3;
-const TRACE_STEP = 2;
-const MOST_STEPS = 24;
+/** In heights: how far the slope of a piece of print speaks for the paper, and the grid's mesh. */
+const [REACH, FINEST_MESH] = [3, 2];
+const MOST_COLUMNS = 24;
+
+interface Sample extends Point {
+  slope: number;
+  weight: number;
+}
+
+const samplesOf = (strip: Strip): Sample[] =>
+  pairs(strip.spine, (a, b) => ({
+    x: (a.x + b.x) / 2,
+    y: (a.y + b.y) / 2,
+    slope: slopeBetween(a, b),
+    weight: ((b.x - a.x) / strip.height) ** 2,
+  }));
+
+/** Near print decides the slope. Far print keeps a little say, for the blanks that have none near. */
+function averageSlope(samples: Sample[], x: number, y: number, reach: number): number {
+  let [total, weights] = [0, Number.MIN_VALUE];
+  for (const sample of samples) {
+    const distance = 1 + ((sample.x - x) ** 2 + (sample.y - y) ** 2) / reach ** 2;
+    const weight = sample.weight / (distance * distance * distance);
+    total += weight * sample.slope;
+    weights += weight;
+  }
+  return total / weights;
+}
+
+/** Works a costly function out only at the nodes of a grid, each once, and blends between them. */
+function onGrid(mesh: number, valueAt: (x: number, y: number) => number) {
+  const known = new Map<number, number>();
+  function node(column: number, row: number): number {
+    const key = row * 2 ** 16 + column;
+    const value = known.get(key) ?? valueAt(column * mesh, row * mesh);
+    known.set(key, value);
+    return value;
+  }
+
+  return (x: number, y: number): number => {
+    const [column, row] = [Math.floor(x / mesh), Math.floor(y / mesh)];
+    const along = (at: number) => blend(node(column, at), node(column + 1, at), x / mesh - column);
+    return blend(along(row), along(row + 1), y / mesh - row);
+  };
+}
 
 /** Follows a row from a point on it to another x, and gives its y there. */
 export type Follow = (from: Point, x: number) => number;
 
 export function followRows(strips: Strip[]): Follow {
-  const height = usualHeight(strips);
-  const samples = strips.flatMap((strip) =>
-    pairs(strip.spine, (a, b) => ({
-      x: (a.x + b.x) / 2,
-      y: (a.y + b.y) / 2,
-      slope: slopeBetween(a, b),
-      weight: ((b.x - a.x) / strip.height) ** 2,
-    })),
-  );
+  const [samples, height] = [strips.flatMap(samplesOf), usualHeight(strips)];
+  if (samples.length === 0) return ({ y }) => y;
   const [left = 0, right = 0] = extent(samples, ({ x }) => x);
-  const cell = Math.max(TRACE_STEP * height, (right - left) / MOST_STEPS);
-  const known = new Map<number, number>();
-
-  function slopeAtNode(column: number, row: number): number {
-    const key = row * 4096 + column;
-    let slope = known.get(key);
-    if (slope !== undefined) return slope;
-    let [total, weights] = [0, Number.MIN_VALUE];
-    for (const sample of samples) {
-      const across = (sample.x - column * cell) / (REACH_ACROSS * height);
-      const down = (sample.y - row * cell) / (REACH_DOWN * height);
-      const nearness = 1 / (1 + across * across + down * down);
-      const weight = sample.weight * nearness * nearness * nearness;
-      total += weight * sample.slope;
-      weights += weight;
-    }
-    slope = total / weights;
-    known.set(key, slope);
-    return slope;
-  }
-
-  function slopeAt(x: number, y: number): number {
-    const [column, row] = [Math.floor(x / cell), Math.floor(y / cell)];
-    const [across, down] = [x / cell - column, y / cell - row];
-    const along = (at: number) =>
-      slopeAtNode(column, at) * (1 - across) + slopeAtNode(column + 1, at) * across;
-    return along(row) * (1 - down) + along(row + 1) * down;
-  }
+  const mesh = Math.max(FINEST_MESH * height, (right - left) / MOST_COLUMNS);
+  const slopeAt = onGrid(mesh, (x, y) => averageSlope(samples, x, y, REACH * height));
 
   return (from, x) => {
-    const steps = clamp(Math.ceil(Math.abs(x - from.x) / cell), 1, MOST_STEPS);
+    const steps = clamp(Math.ceil(Math.abs(x - from.x) / mesh), 1, MOST_COLUMNS);
     const stride = (x - from.x) / steps;
-    return range(steps).reduce(
-      (y, step) => y + stride * slopeAt(from.x + (step + 0.5) * stride, y),
-      from.y,
-    );
+    let { y } = from;
+    for (let step = 0.5; step < steps; step++) y += stride * slopeAt(from.x + step * stride, y);
+    return y;
   };
 }

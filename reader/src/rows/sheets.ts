@@ -3,15 +3,17 @@ import pMap, { pMapIterable } from 'p-map';
 
 import { checkPageCount, formatOf } from '../picture/inspect';
 import type { Page } from '../picture/raster';
+import type { Borrow } from '../picture/shelf';
 import { type Effort, locatePrint } from '../text/locate';
 import { FIRST_LOOK, SECOND_LOOKS } from '../text/looks';
-import { hasFigure, type Phrase, type Print } from '../text/strip';
+import { hasFigure, type Phrase, type Print, textOf } from '../text/strip';
 import type { Pool } from '../workers/pool';
-import { assembleRows, readingOf } from './assemble';
+import { holdsFigure, readingOf } from './assemble';
 import type { Cell, Row, Sheet } from './types';
 
 export interface Approach {
   effort: Effort;
+  borrow: Borrow;
   trustsPdfText?: boolean;
   /** Whether the top rows of a photo say all that matters, so that the rest can stay unread. */
   isEnough?: (rows: Row[]) => boolean;
@@ -20,32 +22,35 @@ export interface Approach {
 /** No receipt has this much print above its first amount: it is a book, a letter or the like. */
 const MOST_WITHOUT_FIGURES = 90;
 /** After this many phrases in a row with no amount, the purchases may well be over. */
-const LULL = 7;
-const MOST_QUESTIONS = 3;
+const LULL = 4;
+/** Asking costs a parse, so it is done only a few times, and not before a time has been read. */
+const MOST_QUESTIONS = 4;
+const TIME = /\d:\d\d/;
 
 /** Reads down the page, with one strip in hand for each worker, until no more is needed. */
 async function readDown(pool: Pool, print: Print, { isEnough }: Approach): Promise<Phrase[]> {
   const { page, strips } = print;
   const phrases: Phrase[] = [];
-  let [lastFigure, questions] = [-1, 0];
+  let [lastFigure, questions, hasTime] = [-1, 0, false];
   const readings = pMapIterable(strips, (strip) => pool.run('recognise', page, strip, FIRST_LOOK), {
     concurrency: pool.size,
     backpressure: Infinity,
   });
   for await (const phrase of readings) {
     if (hasFigure(phrase)) lastFigure = phrases.length;
+    hasTime ||= TIME.test(textOf(phrase.letters));
     const sinceFigure = phrases.push(phrase) - 1 - lastFigure;
     if (lastFigure < 0 && sinceFigure > MOST_WITHOUT_FIGURES) break;
-    const mayBeOver =
-      lastFigure >= 0 && sinceFigure === LULL && phrases.length + LULL < strips.length;
-    if (mayBeOver && questions++ < MOST_QUESTIONS && isEnough?.(assembleRows(phrases).rows)) break;
+    const mayBeOver = hasTime && sinceFigure === LULL && phrases.length + LULL < strips.length;
+    if (!isEnough || !mayBeOver || questions++ >= MOST_QUESTIONS) continue;
+    if (isEnough((await pool.run('assembleRows', phrases)).rows)) break;
   }
   return phrases;
 }
 
 async function readPage(pool: Pool, picture: Page, approach: Approach): Promise<Sheet> {
   const print = await locatePrint(pool, picture, approach.effort);
-  const { rows, places } = assembleRows(await readDown(pool, print, approach));
+  const { rows, places } = await pool.run('assembleRows', await readDown(pool, print, approach));
 
   const reread = async (cell: Cell): Promise<Cell[]> => {
     const place = places.get(cell);
@@ -56,13 +61,6 @@ async function readPage(pool: Pool, picture: Page, approach: Approach): Promise<
     return readings.map((phrase) => ({ ...cell, ...readingOf(phrase) })).filter(({ text }) => text);
   };
   return { rows, reread: (cells) => Promise.all(cells.map(reread)) };
-}
-
-function fromEmbeddedText(phrases: Phrase[]): Sheet {
-  const { rows } = assembleRows(phrases);
-  return {
-    rows: rows.map((row) => ({ ...row, cells: row.cells.map(({ glyphs, ...cell }) => cell) })),
-  };
 }
 
 function concatenate(pages: Sheet[]): Sheet {
@@ -76,12 +74,13 @@ function concatenate(pages: Sheet[]): Sheet {
 }
 
 /** A page with no text of its own is read as a photo is, as are all if the text has no amounts. */
-async function readPdf(pool: Pool, file: Uint8Array, texts: Phrase[][], approach: Approach) {
-  const isTrusted = approach.trustsPdfText && texts.flat().some(hasFigure);
-  const read = async (phrases: Phrase[], index: number) =>
-    isTrusted && phrases.length > 0
-      ? fromEmbeddedText(phrases)
-      : readPage(pool, await pool.run('renderPdfPage', file, index), { effort: approach.effort });
+async function readPdf(pool: Pool, file: Uint8Array, texts: Row[][], approach: Approach) {
+  const { effort, borrow, trustsPdfText } = approach;
+  const isTrusted = trustsPdfText && texts.flat().some(holdsFigure);
+  const read = async (rows: Row[], index: number) =>
+    isTrusted && rows.length > 0
+      ? { rows }
+      : readPage(pool, await pool.run('renderPdfPage', file, index, borrow()), { effort, borrow });
   return concatenate(await pMap(texts, read, { concurrency: 1 }));
 }
 
@@ -92,7 +91,7 @@ export async function readSheets(
   approach: Approach,
 ): Promise<Sheet[]> {
   const pdfTexts = await pMap(files, (file) =>
-    formatOf(file) === 'pdf' ? pool.run('embeddedText', file) : [],
+    formatOf(file) === 'pdf' ? pool.run('typesetRows', file) : [],
   );
   checkPageCount(pdfTexts.flat().length);
 
@@ -100,7 +99,7 @@ export async function readSheets(
     const format = formatOf(file);
     if (format === 'pdf') return readPdf(pool, file, pdfTexts[index] ?? [], approach);
     const run = format === 'heic' ? pool.runAside : pool.run;
-    return readPage(pool, await run('decodePhoto', file), approach);
+    return readPage(pool, await run('decodePhoto', file, approach.borrow()), approach);
   }
   return pMap(files, read, { concurrency: 1 });
 }

@@ -1,36 +1,49 @@
 /** The text that a PDF carries, in the same form as recognised print. */
-import { boxAround, turn } from '../picture/geometry';
+import { LIMITS } from '@capazo/core/entities';
+import { range } from 'd3-array';
+
+import { tooManyLines } from '../errors';
+import { boxAround, QUARTER_TURN, turn } from '../picture/geometry';
 import { type Handle, mapPages, pdfium } from '../picture/pdfium';
 import { type Letter, type Phrase, textOf } from './strip';
 
 const INVISIBLE = 3;
-const BOX_BYTES = 16;
+const MOST_CHARACTERS = 100 * LIMITS.linesPerReceipt;
+const FLOAT_BYTES = 4;
+/** Where PDFium writes the four sides of a character's box. */
+const BOX = pdfium.wasmExports.malloc(4 * FLOAT_BYTES);
 /** Gaps, in heights of the type: one that is a space, and one that ends a phrase. */
 const [SPACE_GAP, PHRASE_GAP] = [0.15, 0.8];
 /** The share of a line of type that its capitals take. */
 const CAPITAL_HEIGHT = 0.7;
 
+function characterAt(text: Handle, index: number) {
+  const char = String.fromCharCode(pdfium._FPDFText_GetUnicode(text, index));
+  if (!char.trim()) return [];
+  // Invisible text is a scanner's guess at the picture above it, and a poorer one than ours.
+  const mode = pdfium._FPDFTextObj_GetTextRenderMode(pdfium._FPDFText_GetTextObject(text, index));
+  if (mode === INVISIBLE) return [];
+
+  pdfium._FPDFText_GetLooseCharBox(text, index, BOX);
+  const [left = 0, top = 0, right = 0, bottom = 0] = pdfium.HEAPF32.subarray(BOX / FLOAT_BYTES);
+  const turns = Math.round(pdfium._FPDFText_GetCharAngle(text, index) / QUARTER_TURN);
+  const corners = [
+    { x: left, y: -top },
+    { x: right, y: -bottom },
+  ];
+  const box = boxAround(corners.map((corner) => turn(corner, -turns * QUARTER_TURN)));
+  return box.bottom > box.top ? [{ char, ...box }] : [];
+}
+
 function charactersOf(page: Handle) {
   const text = pdfium._FPDFText_LoadPage(page);
-  const box = pdfium.wasmExports.malloc(BOX_BYTES);
-  const characters = [];
-  for (let index = 0, count = pdfium._FPDFText_CountChars(text); index < count; index++) {
-    const char = String.fromCharCode(pdfium._FPDFText_GetUnicode(text, index));
-    const object = pdfium._FPDFText_GetTextObject(text, index);
-    // Invisible text is a scanner's guess at the picture above it, and a poorer one than ours.
-    if (!char.trim() || pdfium._FPDFTextObj_GetTextRenderMode(object) === INVISIBLE) continue;
-    pdfium._FPDFText_GetLooseCharBox(text, index, box);
-    const [left = 0, top = 0, right = 0, bottom = 0] = pdfium.HEAPF32.subarray(box / 4);
-    const turns = Math.round(pdfium._FPDFText_GetCharAngle(text, index) / (Math.PI / 2));
-    const corners = [
-      { x: left, y: -top },
-      { x: right, y: -bottom },
-    ];
-    characters.push({ char, ...boxAround(corners.map((at) => turn(at, (-turns * Math.PI) / 2))) });
+  try {
+    const count = pdfium._FPDFText_CountChars(text);
+    if (count > MOST_CHARACTERS) throw tooManyLines();
+    return range(count).flatMap((index) => characterAt(text, index));
+  } finally {
+    pdfium._FPDFText_ClosePage(text);
   }
-  pdfium.wasmExports.free(box);
-  pdfium._FPDFText_ClosePage(text);
-  return characters.filter(({ top, bottom }) => bottom > top);
 }
 
 const certain = (char: string, x: number): Letter => ({ char, x, confidence: 1, runnersUp: [] });

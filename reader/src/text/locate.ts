@@ -1,10 +1,10 @@
 /** Finds the print on a page: a quick look at all of it, then a closer one where the print is. */
 import { area, type Box, boxAround, turn, yAt } from '../picture/geometry';
-import { createRaster, type Page } from '../picture/raster';
+import { type Page, SPARE_PIXELS } from '../picture/raster';
 import type { Pool } from '../workers/pool';
 import { inWholeBlocks, planBands } from './bands';
 import { fullContrast, isWordy, type Print, usualHeight } from './strip';
-import { setUpright } from './upright';
+import { setUpright, type TestedPrint } from './upright';
 
 /** How hard to look. */
 export interface Effort {
@@ -23,7 +23,8 @@ export const QUICK: Effort = {
 };
 export const THOROUGH: Effort = { surveyPixels: [1_500_000], printHeight: 17, faintest: 0.05 };
 
-const MOST_PIXELS = 5_000_000;
+/** A map's sides are then rounded up, and it must still fit. */
+const MOST_PIXELS = 0.8 * SPARE_PIXELS;
 const LONGEST_SIDE = 24_000;
 const MOST_ENLARGEMENT = 3;
 const ENOUGH_WORDS = 6;
@@ -40,9 +41,10 @@ async function detect(pool: Pool, page: Page, box: Box, wanted: number, faintest
     Math.sqrt(area(box) / MOST_PIXELS),
     Math.max(across, down) / LONGEST_SIDE,
   );
-  const raster = createRaster(inWholeBlocks(across / step), inWholeBlocks(down / step));
-  const map = { ...raster, left: box.left, top: box.top, step, faintest };
-  const bands = planBands(map.width, map.height);
+  const [width, height] = [inWholeBlocks(across / step), inWholeBlocks(down / step)];
+  const pixels = page.spare.subarray(0, width * height);
+  const map = { pixels, width, height, left: box.left, top: box.top, step, faintest };
+  const bands = planBands(width, height);
   await Promise.all(bands.map((band) => pool.run('detectBand', page, map, band)));
   return pool.run('traceStrips', page, map);
 }
@@ -53,15 +55,13 @@ function wholeOf({ levels: [{ width, height }], angle }: Page): Box {
 }
 
 /** Gives the rough places of the print, on a page turned upright. */
-async function survey(pool: Pool, page: Page, { surveyPixels }: Effort): Promise<Print> {
+async function survey(pool: Pool, page: Page, { surveyPixels }: Effort): Promise<TestedPrint> {
   const whole = wholeOf(page);
-  let print: Print = { page, strips: [] };
+  let print: TestedPrint = { page, strips: [], isLegible: false };
   for (const pixels of surveyPixels) {
     const step = Math.sqrt(area(whole) / pixels);
-    const rough = await detect(pool, page, whole, Math.max(step, 1), 0);
-    const { isLegible, ...upright } = await setUpright(pool, rough);
-    print = upright;
-    if (step < 1 || (isLegible && print.strips.filter(isWordy).length >= ENOUGH_WORDS)) break;
+    print = await setUpright(pool, await detect(pool, page, whole, Math.max(step, 1), 0));
+    if (step < 1 || (print.isLegible && print.strips.filter(isWordy).length >= ENOUGH_WORDS)) break;
   }
   return print;
 }
@@ -109,6 +109,8 @@ async function lookCloser(pool: Pool, rough: Print, effort: Effort): Promise<Pri
 export async function locatePrint(pool: Pool, page: Page, effort: Effort): Promise<Print> {
   const rough = await survey(pool, page, effort);
   if (!rough.strips.some(isWordy)) return { page, strips: [] };
-  const print = await lookCloser(pool, rough, effort);
-  return { ...print, strips: await pool.run('tidyStrips', print) };
+  const close = await lookCloser(pool, rough, effort);
+  const isUpright = rough.isLegible && Math.abs(close.page.angle - rough.page.angle) < Math.PI / 4;
+  const print = isUpright ? close : await setUpright(pool, close);
+  return { page: print.page, strips: await pool.run('tidyStrips', print) };
 }

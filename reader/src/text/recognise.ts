@@ -6,7 +6,7 @@ import type { Crop, Framing } from './crop';
 import { decodeSteps } from './decode';
 import { lookAt } from './looks';
 import { characterChances } from './models';
-import type { Letter, Phrase, Strip } from './strip';
+import { lengthOf, type Letter, type Phrase, type Strip } from './strip';
 
 /** A letter with no pixel darker than this, in a crop whose darkest ink is black, is faint. */
 const FAINT = 0.62 * WHITE;
@@ -41,9 +41,22 @@ function withoutGhosts(letters: Letter[], crop: Crop): Letter[] {
   );
 }
 
+/** Columns for each letter: so few that some get lost, and as many as read best. */
+const [CROWDED, ROOMY] = [12.5, 17];
+const MOST_DENSITY = 64;
+
+/** Totals are often printed at double height, which leaves their letters half the room. */
+export function roomierThan(framing: Framing, strip: Strip, letters: number): Framing | undefined {
+  const columns = ((lengthOf(strip) / strip.height) * framing.density) / letters;
+  if (columns >= CROWDED || framing.density >= MOST_DENSITY) return undefined;
+  return { ...framing, density: Math.min((framing.density * ROOMY) / columns, MOST_DENSITY) };
+}
+
 export async function recognise(page: Page, strip: Strip, framing: Framing): Promise<Phrase> {
   const crop = lookAt(page, strip, framing);
   const steps = await characterChances(crop);
   const letters = decodeSteps(steps, crop.left, (crop.width * crop.step) / steps.length);
+  const wider = roomierThan(framing, strip, letters.length);
+  if (wider) return recognise(page, strip, wider);
   return { ...strip, letters: withoutGhosts(letters, crop) };
 }

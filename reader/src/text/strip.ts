@@ -36,8 +36,10 @@ export interface Phrase extends Strip {
 
 export const textOf = (letters: Glyph[]): string => letters.map(({ char }) => char).join('');
 
-/** It holds something like an amount of money. */
-export const hasFigure = ({ letters }: Phrase): boolean => /[.,]\d\d/.test(textOf(letters));
+/** Something like an amount of money. */
+export const FIGURE = /[.,]\d\d/;
+
+export const hasFigure = ({ letters }: Phrase): boolean => FIGURE.test(textOf(letters));
 
 export const lengthOf = (strip: Strip): number => strip.right - strip.left;
 

@@ -6,6 +6,11 @@ import type { Pool } from '../workers/pool';
 import { FIRST_LOOK } from './looks';
 import { fullContrast, lengthOf, type Print, type Strip, usualHeight } from './strip';
 
+export interface TestedPrint extends Print {
+  /** If not, its strips may be no lines of print, and which way is up is a guess. */
+  isLegible: boolean;
+}
+
 const PROBES = 4;
 /** In heights of the print. */
 const PROBE_LENGTH = 7;
@@ -54,11 +59,7 @@ async function tryReading(pool: Pool, print: Print, count: number) {
   return { print, sure, share: sure / letters.length };
 }
 
-/** Also tells whether the strips could be read at all: if not, they may be no lines of print. */
-export async function setUpright(
-  pool: Pool,
-  print: Print,
-): Promise<Print & { isLegible: boolean }> {
+export async function setUpright(pool: Pool, print: Print): Promise<TestedPrint> {
   const glance = await tryReading(pool, print, PROBES);
   if (glance.sure >= ENOUGH_LETTERS && glance.share >= ENOUGH_SHARE)
     return { ...print, isLegible: true };

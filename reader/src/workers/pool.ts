@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
 import { InputError } from '../errors';
+import type { Models } from '../text/models/prepare';
 import type { Input, Output, Reply, TaskName } from './worker';
 
 type Run = <Name extends TaskName>(name: Name, ...input: Input<Name>) => Promise<Output<Name>>;
@@ -47,9 +48,13 @@ function waitUntilIdle(busy: Int32Array): void {
 }
 
 /** Starts the worker threads, and resolves once each has its models loaded. */
-export async function createPool(entry = ENTRY, stuckAfterMs = STUCK_AFTER_MS): Promise<Pool> {
+export async function createPool(
+  models: Models,
+  entry = ENTRY,
+  stuckAfterMs = STUCK_AFTER_MS,
+): Promise<Pool> {
   const size = Math.min(availableParallelism(), MOST_WORKERS);
-  const thread = { filename: entry.href, execArgv: [] };
+  const thread = { filename: entry.href, execArgv: [], workerData: models };
   const steady = new Piscina({ ...thread, minThreads: size, maxThreads: size });
   const aside = new Piscina({
     ...thread,

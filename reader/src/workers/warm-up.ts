@@ -1,4 +1,4 @@
-import { createPage, createRaster } from '../picture/raster';
+import { createPage } from '../picture/raster';
 import { planBands } from '../text/bands';
 import { detectBand } from '../text/detect';
 import { FIRST_LOOK } from '../text/looks';
@@ -8,8 +8,9 @@ const SIDE = 160;
 
 /** Runs both networks on a blank page, so that the first photo does not pay for their first run. */
 export async function warmUp(): Promise<void> {
-  const page = createPage({ pixels: new Uint8Array(3 * SIDE ** 2), width: SIDE, height: SIDE });
-  const map = { ...createRaster(SIDE, SIDE), left: 0, top: 0, step: 1, faintest: 0.1 };
+  const blank = { pixels: new Uint8Array(3 * SIDE ** 2), width: SIDE, height: SIDE };
+  const page = createPage(blank, new ArrayBuffer(SIDE ** 2));
+  const map = { ...blank, left: 0, top: 0, step: 1, faintest: 0.1 };
   for (const band of planBands(SIDE, SIDE)) await detectBand(page, map, band);
   const spine = [{ x: 0, y: SIDE / 2 }];
   await recognise(
