@@ -9,6 +9,8 @@ const WORTH = { proof: 6, logo: 5, nameInHead: 4, nameElsewhere: 2, hint: 2, own
 const ENOUGH = 4;
 const MOST_OWN_BRANDS = 2;
 const SHORTEST_NAME_IN_TEXT = 4;
+/** Real words that are one slip from a chain's logo. */
+const LOOKALIKES = /ireland|booths|books|roots|soria|consumo/i;
 
 const CHAINS: readonly Chain[] = [...Object.values(uk), ...Object.values(es)];
 
@@ -22,7 +24,8 @@ const MARKS = CHAINS.map((chain) => ({
 type Marks = (typeof MARKS)[number];
 
 function worthOfName({ logos, names }: Marks, page: Page): number {
-  if (page.headRows.some((row) => mentions(row, logos))) return WORTH.logo;
+  const titles = page.headRows.filter((_, at) => !LOOKALIKES.test(page.rows[at] ?? ''));
+  if (titles.some((row) => mentions(row, logos))) return WORTH.logo;
   if (mentions(page.head, names)) return WORTH.nameInHead;
   return mentions(page.words, names) ? WORTH.nameElsewhere : 0;
 }

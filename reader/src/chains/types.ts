@@ -37,7 +37,7 @@ export interface Chain extends Habits {
   proofs?: string;
   /** Slogans, loyalty schemes and wording: it takes two. */
   hints?: string;
-  /** Matches the row of an own-brand product. */
+  /** Matches the row of an own-brand product, or a row that only its tills print so. */
   ownBrand?: RegExp;
   /** Wording of its own, or general wording that means something else here. */
   wording?: Wording;

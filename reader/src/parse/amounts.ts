@@ -38,8 +38,9 @@ interface Span {
 const SOUND =
   /(?<!\d[.,:/]?)(?:\d{1,3}(?:[.,]\d{3}){1,2}|[\dO]{1,6} ?|(?<![\p{L}.,]))[.,] ?[\dO]{2}\d?(?![\d%]|[.,/:-]\d| %|\s*[€eE]?\s*\/\s*\p{L}| ?[kK][gG])/gu;
 const SMUDGED =
-  /(?<=^|\s)-?\S?(?:\d\s*[.,]\s*\d\s*\d|\w{0,3}[.,:;'-]{1,2} ?\w{1,3}|(?:\d{1,3} ?)?\d\d)(?=\s?[^\d\s]{0,2}$)/;
-const SIGNS_BEFORE = /(?:(?<![-=])-\s?)?(?:(?:[£€$]|GBP|EUR|(?<![\p{L}\d])[fECL](?!\s))\s*-?)?$/u;
+  /(?<=^|\s)-?\S?(?:\d\s*[.,]\s*\d\s*\d|\w{0,3}[.,:;'-]{1,2} ?\w{1,3}|(?:\d{1,3} ?)?\d\d)(?=\s?[^\d\s%]{0,2}$)/;
+const SIGNS_BEFORE =
+  /(?:(?<![-=])-\s?)?(?:(?:[£€$]|GBP|EUR|\bRM|(?<![\p{L}\d])[fECL](?!\s))\s*-?)?$/u;
 const TOTAL_WORD = /^[\W\d]*(sub\W?)?(t[o0][ti]al|summe)|pagar|balance|\btot\b/i;
 const DASH_IN_TEXT = /\S - $/;
 const MINUS_AFTER = /^\s?€?\s?-(?![-\d])/;

@@ -32,6 +32,9 @@ const IRELAND: Country = {
   signs: [/\w\.ie\b/i, /\bIE ?\d\w\d{5}[A-Z]/, /(?<!northern |n\. ?)ireland/i],
 };
 
+const AMERICAN_PHONE = /(?:\( ?\d{3} ?\) ?|\b\d{3}-)\d{3} ?- ?\d{4}\b(?!-)/;
+const MONTH_FIRST_DATE = /\b(?:0?[1-9]|1[0-2])\/(?:1[3-9]|2\d|3[01])\/\d\d/;
+
 /** The first wins a tie. */
 const COUNTRIES: Country[] = [
   BRITAIN,
@@ -50,7 +53,12 @@ const COUNTRIES: Country[] = [
     language: 'en',
     monthFirst: true,
     words: phrases('sales tax, usd, tax, guests, server, tip'),
-    signs: [/\b[A-Z]{2},? \d{5}(-\d{4})?$/m, /\$\s?\d+\.\d\d|^\W*tax\s+\d*\.\d\d/im],
+    signs: [
+      /\b[A-Z]{2},? \d{5}(-\d{4})?$/m,
+      /\$\s?\d+\.\d\d|^\W*tax\s+\d*\.\d\d/im,
+      AMERICAN_PHONE,
+      MONTH_FIRST_DATE,
+    ],
   },
   {
     code: 'AU',
@@ -92,7 +100,12 @@ const COUNTRIES: Country[] = [
     code: 'CA',
     currency: 'CAD',
     words: phrases('montreal, toronto, vancouver, quebec, ontario'),
-    signs: [/\b(T\.?V\.?Q|HST|PST)\b/, /\bT\.?P\.?S\b|\bCAD\b/, /\b[A-Z]\d[A-Z] \d[A-Z]\d\b/],
+    signs: [
+      /\b(T\.?V\.?Q|HST|PST)\b/,
+      /\bT\.?P\.?S\b|\bCAD\b/,
+      /\b[A-Z]\d[A-Z] \d[A-Z]\d\b/,
+      AMERICAN_PHONE,
+    ],
   },
   {
     code: 'MX',
@@ -157,9 +170,9 @@ export function countryOf(
   { text, words, commas }: Page,
   chainCountries: readonly string[],
 ): Country {
-  const points = countOf(/\d\.\d\d\b/g, text);
-  // A pound sign is sometimes read as a euro sign, but not on most rows.
-  const euros = countOf(/€|EUR(?![A-Z])/g, text) > Math.max(countOf(/[£$]|GBP/g, text), points / 4);
+  // A pound sign is sometimes read as a euro sign, but not on most rows, nor as a column's heading.
+  const misread = /^EUR$/m.test(text) ? 0 : countOf(/\d\.\d\d\b/g, text) / 4;
+  const euros = countOf(/€|EUR(?![A-Z])/g, text) > Math.max(countOf(/[£$]|GBP/g, text), misread);
   const votes = (country: Country) =>
     countMentions(words, country.words) +
     SIGN_VOTES * country.signs.filter((sign) => sign.test(text)).length +

@@ -12,12 +12,14 @@ interface FoundDate {
 }
 
 const FIRST_YEAR = 2000;
-const MONTH_FORMATS = ['en', 'es', 'ca', 'fr', 'de', 'it'].map(
-  (language) => new Intl.DateTimeFormat(language, { month: 'long' }),
-);
-const MONTH_NAMES = Array.from({ length: 12 }, (_, month) =>
-  MONTH_FORMATS.map((names) => wordsOf(names.format(new Date(FIRST_YEAR, month, 15))).letters),
-);
+/** The commoner languages come first: with `l` taken for `i`, `JUL` also starts the French `juin`. */
+const MONTHS = ['en', 'es', 'ca', 'fr', 'de', 'it'].flatMap((language) => {
+  const names = new Intl.DateTimeFormat(language, { month: 'long' });
+  return Array.from({ length: 12 }, (_, month) => ({
+    letters: wordsOf(names.format(new Date(FIRST_YEAR, month, 15))).letters,
+    number: month + 1,
+  }));
+});
 
 const DAY = String.raw`(?<day>\d\d?)`;
 const ORDINAL = '(?:st|nd|rd|th)?';
@@ -34,7 +36,7 @@ const FORMS = [
   // 00012305/03/2024, where a document number crowds the day
   String.raw`(?<day>\d\d)/(?<month>\d\d)/(?<year>20\d\d)`,
   // 5MAR2024, 05/mar/24 and 5 de marzo de 2024
-  String.raw`${DAY}${ORDINAL}(?: de)?[\s/.-]*(?<month>[\p{L}0]{2}\p{L}{1,8}?)[\s/.,-]*(?:de )?${YEAR}${END}`,
+  String.raw`${DAY}${ORDINAL}(?: de)?[\s/.-]*(?<month>(?:[\p{L}0]|5(?=E))[\p{L}0][\p{L}18]\p{L}{0,7}?)[\s/.,'-]*(?:de )?${YEAR}${END}`,
   // March 5, 2024
   String.raw`(?<month>\p{L}{3,9})\.? ?${DAY}${ORDINAL}(?:, ?| |')${YEAR}${END}`,
   // 05 03 2024, which only the time after it shows to be a date
@@ -65,7 +67,7 @@ const pad = (part: number | string) => String(part).padStart(2, '0');
 
 function monthNamed(word: string): number {
   const { letters } = wordsOf(word);
-  return MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(letters))) + 1;
+  return MONTHS.find((month) => month.letters.startsWith(letters))?.number ?? 0;
 }
 
 function dayFrom(parts: Record<string, string>, monthFirst: boolean): Day | undefined {

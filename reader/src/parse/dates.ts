@@ -5,7 +5,7 @@ import type { Entry } from './entries';
 import { best } from './lists';
 import { countOf } from './page';
 import { mentions, phrases, wordsOf } from './phrases';
-import { leastConfidence, printOf, slice, type Print } from './print';
+import { leastConfidence, printOf, slice, SURE, type Print } from './print';
 
 /** A date on a receipt, with the time beside it. */
 export interface Stamp {
@@ -15,12 +15,19 @@ export interface Stamp {
   confidence: number;
 }
 
-export const DATE_LIKE = /\d[/.-]\w\w[/.-]|[/.-]\d\d\D?20\d\d|\d[A-Z\d]{3}20\d\d/;
+export const DATE_LIKE = /\d[/.-]\w\w[a-z]?[/.-]|[/.-]\d\d\D?20\d\d|\d[A-Z\d]{3}20\d\d/i;
 const DATE_WORD = /date|fecha|data|datum/i;
 /** What introduces the dates of cards, points statements and deadlines. */
 const DECOYS = phrases(`expiry, expires, exp, effective, valid, until, up to, total up to, refund,
   before, use by, return by, by the, onwards, ends, closes, from, saldo, acumulado, hasta, válido,
   válida, caduca, caducidad, antes del, límite, a partir, fins, canjear, devoluciones, jusqu'au`);
+/** A year whose last digits have faded, which a second look may take for the short year 20. */
+const FADED_YEAR = /\d[/.-]\d\d[/.-]20[^\s\d,]/;
+const LONG_YEAR = /[/.-]20\w\w/;
+/** A digit read with less confidence is as likely wrong as right. */
+const GUESSED = 0.5;
+/** Time zones put a till up to a day ahead. */
+const DAY_MS = 86_400_000;
 const MOST_WORDS_BESIDE = 5;
 const LEAST_RUNNER_UP = 0.05;
 const SURE_SPACE = 0.75;
@@ -52,7 +59,7 @@ function stampByRunnerUp(print: Print, entry: Entry, monthFirst: boolean): Stamp
   if (!DATE_LIKE.test(print.text) || !timeIn(print.text)) return undefined;
   const stamps = print.places.flatMap(({ glyph }, at) =>
     (glyph?.runnersUp ?? [])
-      .filter(({ char, confidence }) => /[\d/.]/.test(char) && confidence >= LEAST_RUNNER_UP)
+      .filter(({ char, confidence }) => /[\w/.]/.test(char) && confidence >= LEAST_RUNNER_UP)
       .flatMap(({ char, confidence }) => {
         const text = print.text.slice(0, at) + char + print.text.slice(at + 1);
         const stamp = stampIn({ ...print, text }, entry, monthFirst);
@@ -93,18 +100,25 @@ function agreedTime(chosen: Stamp, timed: readonly Stamp[]): string | undefined 
   return best([chosen, ...timed], backing)?.time;
 }
 
+/** What each look at a row made of its date. One that is both doubtful and yet to come is misread. */
+function stampsOn(entry: Entry, monthFirst: boolean): Stamp[] {
+  const faded = FADED_YEAR.test(entry.print.text);
+  return [entry.print, ...(entry.row.others ?? []).map(printOf)]
+    .filter(({ text }) => !faded || LONG_YEAR.test(text))
+    .flatMap(
+      (print) =>
+        stampIn(withoutStraySpaces(print), entry, monthFirst) ??
+        stampIn(print, entry, monthFirst) ??
+        stampByRunnerUp(print, entry, monthFirst) ??
+        [],
+    )
+    .filter(({ day, confidence }) => confidence >= SURE || Date.parse(day) < Date.now() + DAY_MS);
+}
+
 /** When the purchase was made. A receipt often says so twice, and each stamp backs the other. */
 export function stampOf(entries: readonly Entry[], monthFirst = false): Stamp | undefined {
   const stamps = entries
-    .flatMap((entry) =>
-      [entry.print, ...(entry.row.others ?? []).map(printOf)].flatMap(
-        (print) =>
-          stampIn(withoutStraySpaces(print), entry, monthFirst) ??
-          stampIn(print, entry, monthFirst) ??
-          stampByRunnerUp(print, entry, monthFirst) ??
-          [],
-      ),
-    )
+    .flatMap((entry) => stampsOn(entry, monthFirst))
     .filter((stamp) => stamp.time ?? !isIncidental(stamp.entry, entries));
 
   const worth = (stamp: Stamp) => stamp.confidence + (stamp.time ? 2 : 0);
@@ -122,6 +136,7 @@ export function stampOf(entries: readonly Entry[], monthFirst = false): Stamp | 
   const chosen =
     timed.find((stamp) => stamp.entry.index < firstAmount) ?? timed.at(-1) ?? sameDay[0];
   const contested = stamps.some((stamp) => stamp.time && stamp.day !== day);
+  if (contested && sameDay.every(({ confidence }) => confidence < GUESSED)) return undefined;
   return (
     chosen && {
       ...chosen,

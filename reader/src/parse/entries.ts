@@ -1,6 +1,6 @@
 import type { Row } from '../rows/types';
 import { amountOf, amountStyleOf, valuesIn, type Amount, type AmountStyle } from './amounts';
-import { isNameless } from './measures';
+import { fitOf, isNameless, measureOf } from './measures';
 import { printOf, type Print, type RereadRow } from './print';
 import { pooled } from './readings';
 import { captionOf, glossaryOf, is, isPlainly, type Caption, type Glossary } from './roles';
@@ -21,7 +21,9 @@ export interface Entry extends Caption {
 const ENDS_IN_OPERATOR = /(?:[x×@*]|unitari[o]?)[\s(:]*$/i;
 /** A smaller number beside the word is more likely the count of items. */
 const SMALLEST_SMUDGED_TOTAL = 100;
-const PER_PIECE = /\d\s*(?:each|ea|c\/u)\W*$/i;
+/** Spain's, as they read when printed like `10,00`. */
+const TAX_RATES = [400, 1000, 2100];
+const PER_PIECE = /\d[\s/]*(?:each|ea|c\/u)\W*$/i;
 const DATE_OR_PHONE = /\b\d\d?([/-])\d\d\1\d\d|\d{3} \d{3} ?\d*$/;
 
 /** A number that ends a row can also be a unit price, a pack size, a time or a reference. */
@@ -57,12 +59,20 @@ function withSecondLooks(first: Amount | undefined, others: Row[], style: Amount
 const isTaxRow = (text: string) =>
   /^\W*\w?\W*\d[\d., ]*%/.test(text) && isNameless(text) && valuesIn(text).length >= 2;
 
+function captionFor(print: Print, amount: Amount | undefined, glossary: Glossary): Caption {
+  if (isTaxRow(print.text)) return { role: 'taxTable', plain: true };
+  const caption = captionOf(amount?.label ?? print, glossary);
+  // `Qty 2 @ 1.00` is a quantity, although it starts like the headings of the columns.
+  if (is(caption, 'columns') && valuesIn(print.text).length > 0) return { plain: false };
+  // No count of items has cents: `TOTAL 4 ITEMS 6.47`.
+  const sumsUp = isPlainly(caption, 'count') && amount?.sound && amount.value % 100 !== 0;
+  return sumsUp ? { ...caption, role: 'total' } : caption;
+}
+
 function entryOf(row: RereadRow, print: Print, style: AmountStyle, glossary: Glossary) {
   const first = amountOf(print, style);
   const found = row.others ? withSecondLooks(first, row.others, style) : first;
-  const caption: Caption = isTaxRow(print.text)
-    ? { role: 'taxTable', plain: true }
-    : captionOf(found?.label ?? print, glossary);
+  const caption = captionFor(print, found, glossary);
   const amount = found && isCharged(found, print, caption, style) ? found : undefined;
   const label = amount?.label ?? print;
   const nameless = !caption.role && isNameless(label.text);
@@ -82,6 +92,19 @@ function reunite(entries: Entry[]): void {
   }
 }
 
+/** Where the figures under a name come to its amount, the number beside it is a repeat or a tax rate. */
+function dropFalseAmounts(entries: Entry[]): void {
+  for (const entry of entries) {
+    const below = entries[entry.index + 1];
+    if (!entry.amount || entry.role || entry.nameless || !below?.nameless) continue;
+    if (!below.amount || below.amount.negative) continue;
+    const measure = measureOf(below.label);
+    const fit = measure && fitOf(measure, below.amount.value);
+    const explained = [below.amount.value, ...TAX_RATES].includes(entry.amount.value);
+    if (fit && !fit.divided && explained) entry.amount = undefined;
+  }
+}
+
 export function entriesOf(rows: readonly RereadRow[], wording?: Wording): Entry[] {
   const printed = rows.map((row) => ({ row, print: printOf(row) }));
   const style = amountStyleOf(printed.map(({ print }) => print));
@@ -91,6 +114,7 @@ export function entriesOf(rows: readonly RereadRow[], wording?: Wording): Entry[
     ...entryOf(row, print, style, glossary),
   }));
   reunite(entries);
+  dropFalseAmounts(entries);
   return entries;
 }
 

@@ -19,13 +19,14 @@ const OTHER_TRADES = phrases(`restaurant, ristorante, cafe, caffe, cafetería, k
   filling station, service station, gasolinera, estación de servicio, tankstelle, repsol, cepsa,
   ferretería, parking, ikea, decathlon, primark, argos`);
 
-const GROCERS = phrases(`supermarket, supermercado, supermercat, supermarkt, supermarché,
+export const GROCERS = phrases(`supermarket, supermercado, supermercat, supermarkt, supermarché,
   supermercato, hipermercado, market, mart, foods, grocer, grocery, convenience, farm shop, butcher,
   alimentación, frutería, fruites, carnicería, pescadería, panadería, autoservicio, granel, costco,
   farmfoods, budgens, londis, nisa, booths, dunnes, supervalu, coviran, bonarea, ametller, alimerka,
   leclerc, intermarché, auchan, monoprix, rewe, edeka, penny, kaufland, esselunga, conad,
   albert heijn, jumbo, continente, pingo doce, walmart, trader joe's, kroger, safeway, woolworths,
-  coles, migros`);
+  coles, migros, coop, unicoop, eurospin, despar, franprix, super u, biedronka, publix, wegmans,
+  centra, costcutter, off licence, masymas, lupa, fairprice`);
 
 /** A numbered table or pump. Supermarkets print these in their cafés and filling stations. */
 const PLACE =
@@ -33,6 +34,9 @@ const PLACE =
 const SERVICE =
   /^barra\W*\d*$|\b(?:eat|dine)[ -]?in\b|service ?charge|gratuity|camarer[oa]|waiter/im;
 const SIDELINES = phrases('cafe, cafetería, kafetegia, restaurant, gasolinera, pharmacy');
+
+/** Spain and Italy tax staple foods at this rate, and no meal. */
+const STAPLE_RATE = /(?<![\d.,])4(?:[.,]00?)? ?%.*\d[.,]\d\d/;
 
 /** What cafés and chemists sell too. */
 const SOLD_ANYWHERE: CategoryKey[] = [
@@ -61,7 +65,9 @@ function looksLikeGroceries({ country, lines }: Receipt): boolean {
   const dear = (median(lines.map(({ unitPrice }) => unitPrice)) ?? 0) > DISH_PRICE;
   // British grocers round their prices too.
   const round = oddPrices === 0 && country.code !== 'GB';
-  return foods + PRICE_WEIGHT * (oddPrices - Number(dear) - Number(round)) >= GROCERY_SHARE;
+  // Where the names are in no language that we know, only the prices can tell.
+  const weight = country.language ? PRICE_WEIGHT : 1;
+  return foods + weight * (oddPrices - Number(dear) - Number(round)) >= GROCERY_SHARE;
 }
 
 /** A short row of the head names a sideline. An advert or a list of telephones is longer. */
@@ -83,5 +89,5 @@ export function kindOf(receipt: Receipt): ReceiptKind {
   if (lean !== 0) return lean > 0 ? 'grocery' : 'other';
   if (FUEL.test(page.text)) return 'other';
   if (lines.some(({ unit }) => unit === 'kg') || mentions(page.words, GROCERS)) return 'grocery';
-  return looksLikeGroceries(receipt) ? 'grocery' : 'other';
+  return STAPLE_RATE.test(page.text) || looksLikeGroceries(receipt) ? 'grocery' : 'other';
 }

@@ -37,7 +37,7 @@ export interface Fit {
 const NUMBER =
   /(?:\d+|(?<!\p{L})[OoIl](?=[.,]))(?:(?: ?[.,] ?|[:;])\d(?: \d(?![\d.,])|[\dO]*))?|(?<![\p{L}.])[.,]\d+/gu;
 const MEASURE_WORDS =
-  /(?<!\p{L})(?:precio\s*unitario|preu\s*unitari|x?(?:euros?|eur|gbp|chf|usd)|each|kgs?x?|kilos?|lbs?|litr[eo]s?|ltrs?|u[dn]s?x?|unid(?:ad(?:es)?)?|unitats?|stk|pcs|net|per|qty|peso|pvp|pump|pompe?|surtidor)(?!\p{L})/giu;
+  /(?<!\p{L})(?:precio\s*unitario|preu\s*unitari|x?(?:euros?|eur|gbp|chf|usd)|each|ea|kgs?x?|kilos?|lbs?|litr[eo]s?|ltrs?|u[dn]s?x?|unid(?:ad(?:es)?)?|unit(?:at)?s?|stk|pcs|net|per|qty|peso|pvp|pump|pompe?|surtidor)(?!\p{L})/giu;
 const WORD = /\p{L}[\p{L}0]0?\p{L}|\p{L}{2}[ ./&]+\p{L}{2}/u;
 /** Such as `7UP`, `J2O` or `M&M`, at the start of a row or after its quantity. */
 const SHORT_NAME = /^(?:\d+\s)?(?:\d?[A-WYZ]{2}|[A-WYZ][\d&][A-WYZ])(?![\d.,]*[.,]\d)/;
@@ -153,11 +153,14 @@ const quotients = ({ prices, start }: Factor, amount: Minor): Fit[] =>
 export function fitOf({ factors, unit }: Measure, amount: Minor): Fit | undefined {
   const last = factors.at(-1);
   const fits = [
-    ...factors.flatMap((counted) =>
-      factors.flatMap((priced) =>
-        counted === priced ? [] : products(counted, priced, amount, last),
+    // The last count wins a tie, since an earlier one may be a pack size: `RICE 1KG  1  0,95`.
+    ...factors
+      .toReversed()
+      .flatMap((counted) =>
+        factors.flatMap((priced) =>
+          counted === priced ? [] : products(counted, priced, amount, last),
+        ),
       ),
-    ),
     ...(last && !(unit && factors.some(isWeight)) ? quotients(last, amount) : []),
   ];
   const possible = fits.filter(

@@ -46,6 +46,9 @@ const SLIP_LENGTHS = [5, 10, 15];
 const SHORTEST_LOOSE_PHRASE = 8;
 /** A shorter phrase must be whole words: `cash` is not found in `cashew`. */
 const SHORTEST_INSIDE_WORD = 7;
+/** Any shop's name has these. They count as short words, or `supermercados dia` would match any. */
+const TRADE_WORDS =
+  /\b(?:supermerca\w+|(?:super)?markets?|stores|retail|distribuciones|grupo|plaza de|shopping at)\b/g;
 
 /** A bit for each letter used, which rules out most phrases without a search. */
 function alphabetOf(letters: string): number {
@@ -74,8 +77,9 @@ export const likeness = (a: string, b: string): number =>
 function compile(text: string): Phrase {
   const { letters } = wordsOf(text);
   const [openStart, openEnd] = [text.startsWith('*'), text.endsWith('*')];
-  const exact = openStart && letters.length < SHORTEST_LOOSE_PHRASE;
-  const slips = exact ? 0 : SLIP_LENGTHS.filter((length) => letters.length >= length).length;
+  const telling = wordsOf(text.replace(TRADE_WORDS, 'shop')).letters.length;
+  const exact = openStart && telling < SHORTEST_LOOSE_PHRASE;
+  const slips = exact ? 0 : SLIP_LENGTHS.filter((length) => telling >= length).length;
   const cut = (piece: number) => Math.round((piece * letters.length) / (slips + 1));
   const pieces = Array.from({ length: slips + 1 }, (_, at) => {
     const piece = letters.slice(cut(at), cut(at + 1));

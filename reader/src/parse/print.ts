@@ -66,7 +66,7 @@ function printOfCell({ text, glyphs, left, right }: Cell): Print {
   const plain = text
     .replace(/[−–—]/g, '-')
     .replace(/\s/g, ' ')
-    .replace(/(?<!\p{L})O(?=[.,]\d)/gu, '0');
+    .replace(/(?<!\p{L})O(?=[.,]\d)|(?<=\d[.,])O(?=[\dO]\b)/gu, '0');
   return trim({ text: plain, places });
 }
 

@@ -25,11 +25,13 @@ interface Pricing {
 }
 
 const COUNT =
-  /^(?![\d.,]+%)-?(\d{1,3}(?:[.,]\d{2,3})?) ?(?:kg\s?)?(?:[x×](?=\s|\p{Lu})|X\s|uds?\.?\s)?/u;
+  /^(?![\d.,]+%)-?(\d{1,3}(?:[.,]\d{2,3})?) ?(?:kg\s?)?(?:[x×](?=\s|\p{Lu})|X\s|QTY\s|uds?\.?\s)?/u;
 /** Only a quantity is written like this at the start of a name. */
-const PLAIN_COUNT = /^\d{1,2} ?[x×X]\s(?!\d)|^\d[.,]\d{3}\s/;
+const PLAIN_COUNT = /^\d{1,2} ?(?:[x×X]|QTY)\s(?!\d)|^\d[.,]\d{3}\s/;
+const LEADING_MEASURE = /^\d[\d.,]*\s?(?:kg\s?)?[x×@]\s?[£€]?\d+[.,]\d\d\S*\s(?=.*\p{L}{3})/iu;
 const LONG_CODE = /^(?=(?:[A-Z]?\d){6})\w+\s/;
-const MISREAD_ONE = /^[^\s\d]\s|^[Il|!](?=\p{Lu})/u;
+/** No `1` is read as a wide letter. */
+const MISREAD_ONE = /^[^\s\dHMNW]\s|^[Il|!](?=\p{Lu})/u;
 const COUNT_LAST = /\s(?:x ?)?(?:(\d)8|(\d\d?)|[Il])\s?[A-D]?$/;
 const PRICE_COLUMN = /\t\D{0,2}\d+[.,]\d\d\D{0,2}$/;
 const PER_UNIT = /\/\s*(kg|l)\W*$/i;
@@ -104,12 +106,19 @@ function inlineFigures(title: Print, layout: Layout, amount: Minor): Figures {
   return { title: upTo(title, factors[0]?.start ?? column), measure: { ...measure, factors } };
 }
 
+/** Splits off a quantity and price that start a title, as in `3x 1,24 GAZPACHO`. */
+function leadingFigures(title: Print, amount: Minor): Figures | undefined {
+  const measure = measureOf(slice(title, 0, LEADING_MEASURE.exec(title.text)?.[0].length ?? 0));
+  const fit = measure && fitOf(measure, amount);
+  return fit && { title: strip(title, LEADING_MEASURE), measure, fit };
+}
+
 function figuresOf(item: Item, layout: Layout, amount: Minor): Figures {
   const title = strip(item.title, layout.lead ?? LONG_CODE);
   const { measure } = item;
   return measure
     ? { title, measure, fit: fitOf(measure, amount) }
-    : inlineFigures(title, layout, amount);
+    : (leadingFigures(title, amount) ?? inlineFigures(title, layout, amount));
 }
 
 /** Splits the quantity column, if there is one, from a title. */

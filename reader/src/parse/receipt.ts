@@ -1,6 +1,7 @@
 import { chainsOf } from '../chains';
 import type { Chain } from '../chains/types';
 import { reconcile, type Ledger } from '../reconcile';
+import { printedCount } from '../reconcile/count';
 import { realignments } from '../reconcile/realign';
 import { countryOf, type Country } from './countries';
 import { stampOf, type Stamp } from './dates';
@@ -31,7 +32,7 @@ function billOf(rows: readonly RereadRow[], chain: Chain | undefined): Bill {
   const entries = entriesOf(rows, chain?.wording);
   const layout = layoutOf(entries, chain && { wrapsNames: false, ...chain });
   // A restaurant's bill may end at its subtotal. A chain's has only been cut off there.
-  const ledger = reconcile(itemsOf(entries, layout), layout, !chain);
+  const ledger = reconcile(itemsOf(entries, layout), layout, !chain, printedCount(entries));
   return { entries, ledger, lines: linesOf(ledger, layout) };
 }
 

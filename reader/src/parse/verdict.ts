@@ -1,7 +1,8 @@
 import { valuesIn } from './amounts';
+import { GROCERS } from './kind';
 import type { Draft } from './lines';
 import { median, shareOf } from './lists';
-import { countMentions, phrases, wordsOf, type Phrase, type Words } from './phrases';
+import { countMentions, mentions, phrases, wordsOf, type Phrase, type Words } from './phrases';
 import { rightOf } from './print';
 import type { Receipt } from './receipt';
 import { is, isPlainly } from './roles';
@@ -12,12 +13,14 @@ const TILL_WORDS = phrases(`vat no, vat number, vat reg, receipt, tax invoice, c
   factura, simplificada, cif, nif, caja, atendió, atendido, por su compra, documento commerciale,
   kassenbon, mwst, carte bancaire, ticket client, siret`);
 
-/** What lists, apps and nutrition tables say. Their figures can add up as well as a receipt's. */
+/** What lists, apps, banks, recipes and nutrition tables say. Their figures can add up too. */
 const LIST_WORDS = phrases(`shopping list, grocery list, to buy, lista de la compra,
   llista de la compra, budget, presupuesto, estimated, expenses, spending, gastos, income, ingresos,
   this month, este mes, recent transactions, movimientos, sort code, settings, ajustes, dashboard,
   add to basket, add to cart, your basket, your cart, añadir, carrito, carbohydrate, saturates,
-  hidratos de carbono, valor energético`);
+  hidratos de carbono, valor energético, withdrawal, available balance, reintegro, per serving,
+  saturadas, información nutricional, typical values, glucides, payee, net worth, overview, reports,
+  salary, mortgage, nómina, sort by, ordenar por`);
 
 /** What menus, labels, leaflets and coupons say. So do the adverts at the foot of a receipt. */
 const ADVERT_WORDS = phrases(`menu, starters, mains, main courses, sides, desserts, appetizers,
@@ -25,14 +28,21 @@ const ADVERT_WORDS = phrases(`menu, starters, mains, main courses, sides, desser
   segundos, postres, raciones, para compartir, a elegir, lista de precios, alérgenos, nutrition, kcal,
   ingredients, nutricional, use by, best before, sell by, packed on, keep refrigerated,
   consumir antes, caducidad, envasado, conservar entre, peso neto, net weight, per 100g, per kg,
-  el kilo, el litro, while stocks last, offers valid, offer ends, ofertas válidas,
+  el kilo, el litro, while stocks last, offers valid, offer ends, ofertas válidas, ofertas del,
+  precios válidos, salvo error,
   fin de existencias, this coupon, this voucher, when you spend, valid until, next shop, este cupón,
-  este vale, próxima compra, compra mínima, válido hasta, válido del, canjeable`);
+  este vale, próxima compra, compra mínima, válido hasta, válido del, canjeable, validez, válido en,
+  tus cupones, presenta este, entregue en caja, valid to, valid from, when you buy, min spend,
+  minimum spend, cash value, hand to the`);
 
 type Sign = [present: unknown, worth: number];
 
 /** A quantity of one before the name, or a tax class after the amount. */
-const TILL_COLUMN = /^1\s|[.,]\d\d\s?[A-D]$/;
+const TILL_COLUMN = /^1\s|[.,]\d\d\s?(?:€|EUR)?\s?[A-DFVZ]$/;
+/** A shelf or a web shop gives the price of a kilo. A till gives it only with a weight. */
+const UNIT_PRICE =
+  /\d[.,]\d\d\s?€?\s?\/\s?(?:kg|l|litr[eo])\b|(?:au|le|per|el|1) (?:kg|kilo)\b\D{1,4}\d+[.,]\d\d/i;
+const WEIGHING = /\d[.,]\d{3}|[@x×]|kg.*kg/i;
 const ENOUGH = 4;
 const MOST_WORDS = 3;
 const CONTRARY_WORD = -1.5;
@@ -80,6 +90,24 @@ function wordsAround({ entries, lines }: Receipt): Words {
   return wordsOf(others.map(({ print }) => print.text).join(' '));
 }
 
+const said = (words: Words, list: Phrase[]) => Math.min(countMentions(words, list), MOST_WORDS);
+
+/** `settled`: the paper has a total or a payment, and so more than its looks to go by. */
+function signsAgainst(receipt: Receipt, settled: boolean): Sign[] {
+  const { page, ledger, lines, stamp } = receipt;
+  const adverts = said(wordsAround(receipt), ADVERT_WORDS) * CONTRARY_WORD;
+  const unitPrices = page.rows.filter((row) => UNIT_PRICE.test(row) && !WEIGHING.test(row));
+  return [
+    [true, said(page.words, LIST_WORDS) * CONTRARY_WORD * (stamp?.time ? 1 : 3)],
+    [!ledger.balanced || lines.length < 2, adverts],
+    // A till's coupon has the head and the stamp of a receipt.
+    [!settled && lines.length < SHORTEST_LIST, adverts],
+    [!settled, Math.min(unitPrices.length, MOST_WORDS) * CONTRARY_WORD * (stamp?.time ? 1 : 3)],
+    // A bank statement is mostly money going out.
+    [!ledger.balanced && shareOf(lines, ({ amount }) => amount < 0) >= 0.5, -3],
+  ];
+}
+
 /**
  * Weighs what only a receipt has against what only other papers say. A photo can lack its head,
  * its foot or both, so that no one sign is needed.
@@ -87,36 +115,37 @@ function wordsAround({ entries, lines }: Receipt): Words {
 export function isReceipt(receipt: Receipt): boolean {
   const { page, entries, ledger, lines, chain, stamp } = receipt;
   const paid = entries.some((entry) => entry.amount && isPlainly(entry, 'tender', 'change'));
-  if (ledger.balanced && paid) return true;
+  const listLike = said(page.words, LIST_WORDS) > 1 && !stamp?.time && !chain;
+  if (ledger.balanced && paid && !listLike) return true;
 
   const closed = entries.some((entry) => isPlainly(entry, 'due', 'total'));
-  if (lines.length === 0 && !ledger.total && !closed) return false;
+  // A card slip alone says what was paid, but not for what.
+  if (lines.length === 0 && !closed && !(chain && ledger.total)) return false;
   const columns = entries.some((entry) => is(entry, 'columns'));
   const totalled = ledger.total?.item.role !== undefined;
-  const said = (list: Phrase[], words = page.words) =>
-    Math.min(countMentions(words, list), MOST_WORDS);
-  const tillWords = said(TILL_WORDS);
-  const headed = stamp?.time ?? (columns || (chain && tillWords > 0));
+  const settled = closed || totalled || paid;
+  if (!settled && !lines.some(isTidy) && lines.length < SHORTEST_LIST) return false;
+
+  const tillWords = said(page.words, TILL_WORDS);
+  const shop = chain !== undefined || mentions(page.head, GROCERS);
+  const headed = stamp?.time ?? (columns || (shop && tillWords > 0));
   const signs: Sign[] = [
     [ledger.balanced, 2],
     [totalled || closed, 1],
     [totalled, 1],
     [totalled && lines.length > 0, 1],
     [paid && (closed || lines.length > 0), 2],
-    [chain, 1.5],
+    [shop, chain ? 1.5 : 1],
     [stamp, stamp?.time ? 2 : 0.5],
     [columns, 1],
-    ...(isTillList(lines, headed ? SHORTEST_HEADED_LIST : SHORTEST_LIST - Number(!!chain))
+    ...(isTillList(
+      lines,
+      headed ? SHORTEST_HEADED_LIST : SHORTEST_LIST - Number(shop || tillWords > 0),
+    )
       ? signsOfList(lines)
       : []),
     [true, tillWords],
-    [true, said(LIST_WORDS) * CONTRARY_WORD * (stamp?.time ? 1 : 3)],
-    [
-      !ledger.balanced || lines.length < 2,
-      said(ADVERT_WORDS, wordsAround(receipt)) * CONTRARY_WORD,
-    ],
-    // A bank statement is mostly money going out.
-    [!ledger.balanced && shareOf(lines, ({ amount }) => amount < 0) >= 0.5, -3],
+    ...signsAgainst(receipt, settled),
   ];
   return signs.reduce((sum, [present, worth]) => sum + (present ? worth : 0), 0) >= ENOUGH;
 }

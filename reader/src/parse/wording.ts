@@ -10,7 +10,8 @@ export const WORDING = {
     *total a cobrar*, a cobrar, importe total, import total, total compra*, total iva incl*,
     total con iva, total amb iva, total impuestos incl*, total imp incl*, total ticket,
     total tiquet, totale complessivo*, *reste a payer, *net a payer, *total a payer, a payer,
-    total ttc, tot ttc, montant ttc, montant reel, zu zahlen*, gesamtbetrag, te betalen`,
+    total ttc, tot ttc, montant ttc, montant reel, montant du, zu zahlen*, gesamtbetrag,
+    te betalen, att betala`,
   total: `total*, *total, *total incl*, *total incl gst, *total inc vat, *total incl vat,
     total amount, total importe, total venta*, tot, tl, *bal, balance, summe*, gesamt*, totaal*,
     totale*, guztira*, montant`,
@@ -23,13 +24,13 @@ export const WORDING = {
     *total discount*, discounts, multibuy savings, offers, total promo*, total dto*, total desc*,
     desc total*, *total ahorr*, ahorro total*, *has ahorrado*, *total ventajas*, total ofertas*,
     total estalvi*, descuentos, descomptes, ofertas, ofertes*, promociones, promocions,
-    total remise*, uw voordeel`,
+    total remise*, total poupanca*, uw voordeel`,
   /** A saving on one or a few products. */
   discount: `*saving*, save, *discount*, disc, *offer*, *promotion*, *promo*, *multibuy*,
     *meal deal*, *mix & match*, buy any*, *off, off*, *price cut*, *member price*,
     *clubcard price*, *dto*, desc, dcto*, *descuento*, *descompte*, *oferta*, *promocio*, *rebaja*,
     *cupon*, sconto*, *rabatt*, *nachlass*, preisvorteil*, *remise*, *reduction immediate*,
-    *korting*, *desconto*`,
+    *korting*, *desconto*, poupanca*`,
   /** A saving on the whole basket. */
   basket: `*staff disc*, *colleague disc*, *partner discount*, *employee disc*, *student disc*,
     *descuento empleado*, *dto empleado*, dto cheque*, dto vale*, vale descuento*, bon immediat*`,
@@ -42,10 +43,11 @@ export const WORDING = {
   /** Included in the prices in Europe, and often added to them elsewhere. */
   tax: `vat*, *vat, tax*, *tax, *gst*, hst*, pst*, qst*, *tps, *tvq, total tax*, tax total,
     total vat, vat total, *iva*, total iva, igic*, impuesto*, total impuestos, cuota*,
-    total cuota*, *mwst*, *tva*, *btw*`,
+    total cuota*, *mwst*, *tva*, *btw*, ptu*, vat included, iva incluido, iva inclos`,
   taxTable: `*vat summary*, *tax summary*, *group summary*, vat rate*, rate net*, net, net amount,
     total includes*, base, bases, bases tipo*, *base imp*, total base*, *base cuota*, *base quota*,
-    *tipo base*, tipo iva*, desglose*, desglossament*, di cui iva, *netto*, umsatz`,
+    *tipo base*, tipo iva*, desglose*, desglossament*, di cui iva, *netto*, umsatz,
+    sprzedaz opod*, suma ptu`,
   tender: `cash, cashless, cash tend*, cash paid, cash payment, card, card sale*, card payment*,
     card tend*, tender*, *tendered*, paid*, amount, amount paid, total paid, payment*,
     total payment*, visa*, *visa, *visa debit*, *mastercard*, maestro, amex*, american express*,
@@ -58,7 +60,7 @@ export const WORDING = {
   change: `change, cg, change due, your change, cash back, cambio*, su cambio, canvi*, devolucion,
     devolucio, a devolver, ruckgeld*, zuruck*, rendu*, resto, wisselgeld, troco`,
   count: `items, item, *items sold*, *sold items*, *number of items*, no of items, item count,
-    total items*, total qty*, articulos, articles, *total articulos*, *total de articulos*,
+    total item, total items*, total qty*, total art, articulos, articles, *total articulos*, *total de articulos*,
     *total art vendidos*, num articulos, numero de articulos`,
   /** Never a line, whatever figure it holds. */
   note: `think cashier*, *cashier confirmed*, think, challenge, age check*, age verif*,
@@ -80,7 +82,8 @@ export const WORDING = {
     omschrijving*, designation*`,
   department: `pescado, peix, pescaderia, peixateria, carniceria, carnisseria, charcuteria,
     fruteria, panaderia, frescos, alimentacion, bebidas, congelados, drogueria, perfumeria, bazar,
-    grocery, produce, chilled, frozen, bakery, dairy, household, drinks, food`,
+    grocery, produce, chilled, frozen, bakery, dairy, household, drink, drinks, beverages, food,
+    food total, drinks total, total food, total drinks, wet sales, dry sales, comida`,
 };
 
 export type Role = keyof typeof WORDING;

@@ -4,6 +4,7 @@ import { MISMATCH_TOLERANCE } from '@capazo/core/receipts';
 import type { Item } from '../parse/items';
 import type { Layout } from '../parse/layout';
 import { best } from '../parse/lists';
+import { countIn } from './count';
 import { changeOf, optionsOf, type Option } from './options';
 import { claimsOf, LONGEST_TALLY, type Claim } from './totals';
 
@@ -85,10 +86,10 @@ function pathTo({ value: total, item }: Claim, paths: readonly Path[]): Path | u
   return path.cost <= BUDGET && path.rival - path.cost >= CLEAR_MARGIN ? path : undefined;
 }
 
-function optionsAlong(path: Path | undefined): Option[] {
+function postingsAlong(path: Path | undefined, items: readonly Item[]): Posting[] {
   const options: Option[] = [];
-  for (let step = path?.step; step; step = step.previous.step) options.push(step.option);
-  return options.reverse();
+  for (let step = path?.step; step; step = step.previous.step) options.unshift(step.option);
+  return items.flatMap((item, at) => (options[at] ? { ...options[at], item } : []));
 }
 
 /**
@@ -99,13 +100,20 @@ export function reconcile(
   items: readonly Item[],
   layout: Layout,
   subtotalMayStand: boolean,
+  itemsSold = 0,
 ): Ledger {
   const stages: Path[][] = [[{ sum: 0, cost: 0, products: 0, signature: 0, rival: Infinity }]];
   for (const options of optionsOf(items, layout))
     stages.push(advance(stages.at(-1) ?? [], options));
 
+  // Where the till counted more items than were read, a repair only hides the loss of a row.
+  const hidesLoss = (path: Path) =>
+    path.cost > 0 && countIn(postingsAlong(path, items), layout) < itemsSold;
   const outcomes = claimsOf(items, subtotalMayStand)
-    .map((total) => ({ total, path: pathTo(total, stages[total.end] ?? []) }))
+    .map((total) => {
+      const path = pathTo(total, stages[total.end] ?? []);
+      return { total, path: path && !hidesLoss(path) ? path : undefined };
+    })
     .filter(({ total, path }) => path ?? total.stated);
   const { total, path } =
     best(
@@ -113,12 +121,12 @@ export function reconcile(
       (one) => -one.total.cost - Math.min(one.path?.cost ?? Infinity, UNBALANCED_COST),
     ) ?? {};
 
-  const options = optionsAlong(path ?? stages[total?.end ?? items.length]?.[0]);
+  const postings = postingsAlong(path ?? stages[total?.end ?? items.length]?.[0], items);
   return {
-    postings: items.flatMap((item, at) => (options[at] ? { ...options[at], item } : [])),
+    postings,
     total,
-    footer: items.slice(options.length, options.length + LONGEST_TALLY),
-    balanced: total !== undefined && sumOf(options, changeOf) === total.value,
+    footer: items.slice(postings.length, postings.length + LONGEST_TALLY),
+    balanced: total !== undefined && sumOf(postings, changeOf) === total.value,
     cost: path?.cost ?? 0,
   };
 }

@@ -10,5 +10,8 @@ export const consum: Chain = {
   ownBrand: /CONSUM(?![A-Z])/,
   quantityColumn: 'before',
   pricesMultiples: true,
-  wording: { basket: 'descuento mensual*, dto mis fav*', note: 'socio cliente*' },
+  wording: {
+    basket: 'descuento mensual*, dto mis fav*',
+    note: 'socio cliente*, acumula al cheque*',
+  },
 };

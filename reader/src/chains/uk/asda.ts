@@ -8,6 +8,7 @@ export const asda: Chain = {
   proofs: 'asda stores ltd, asda.com, tellasda, 362 0127 92',
   hints: `save money live better, saving you money every day, asda rewards, total eps,
     mnfctrs coupon`,
+  ownBrand: /\d{12}\s£\d+\.\d\d[DV]$/,
   wording: {
     discount: 'mnfctrs coupon',
     basket: 'asda rewards*',
