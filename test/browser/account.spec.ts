@@ -107,7 +107,7 @@ test('acceptance 11: the export is a zip with JSON, CSV and both images', async 
   ]);
 
   const zip = await JSZip.loadAsync(fs.readFileSync(await download.path()));
-  const receipts = JSON.parse(await zip.file(/receipts\.json$/)[0].async('string'));
+  const { receipts } = JSON.parse(await zip.file('capazo.json').async('string'));
   expect(receipts).toMatchObject([{ state: 'confirmed' }, { state: 'confirmed' }]);
   expect(await zip.file(/receipts\.csv$/)[0].async('string')).toContain('Tesco');
   expect(zip.file(/\.jpg$/)).toHaveLength(2);
