@@ -36,14 +36,14 @@ const FORMS = [
   // 00012305/03/2024, where a document number crowds the day
   String.raw`(?<day>\d\d)/(?<month>\d\d)/(?<year>20\d\d)`,
   // 5MAR2024, 05/mar/24 and 5 de marzo de 2024
-  String.raw`${DAY}${ORDINAL}(?: de)?[\s/.-]*(?<month>(?:[\p{L}0]|5(?=E))[\p{L}0][\p{L}18]\p{L}{0,7}?)[\s/.,'-]*(?:de )?${YEAR}${END}`,
+  String.raw`${DAY}${ORDINAL}(?: de)?[\s/.-]*(?<month>(?:[\p{L}0]|5(?=E))[\p{L}0][\p{L}018]\p{L}{0,7}?)[\s/.,'-]*(?:de )?${YEAR}${END}`,
   // March 5, 2024
   String.raw`(?<month>\p{L}{3,9})\.? ?${DAY}${ORDINAL}(?:, ?| |')${YEAR}${END}`,
   // 05 03 2024, which only the time after it shows to be a date
-  String.raw`(?<day>\d\d)[\s-](?<month>\d\d)[\s-](?<year>20\d\d)(?=\s?\d\d?:)`,
+  String.raw`(?<day>\d\d)(?=\d{0,2}[\s-])[\s-]?(?<month>\d\d)[\s-]?(?<year>20\d\d)(?=\s?\d\d?:)`,
 ].map((form) => new RegExp(form, 'giu'));
 
-const HALF = String.raw`\s?([ap]\.?m\b)?`;
+const HALF = String.raw`[\s.]?([ap]\.?m\b)?`;
 const TIME = new RegExp(
   String.raw`(?<!\d:?)(\d\d?) ?: ?([0-5]\d)(?: ?[:.] ?\d\d)?(?!\d)${HALF}`,
   'i',
@@ -57,11 +57,16 @@ const TIME_WITH_SECONDS = new RegExp(
 const SMUDGED_TIME = /^\W*(\d\d) ?[:;.h-] ?([0-5]\d)(?![/-]\d)/i;
 const TIME_WORD = /time|hora|heure|zeit/i;
 
-/** Puts back the digits that were read as letters. */
+/** The slashed zero of a long year, read as another digit. */
+const MISREAD_CENTURY = /(?<=\d[/.-]\d\d[/.-]|\d[A-Z]{3})2[689](?=[012]\d(?:\s|$))/g;
+
+/** Puts back the digits that can only have been misread. */
 const withDigits = (text: string) =>
-  text.replace(/(?<!\p{L})[OoIl](?=[/.:-]?\d)|(?<=\d[/.:-]\d)[OoIl](?!\p{L})/gu, (letter) =>
-    /o/i.test(letter) ? '0' : '1',
-  );
+  text
+    .replace(MISREAD_CENTURY, '20')
+    .replace(/(?<!\p{L})[OoIl](?=[/.:-]?\d)|(?<=\d[/.:-]\d)[OoIl](?!\p{L})/gu, (letter) =>
+      /o/i.test(letter) ? '0' : '1',
+    );
 
 const pad = (part: number | string) => String(part).padStart(2, '0');
 

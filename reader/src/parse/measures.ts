@@ -48,6 +48,8 @@ const UNIT_PATTERNS: [Unit, RegExp][] = [
   ['each', /(?<!\p{L})lbs?\b/iu],
   ['l', /(?<!\p{L})(?:l|lt|ltrs?|litr[eo]s?)(?![\p{L}\d.,])/iu],
 ];
+/** The price printed on a pack is part of its name. */
+const PRICE_MARK = /\bPMP? ?£?$/i;
 const MOST_FACTORS = 3;
 const MOST_PIECES = 99;
 const GLUED_COST = 1;
@@ -94,7 +96,9 @@ function factorOf(print: Print, start: number, explicit: boolean): Factor {
 /** The figures at the end of some print, after its last word. */
 export function measureOf(print: Print): Measure | undefined {
   const numbers = [...print.text.matchAll(NUMBER)]
-    .filter(([number]) => number !== '0')
+    .filter(
+      ({ 0: number, index }) => number !== '0' && !PRICE_MARK.test(print.text.slice(0, index)),
+    )
     .slice(-MOST_FACTORS)
     .filter(({ index }) => isNameless(print.text.slice(index)))
     .filter((match) => !/^ ?%/.test(print.text.slice(match.index + match[0].length)));

@@ -1,4 +1,5 @@
 import { valuesIn } from './amounts';
+import { datesIn } from './date-forms';
 import { GROCERS } from './kind';
 import type { Draft } from './lines';
 import { median, shareOf } from './lists';
@@ -20,7 +21,7 @@ const LIST_WORDS = phrases(`shopping list, grocery list, to buy, lista de la com
   add to basket, add to cart, your basket, your cart, añadir, carrito, carbohydrate, saturates,
   hidratos de carbono, valor energético, withdrawal, available balance, reintegro, per serving,
   saturadas, información nutricional, typical values, glucides, payee, net worth, overview, reports,
-  salary, mortgage, nómina, sort by, ordenar por`);
+  salary, mortgage, nómina, settle up, you owe, you are owed, sort by, ordenar por`);
 
 /** What menus, labels, leaflets and coupons say. So do the adverts at the foot of a receipt. */
 const ADVERT_WORDS = phrases(`menu, starters, mains, main courses, sides, desserts, appetizers,
@@ -41,7 +42,7 @@ type Sign = [present: unknown, worth: number];
 const TILL_COLUMN = /^1\s|[.,]\d\d\s?(?:€|EUR)?\s?[A-DFVZ]$/;
 /** A shelf or a web shop gives the price of a kilo. A till gives it only with a weight. */
 const UNIT_PRICE =
-  /\d[.,]\d\d\s?€?\s?\/\s?(?:kg|l|litr[eo])\b|(?:au|le|per|el|1) (?:kg|kilo)\b\D{1,4}\d+[.,]\d\d/i;
+  /\d[.,]\d\d\s?€?\s?\/\s?(?:kg|[l1]|litr[eo])\b|(?:au|le|per|el|1) (?:kg|kilo)\b\D{1,4}\d+[.,]\d\d/i;
 const WEIGHING = /\d[.,]\d{3}|[@x×]|kg.*kg/i;
 const ENOUGH = 4;
 const MOST_WORDS = 3;
@@ -90,6 +91,8 @@ function wordsAround({ entries, lines }: Receipt): Words {
   return wordsOf(others.map(({ print }) => print.text).join(' '));
 }
 
+const isDated = ({ item }: Draft) => datesIn(item.entry.print.text, true).length > 0;
+
 const said = (words: Words, list: Phrase[]) => Math.min(countMentions(words, list), MOST_WORDS);
 
 /** `settled`: the paper has a total or a payment, and so more than its looks to go by. */
@@ -103,7 +106,10 @@ function signsAgainst(receipt: Receipt, settled: boolean): Sign[] {
     // A till's coupon has the head and the stamp of a receipt.
     [!settled && lines.length < SHORTEST_LIST, adverts],
     [!settled, Math.min(unitPrices.length, MOST_WORDS) * CONTRARY_WORD * (stamp?.time ? 1 : 3)],
-    // A bank statement is mostly money going out.
+    // A leaflet's prices all end in 9.
+    [!settled && !stamp?.time && lines.every(({ amount }) => amount % 10 === 9), CONTRARY_WORD],
+    // A bank statement dates every row, and is mostly money going out.
+    [lines.length > 1 && shareOf(lines, isDated) > 0.5, -8],
     [!ledger.balanced && shareOf(lines, ({ amount }) => amount < 0) >= 0.5, -3],
   ];
 }

@@ -25,6 +25,13 @@ describe('reconciling', () => {
     expect(doubted(result)).toEqual(['SUET', 'KALE']);
   });
 
+  it('makes no repair where the till counted more items than were read', async () => {
+    const counting = (items) =>
+      readPhotos(shop('SUET|1.[38]0', 'KALE|0.95', 'TOTAL|2.75', `ITEMS SOLD ${items}`));
+    expect(linesOn(await counting(2))).toEqual(['SUET: 1.8', 'KALE: 0.95']);
+    expect(linesOn(await counting(3))).toEqual(['SUET: 1.3', 'KALE: 0.95']);
+  });
+
   it('never drops a clear product, or takes a subtotal, to make the sum fit', async () => {
     const result = await readPhotos(shop('SUET|1.00', 'KALE|1.00', 'SUBTOTAL|2.00', 'TOTAL|1.00'));
     expect(result.total).toBe(1);

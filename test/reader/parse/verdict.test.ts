@@ -69,6 +69,46 @@ const NOT_RECEIPTS = {
     Importe|4,20 €
     Válido hasta 31/12/2025
     Presenta este cupón en tu próxima compra`,
+  'a coupon with the head and stamp of a receipt': `
+    Carrefour
+    CIF A-28425270
+    2,50 €
+    en SUAVIZANTES
+    Entregue en caja con su tarjeta
+    12/05/25 10:11:12`,
+  'a shelf of labels with unit prices': `
+    COMPOTE POMME|1,27 €
+    3,18 €/kg
+    COMPOTE POIRE|1,53 €
+    3,83 €/kg
+    COMPOTE FRAISE|1,62 €
+    4,05 €/kg
+    COMPOTE COING|1,84 €`,
+  'a poster of offers': `
+    ALDI
+    SWEDE|£0.29
+    QUINCE|£0.49
+    DAMSONS|£0.59
+    KOHLRABI|£0.69`,
+  'a card slip alone': `
+    FRUTERIA LOLA
+    AID: A0000000041010
+    CONTACTLESS
+    12/03/2024 10:31
+    VENTA|12,40 EUR`,
+  'a ledger that adds up': `
+    Description     Date|Amount
+    Market     03/03/2021|54,12
+    Coffee     03/03/2021|3,20
+    Power      01/03/2021|61,33
+    Total|118,65`,
+  'a budget app with cash and card': `
+    Groceries|182.23
+    Transport|40.02
+    Total|222.25
+    Cash|22.25
+    Card|200.00
+    Overview  Reports`,
   "a bank's app": `
     9:41
     Balance|£412.08
@@ -85,6 +125,12 @@ const POOR_RECEIPTS = {
     02/02/2025 12:00
     1 LENTEJA PARDINA|1,85
     1 LAUREL|0,75`,
+  "a grocer's head and three products": `
+    SUPERMERCADO LA VEGA
+    CIF B00000000
+    Lenteja pardina|1,85 A
+    Laurel|0,75 B
+    Sémola|1,10 A`,
   'the middle alone': `
     RED CABBAGE|0.72
     RICE PUDDING|0.45
