@@ -50,9 +50,12 @@ async function readReceipt(pass: Pass, formats: Format[]): Promise<Extraction> {
   return addsUp(second) || !first.isReceipt ? second : first;
 }
 
-/** Starts the worker threads, and resolves once their models are loaded. */
-export async function createReader(): Promise<Reader> {
-  const pool = await createPool(await prepareModels());
+/**
+ * Starts the worker threads, and resolves once their models are loaded. With `lowPriority` they
+ * give way to other threads, such as one that answers requests.
+ */
+export async function createReader({ lowPriority = false } = {}): Promise<Reader> {
+  const pool = await createPool({ models: await prepareModels(), lowPriority });
   const [inTurn, lendTo] = [pLimit(RECEIPTS_AT_ONCE), createShelf()];
   return {
     async read(files) {

@@ -54,7 +54,7 @@ async function openContext(settings: Settings, parts: Parts, defer: Defer): Prom
   const db = openDatabase(folder.database);
   defer(() => db.close());
   const signer = createSigner(await loadSecret(folder), now);
-  const reader = parts.reader ?? (await createReader());
+  const reader = parts.reader ?? (await createReader({ lowPriority: true }));
   if (!parts.reader) defer(() => reader.close());
   const images = new ImageStore(folder, reader, logger);
   defer(() => images.close());

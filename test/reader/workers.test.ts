@@ -10,7 +10,7 @@ const FAULTY = new URL('./support/faulty-worker.mjs', import.meta.url);
 const PATIENCE_MS = 5000;
 
 it.each(['crash', 'hang'])('replaces workers that %s', async (fault) => {
-  const pool = await createPool({}, FAULTY, PATIENCE_MS);
+  const pool = await createPool({ entry: FAULTY, stuckAfterMs: PATIENCE_MS });
   onTestFinished(() => pool.close());
   const onEach = (task) => Array.from({ length: pool.size }, () => pool.run(task));
 

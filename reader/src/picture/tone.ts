@@ -15,40 +15,60 @@ export function shadesAt(pixels: Float32Array, ...shares: number[]): number[] {
   });
 }
 
-/** The shade of the paper under each pixel: the lightest in each block, blended between blocks. */
-function paperUnder({ pixels, width, height }: Patch, block: number): Float32Array {
-  const [columns, rows] = [Math.ceil(width / block), Math.ceil(height / block)];
-  const [perColumn, perRow] = [columns / width, rows / height];
-  const lightest = new Float32Array(columns * (rows + 1) + 1);
+const BLOCK = 5;
+
+/** The lightest shade in each block of pixels. */
+function lightestByBlock({ pixels, width, height }: Patch): Patch {
+  const [columns, rows] = [Math.ceil(width / BLOCK), Math.ceil(height / BLOCK)];
+  const lightest = new Float32Array(columns * rows);
   for (let y = 0, at = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, at++) {
-      const cell = ((y * perRow) | 0) * columns + ((x * perColumn) | 0);
+    for (let x = 0, first = ((y / BLOCK) | 0) * columns; x < width; x++, at++) {
+      const cell = first + ((x / BLOCK) | 0);
       const shade = pixels[at] ?? 0;
       if (shade > (lightest[cell] ?? 0)) lightest[cell] = shade;
     }
   }
-  const paper = new Float32Array(pixels.length);
-  const line = new Float32Array(columns + 1);
-  for (let y = 0, at = 0; y < height; y++) {
-    const row = clamp((y + 0.5) * perRow - 0.5, 0, rows - 1);
-    for (let column = 0, cell = (row | 0) * columns; column < columns; column++, cell++) {
-      line[column] = blend(lightest[cell], lightest[cell + columns], row);
-    }
-    for (let x = 0; x < width; x++) {
-      const column = clamp((x + 0.5) * perColumn - 0.5, 0, columns - 1);
+  return { pixels: lightest, width: columns, height: rows };
+}
+
+/** Gives each pixel the pick of the nine around it. */
+function spread(patch: Patch, pick: (...shades: number[]) => number): Patch {
+  const { pixels, width } = patch;
+  const across = pixels.map((shade, at) => {
+    const [before, after] = [at % width > 0 ? at - 1 : at, (at + 1) % width > 0 ? at + 1 : at];
+    return pick(pixels[before] ?? shade, shade, pixels[after] ?? shade);
+  });
+  const down = across.map((shade, at) =>
+    pick(across[at - width] ?? shade, shade, across[at + width] ?? shade),
+  );
+  return { ...patch, pixels: down };
+}
+
+/**
+ * The shade of the paper under each pixel, by a morphological closing: it fills in strokes up to
+ * three blocks thick, and leaves the edge of a shadow where it is.
+ */
+function paperUnder(patch: Patch): Float32Array {
+  const { pixels, width, height } = spread(spread(lightestByBlock(patch), Math.max), Math.min);
+  const paper = new Float32Array(patch.pixels.length);
+  const line = new Float32Array(width + 1);
+  for (let y = 0, at = 0; y < patch.height; y++) {
+    const row = clamp((y + 0.5) / BLOCK - 0.5, 0, height - 1);
+    const [upper, lower] = [Math.floor(row) * width, Math.ceil(row) * width];
+    for (let x = 0; x < width; x++) line[x] = blend(pixels[upper + x], pixels[lower + x], row);
+    for (let x = 0; x < patch.width; x++) {
+      const column = clamp((x + 0.5) / BLOCK - 0.5, 0, width - 1);
       paper[at++] = blend(line[column | 0], line[(column | 0) + 1], column);
     }
   }
   return paper;
 }
 
-const ERASING_BLOCK = 12;
-
 /** Wipes out marks that are only a little darker than the paper, like print on its other side. */
 export function eraseFainterThan(patch: Patch, contrast: number): void {
   if (contrast === 0) return;
   const { pixels } = patch;
-  const paper = paperUnder(patch, ERASING_BLOCK);
+  const paper = paperUnder(patch);
   for (let at = 0; at < pixels.length; at++) {
     pixels[at] = Math.min(pixels[at] ?? 0, (paper[at] ?? 0) * (1 - contrast));
   }
@@ -57,7 +77,7 @@ export function eraseFainterThan(patch: Patch, contrast: number): void {
 /** Makes the paper along one line of print equally white. */
 export function liftShadows(line: Patch): void {
   const { pixels } = line;
-  const paper = paperUnder(line, line.height);
+  const paper = paperUnder(line);
   for (let at = 0; at < pixels.length; at++) {
     pixels[at] = Math.min((WHITE * (pixels[at] ?? 0)) / ((paper[at] ?? 0) + 1), WHITE);
   }

@@ -51,15 +51,19 @@ function edgesOf(crop: Patch): [number, number] {
   ];
 }
 
+const PALE = 0.9;
+
 /** Compares the shades within a line with the ground just above and below it. */
 function toneOf({ pixels, width }: Patch, top: number, bottom: number) {
   const rows = (from: number, to: number) =>
     pixels.subarray(Math.max(0, Math.floor(from)) * width, Math.ceil(to) * width);
-  const [dark = 0, light = 0] = shadesAt(rows(top, bottom), 0.03, 0.97);
-  const [above = 0] = shadesAt(rows(top - 2, top), 0.5);
-  const [below = 0] = shadesAt(rows(bottom, bottom + 2), 0.5);
+  const [dark = 0, pale = 0, light = 0] = shadesAt(rows(top, bottom), 0.03, PALE, 0.97);
+  const [above = 0, paleAbove = 0] = shadesAt(rows(top - 2, top), 0.5, PALE);
+  const [below = 0, paleBelow = 0] = shadesAt(rows(bottom, bottom + 2), 0.5, PALE);
   const ground = Math.max(above, below);
-  const inverse = light - ground > 2 * (ground - dark);
+  // Where a line leaves a shadow it is lighter than its ground too, but so is the paper beside it.
+  const inverse =
+    light - ground > 2 * (ground - dark) && pale - Math.min(paleAbove, paleBelow) > ground - dark;
   const [darker, lighter] = inverse ? [ground, light] : [dark, ground];
   return { inverse, contrast: (lighter - darker) / Math.max(lighter, 1) };
 }

@@ -19,6 +19,8 @@ export interface Pool {
 
 /** Each holds its own copy of the models, and one photo has too little work for more. */
 const MOST_WORKERS = 4;
+/** Only Linux keeps a niceness for each thread. */
+const NICENESS = process.platform === 'linux' ? 10 : 0;
 const ASIDE_IDLE_MS = 3000;
 const STUCK_AFTER_MS = 60_000;
 /** The time allowed is counted in several checks, so that waking from sleep uses up only one. */
@@ -47,15 +49,19 @@ function waitUntilIdle(busy: Int32Array): void {
   }
 }
 
+interface Options {
+  models: Models;
+  lowPriority?: boolean;
+  entry?: URL;
+  stuckAfterMs?: number;
+}
+
 /** Starts the worker threads, and resolves once each has its models loaded. */
-export async function createPool(
-  models: Models,
-  entry = ENTRY,
-  stuckAfterMs = STUCK_AFTER_MS,
-): Promise<Pool> {
+export async function createPool(options: Options): Promise<Pool> {
+  const { models, lowPriority, entry = ENTRY, stuckAfterMs = STUCK_AFTER_MS } = options;
   const size = Math.min(availableParallelism(), MOST_WORKERS);
-  const thread = { filename: entry.href, execArgv: [], workerData: models };
-  const steady = new Piscina({ ...thread, minThreads: size, maxThreads: size });
+  const thread = { filename: entry.href, execArgv: [], niceIncrement: lowPriority ? NICENESS : 0 };
+  const steady = new Piscina({ ...thread, minThreads: size, maxThreads: size, workerData: models });
   const aside = new Piscina({
     ...thread,
     minThreads: 0,

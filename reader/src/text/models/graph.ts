@@ -75,11 +75,12 @@ export class Graph {
     return line;
   }
 
+  /** A constant input of a node. Changing its values changes the network. */
   weights(node: Node, input: number): Weights {
     const tensor = this.#constants.get(node.input[input] ?? '');
     if (!tensor) throw new Error(`Input ${input} of ${node.name} is not constant.`);
-    const bytes = new Uint8Array(tensor.rawData);
-    return { values: new Float32Array(bytes.buffer), shape: tensor.dims.map(Number) };
+    if (tensor.rawData.byteOffset > 0) tensor.rawData = new Uint8Array(tensor.rawData);
+    return { values: new Float32Array(tensor.rawData.buffer), shape: tensor.dims.map(Number) };
   }
 
   /** The single number that a node adds or multiplies by, if that is what it does. */

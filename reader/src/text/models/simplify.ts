@@ -13,8 +13,8 @@ function rewrite(
   input: number,
   change: (value: number, index: number) => number,
 ): void {
-  const { values, shape } = graph.weights(node, input);
-  node.input[input] = graph.constant({ values: values.map(change), shape });
+  const { values } = graph.weights(node, input);
+  for (let at = 0; at < values.length; at++) values[at] = change(values[at] ?? 0, at);
 }
 
 const tabulate = (shape: number[], at: (index: number) => number | undefined): Weights => ({
@@ -72,8 +72,8 @@ function foldBeforeConvolutions(graph: Graph): void {
     if (side === 1) {
       const rowSum = (row: number) =>
         values.subarray(row * inputs, (row + 1) * inputs).reduce((a, b) => a + b);
-      rewrite(graph, conv, KERNEL, (weight) => weight * scale);
       rewrite(graph, conv, BIAS, (bias, row) => bias + shift * rowSum(row));
+      rewrite(graph, conv, KERNEL, (weight) => weight * scale);
       conv.input[0] = x ?? '';
       graph.replace([multiply, add, conv], [conv]);
     } else {
