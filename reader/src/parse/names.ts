@@ -3,13 +3,13 @@ import { LIMITS } from '@capazo/core/entities';
 import type { Layout } from './layout';
 import { meanConfidence, pitchOf, slice, strip, type Print } from './print';
 
-const TAX_RATE = /\t\d\d?(?:[.,]\d\d?)? ?%$|\s\d\d?[.,]\d\d0? ?%$/;
+const TAX_RATE = /\t(?:IVA ?)?\d\d?(?:[.,]\d\d?)? ?%$|\s\d\d?[.,]\d\d0? ?%$/;
 /** Small shops' tills print a column for a discount even where there is none. */
 const NO_DISCOUNT = /(?<=\d[.,]\d\d)\s0(?:[.,]00?)?$/;
 /** A lone character far from the name is a tax flag or a speck. */
 const LONE_MARK = /\t[^\s\d]$|\t\W+$/;
 const PRODUCT_CODE =
-  /(?<=\p{L}.*?)\s*(?<!\d)(?:[\dO]?\d{7,}|00[\dOlI]{5}|\d[\d ]{11,})(?: \d{1,4})? ?(?:[A-Z]{1,2}|[A-Z]{2} ?\d{4})?$/u;
+  /(?<=\p{L}.*?)\s*(?<!\d)(?:[\dO]?\d{7,}|\d[\dO]{11,}|00[\dOlI]{5}|\d[\d ]{11,})(?: \d{1,4})? ?(?:[A-Z]{1,2}|[A-Z]{2} ?\d{4})?$/u;
 const ORNAMENTS = /^(?:[*#>.,:;_|=~"\s]|-(?!\/)|x(?=[A-Z\d]{2})|[xX]\t)+|[*#<:;_|=~£€$@(\s-]+$/g;
 /** Print from the back of the paper, and dirt, are read with less confidence than this. */
 const LEGIBLE = 0.75;

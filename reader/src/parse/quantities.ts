@@ -55,7 +55,8 @@ function leadingCount(title: Print, item: Item, layout: Layout, expected?: numbe
   const indent = margin === undefined ? undefined : (leftOf(title) - margin) / pitchOf(title);
   if (indent !== undefined && indent > 1.4 && !/^\d+\t/.test(title.text)) return after(0);
   if (!match) {
-    const misread = indent !== undefined && Math.abs(indent) < 1 && title.places[0]?.glyph;
+    const inColumn = indent !== undefined && Math.abs(indent) < 1;
+    const misread = inColumn && !item.plain && title.places[0]?.glyph;
     return after(misread ? (MISREAD_ONE.exec(title.text)?.[0].length ?? 0) : 0);
   }
   if (count === expected || /[.,]/.test(digits)) return after(match.length, count);

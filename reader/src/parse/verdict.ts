@@ -26,13 +26,13 @@ const LIST_WORDS = phrases(`shopping list, grocery list, to buy, lista de la com
 /** What menus, labels, leaflets and coupons say. So do the adverts at the foot of a receipt. */
 const ADVERT_WORDS = phrases(`menu, starters, mains, main courses, sides, desserts, appetizers,
   specials, served with, choice of, wine list, price list, allergens, la carta, entrantes, primeros,
-  segundos, postres, raciones, para compartir, a elegir, lista de precios, alérgenos, nutrition, kcal,
-  ingredients, nutricional, use by, best before, sell by, packed on, keep refrigerated,
+  segundos, postres, raciones, para compartir, a elegir, lista de precios, alérgenos, nutrition,
+  kcal, ingredients, nutricional, use by, best before, sell by, packed on, keep refrigerated,
   consumir antes, caducidad, envasado, conservar entre, peso neto, net weight, per 100g, per kg,
-  el kilo, el litro, while stocks last, offers valid, offer ends, ofertas válidas, ofertas del,
-  precios válidos, salvo error,
-  fin de existencias, this coupon, this voucher, when you spend, valid until, next shop, este cupón,
-  este vale, próxima compra, compra mínima, válido hasta, válido del, canjeable, validez, válido en,
+  el kilo, el litro, while stocks last, selected stores, subject to availability, offers valid,
+  offer ends, ofertas válidas, ofertas del, precios válidos, salvo error, fin de existencias,
+  this coupon, this voucher, when you spend, valid until, next shop, este cupón, este vale,
+  próxima compra, compra mínima, válido hasta, válido del, canjeable, validez, válido en,
   tus cupones, presenta este, entregue en caja, valid to, valid from, when you buy, min spend,
   minimum spend, cash value, hand to the`);
 
@@ -42,7 +42,7 @@ type Sign = [present: unknown, worth: number];
 const TILL_COLUMN = /^1\s|[.,]\d\d\s?(?:€|EUR)?\s?[A-DFVZ]$/;
 /** A shelf or a web shop gives the price of a kilo. A till gives it only with a weight. */
 const UNIT_PRICE =
-  /\d[.,]\d\d\s?€?\s?\/\s?(?:kg|[l1]|litr[eo])\b|(?:au|le|per|el|1) (?:kg|kilo)\b\D{1,4}\d+[.,]\d\d/i;
+  /\d[.,]\d\d\s?€?\s?\/\s?(?:kg|[l1]|litr[eo])\b|\b(?:(?:au|le|per|el) (?:kg|kilo)\b|1 kg ?[:=])\D{1,4}\d+[.,]\d\d/i;
 const WEIGHING = /\d[.,]\d{3}|[@x×]|kg.*kg/i;
 const ENOUGH = 4;
 const MOST_WORDS = 3;

@@ -83,7 +83,7 @@ export const WORDING = {
   department: `pescado, peix, pescaderia, peixateria, carniceria, carnisseria, charcuteria,
     fruteria, panaderia, frescos, alimentacion, bebidas, congelados, drogueria, perfumeria, bazar,
     grocery, produce, chilled, frozen, bakery, dairy, household, drink, drinks, beverages, food,
-    food total, drinks total, total food, total drinks, wet sales, dry sales, comida`,
+    food total, drinks total, total food, total drinks, wet, dry, wet sales, dry sales, comida`,
 };
 
 export type Role = keyof typeof WORDING;

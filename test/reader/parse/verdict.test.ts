@@ -132,7 +132,7 @@ const POOR_RECEIPTS = {
     Laurel|0,75 B
     Sémola|1,10 A`,
   'the middle alone': `
-    RED CABBAGE|0.72
+    RED CABBAGE 1 KG|0.72
     RICE PUDDING|0.45
     RICE PUDDING|0.45
     PEARL BARLEY|0.68
