@@ -1,6 +1,7 @@
 import type { Receipt } from '@capazo/core/entities';
 import {
   groupByMonth,
+  isCounted,
   totalOfHits,
   totalOfMatches,
   type Hit,
@@ -40,15 +41,14 @@ function MonthHeading({ month, hits, isSearch }: HitGroup & { isSearch: boolean 
       <Text variant="heading" role="heading" style={styles.month}>
         {month ? capitalize(format.day(month, 'month')) : t('history.awaiting')}
       </Text>
-      {month ? (
+      {hits.some((hit) => isCounted(hit, currency)) && (
         <Money
           color="body"
           amount={(isSearch ? totalOfMatches : totalOfHits)(hits, currency)}
           currency={currency}
         />
-      ) : (
-        <Tag tone="warning" label={String(hits.length)} />
       )}
+      {!month && <Tag tone="warning" label={String(hits.length)} />}
     </Inline>
   );
 }

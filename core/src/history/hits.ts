@@ -34,7 +34,7 @@ export function findHits(receipts: readonly Receipt[], filters: Filters, search:
 }
 
 /** Nothing is converted, so only confirmed receipts in the user's currency are added up. */
-const isCounted = ({ receipt }: Hit, currency: string) =>
+export const isCounted = ({ receipt }: Hit, currency: string): boolean =>
   isPurchase(receipt) && receipt.currency === currency;
 
 export const totalOfHits = (hits: readonly Hit[], currency: string): Minor =>
