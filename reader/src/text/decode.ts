@@ -2,23 +2,27 @@ import { greatest, sort } from 'd3-array';
 
 import type { Glyph } from '../rows/types';
 import type { Step } from './models';
-import { BLANK } from './models/alphabet';
+import { BLANK, withoutAccent } from './models/alphabet';
 import type { Letter } from './strip';
 
 const LEAST_RUNNER_UP = 0.01;
 const MOST_RUNNERS_UP = 3;
+/** A speck, or the tail of a letter in the row above, makes an accent less sure than this. */
+const LEAST_FOR_ACCENT = 0.5;
 
 const likeliest = (step: Step) => greatest(step, ([, chance]) => chance)?.[0] ?? BLANK;
 
-function glyphOf(char: string, run: Step[]): Glyph {
-  const peak = greatest(run, (step) => step.get(char)) ?? new Map<string, number>();
+function glyphOf(seen: string, run: Step[]): Glyph {
+  const peak = greatest(run, (step) => step.get(seen)) ?? new Map<string, number>();
+  const confidence = peak.get(seen) ?? 0;
+  const char = confidence < LEAST_FOR_ACCENT ? withoutAccent(seen) : seen;
   return {
     char,
-    confidence: peak.get(char) ?? 0,
+    confidence,
     runnersUp: sort(peak, ([, chance]) => -chance)
       .filter(([rival, chance]) => rival !== char && rival.trim() && chance >= LEAST_RUNNER_UP)
       .slice(0, MOST_RUNNERS_UP)
-      .map(([rival, confidence]) => ({ char: rival, confidence })),
+      .map(([rival, chance]) => ({ char: rival, confidence: chance })),
   };
 }
 

@@ -8,11 +8,13 @@ export const ALPHABET = [
   ...'ÁÀÉÈÍÓÒÚÜÑÇáàéèíóòúüñç',
 ];
 
+export const withoutAccent = (char: string): string => char.normalize('NFD').charAt(0);
+
 /** PP-OCR's dictionary lacks these, but takes them for letters. */
 const STAND_INS: Record<string, string> = { '£': 'f', '€': 'E' };
 
 /** For each character, the nearest of PP-OCR's classes: a blank, its dictionary, and a space. */
 export function nearestClasses(dictionary: string): number[] {
   const known = [BLANK, ...dictionary.replace(/\n$/, '').split('\n'), ' '];
-  return ALPHABET.map((char) => known.indexOf(STAND_INS[char] ?? char.normalize('NFD').charAt(0)));
+  return ALPHABET.map((char) => known.indexOf(STAND_INS[char] ?? withoutAccent(char)));
 }
