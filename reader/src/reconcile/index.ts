@@ -80,8 +80,9 @@ function advance(paths: readonly Path[], options: readonly Option[]): Path[] {
 function pathTo({ value: total, item }: Claim, paths: readonly Path[]): Path | undefined {
   const path = paths.find(({ sum }) => sum === total);
   if (!path?.step || (total === 0 && path.products === 0)) return undefined;
-  // Only the sum says that such a row is the total, and so the sum must need no repair.
-  if (!item.role) return path.cost <= UNLABELLED_BUDGET ? path : undefined;
+  // Only the sum says that such a row, or reading, is the total, and so it must need no repair.
+  const restsOnSum = !item.role || Math.abs(total) !== item.amount.value;
+  if (restsOnSum) return path.cost <= UNLABELLED_BUDGET ? path : undefined;
   if (Math.abs((paths[0]?.sum ?? 0) - total) <= MISMATCH_TOLERANCE) return path;
   return path.cost <= BUDGET && path.rival - path.cost >= CLEAR_MARGIN ? path : undefined;
 }
