@@ -46,7 +46,8 @@ describe('the same receipt', () => {
     'curled up by a whole row': () => curled(photo, -55),
     dim: () => sharp(photo).linear(0.2, 0).toBuffer(),
     faded: () => sharp(photo).linear(0.16, 200).toBuffer(),
-    'half in shadow': () => redraw(photo, (at, x, y) => at(x, y) * (x + y / 2 < 400 ? 0.4 : 1)),
+    'half in shadow': () =>
+      redraw(photo, (at, x, y) => at(x, y) * (0.7 + 0.3 * Math.tanh((x + y / 2 - 400) / 6))),
     'with its back showing through': () =>
       redraw(photo, (at, x, y, { width }) => at(x, y) * (0.85 + at(width - 1 - x, y + 17) / 1700)),
     'small in the frame': async () =>
