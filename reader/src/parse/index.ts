@@ -1,3 +1,5 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
 import { LIMITS, type ReceiptKind } from '@capazo/core/entities';
 import { NOT_A_RECEIPT, type ExtractedLine, type Extraction } from '@capazo/core/extraction';
 import { toQuantity } from '@capazo/core/money';
@@ -71,6 +73,8 @@ export async function extract(sheets: Sheet[]): Promise<Extraction> {
   const first = interpretJoined(sheets.map(({ rows }) => rows));
   const worthAnotherLook = sheets.some((sheet) => sheet.reread) && isReceipt(first);
   const cells = worthAnotherLook ? doubtfulCells(first) : undefined;
+  // Parsing shares a thread with the server's requests, which should wait for one step at most.
+  await letOthersRun();
   if (!cells?.size) return extractionOf(first);
   return extractionOf(
     interpretJoined(await Promise.all(sheets.map((sheet) => rereadRows(sheet, cells)))),

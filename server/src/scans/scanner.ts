@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import { extractionSchema, type Extraction } from '@capazo/core/extraction';
 import { InputError, inspect } from '@capazo/reader';
@@ -99,6 +100,7 @@ export class Scanner {
       try {
         const turn = { timeout: limits.readTimeoutMs, priority: attempt };
         const extraction = await this.reading.add(() => this.extract(submission), turn);
+        await letOthersRun();
         return completeScan(this.context, scan, extraction);
       } catch (error) {
         if (error instanceof InputError || error instanceof ApiError) {
