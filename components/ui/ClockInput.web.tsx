@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { layout, space } from '@/constants/scales';
 import { textFonts, textVariants } from '@/constants/typography';
+import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
 
 import type { ClockInputProps } from './ClockInput.types';
@@ -10,8 +11,11 @@ import { FieldFrame, useFieldStyles } from './FieldFrame';
 export function ClockInput({ mode, value, onChange, ...frame }: ClockInputProps) {
   const { colors, scheme } = useTheme();
   const styles = useFieldStyles();
+  const format = useFormat();
+  // The browser orders day and month by its own language, which may not be the app's.
+  const spelledOut = mode === 'date' && value ? format.day(value) : undefined;
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame hint={spelledOut} {...frame}>
       <View style={[styles.box, !!frame.error && styles.invalid]}>
         <input
           type={mode}
