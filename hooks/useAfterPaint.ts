@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 
-const PAUSE_MS = 150;
+export const PAUSE_MS = 150;
 
 /**
  * Follows a value once the screen has had time to draw it; undefined at first. For work that

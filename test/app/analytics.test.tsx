@@ -1,6 +1,7 @@
 import { addDays } from '@capazo/core/time';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { PAUSE_MS } from '@/hooks/useAfterPaint';
 import { localDay } from '@/locales/format';
 
 import { item, recordsOf, visit } from '../core/support/shopping';
@@ -40,6 +41,10 @@ test('Compare does no work while it is behind another screen, and catches up on 
   });
   await press('button', /Bread/);
   await press('button', 'Rename');
+  // Compare draws once more just after it opens, for its suggestions.
+  await act(
+    () => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 2 * PAUSE_MS))),
+  );
   fireEvent.changeText(screen.getByLabelText('Name'), 'White loaf');
   await press('button', 'Save');
   await screen.findByRole('heading', { name: 'White loaf' }, SLOW_MACHINE);
