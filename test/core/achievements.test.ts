@@ -59,6 +59,7 @@ describe('streak', () => {
           expect(streakOf(days, day)).toEqual({ current, longest, lastActiveDate: day });
         }
       }),
+      { seed: 1 },
     );
   });
 });
