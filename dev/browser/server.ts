@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-const COMMAND = path.resolve(process.env.CAPAZO_DIST ?? 'dist', 'server/capazo.mjs');
+export const COMMAND = path.resolve(process.env.CAPAZO_DIST ?? 'dist', 'server/capazo.mjs');
 
 export interface BuiltServer {
   url: string;

@@ -2,10 +2,9 @@ import type { ExtractedLine } from '@capazo/core/extraction';
 import { fromMills, fromMinor } from '@capazo/core/money';
 import { isBasketDiscount, sumOfLines } from '@capazo/core/receipts';
 
-import { centre, COLUMNS, spread } from '../receipts/render';
+import { centre, COLUMNS, RULE, spread } from '../receipts/render';
 import type { Sale } from './sales';
 
-const RULE = '-'.repeat(COLUMNS);
 const NAME_ROWS = new RegExp(String.raw`\S.{0,${COLUMNS - 9}}(?=\s|$)`, 'g');
 
 /** The rows that the shop's till would print for a sale. */

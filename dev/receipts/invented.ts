@@ -1,9 +1,7 @@
 import type { Day } from '@capazo/core/time';
 import sharp from 'sharp';
 
-import { centre, COLUMNS, spread } from './render';
-
-const RULE = '-'.repeat(COLUMNS);
+import { centre, RULE, spread } from './render';
 
 const printed = (day: Day) => day.split('-').reverse().join('/');
 

@@ -11,6 +11,8 @@ const MARGIN = 48;
 /** The width of an invented till roll, in characters. */
 export const COLUMNS = 38;
 
+export const RULE = '-'.repeat(COLUMNS);
+
 /** A row with text at each margin. */
 export const spread = (left: string, right: string): string =>
   `${left} `.padEnd(COLUMNS - right.length) + right;

@@ -1,5 +1,6 @@
 import { receiptSchema, type Line, type Receipt } from '@capazo/core/entities';
 import { z } from 'zod';
+import { monthOf } from '@capazo/core/time';
 
 /** Lines are most of what is stored. Without their field names they take under half the room. */
 const packLine = (line: Line) =>
@@ -49,7 +50,6 @@ const storedReceiptSchema = receiptSchema.extend({
 const UNCONFIRMED = 'open';
 /** Sorts before every month. */
 const DELETED = '0';
-const MONTH_LENGTH = '2026-03'.length;
 
 export const receiptCodec = {
   encode: (receipt: Receipt) => ({ ...receipt, lines: receipt.lines.map(packLine) }),
@@ -62,6 +62,6 @@ export const receiptCodec = {
   groupOf(receipt: Receipt): string {
     if (receipt.deleted) return DELETED;
     if (receipt.state !== 'confirmed') return UNCONFIRMED;
-    return (receipt.purchasedAt ?? receipt.createdAt).slice(0, MONTH_LENGTH);
+    return monthOf(receipt.purchasedAt ?? receipt.createdAt);
   },
 };

@@ -1,5 +1,5 @@
 import type { Receipt } from '../entities';
-import type { Day, Instant } from '../time';
+import { monthOf, type Day, type Instant } from '../time';
 import type { Hit } from './hits';
 
 /** A receipt that is still being read, or needs something of the user. */
@@ -12,8 +12,6 @@ export interface HitGroup {
   hits: Hit[];
 }
 
-const MONTH_LENGTH = 'yyyy-MM'.length;
-
 /**
  * What awaits review, then each month, given hits that are newest first. A receipt with no date
  * stands in the month of its scan.
@@ -22,7 +20,7 @@ export function groupByMonth(hits: readonly Hit[], localDay: (moment: Instant) =
   const groups = new Map<string | null, Hit[]>([[null, []]]);
   for (const hit of hits) {
     const { purchasedAt, createdAt } = hit.receipt;
-    const month = (purchasedAt ?? localDay(createdAt)).slice(0, MONTH_LENGTH);
+    const month = monthOf(purchasedAt ?? localDay(createdAt));
     const key = isAwaiting(hit.receipt) ? null : month;
     const group = groups.get(key);
     if (group) group.push(hit);

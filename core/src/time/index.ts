@@ -24,9 +24,12 @@ export const instantSchema = z.iso
 
 export const dayOf = (printed: WallClock): Day => printed.slice(0, 10);
 
+/** `2026-03`. */
+export const monthOf = (printed: WallClock): string => printed.slice(0, 7);
+
 export const hasTime = (printed: WallClock): boolean => printed.length > 10;
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 export const addDays = (day: Day, days: number): Day =>
   dayOf(instantOf(Date.parse(day) + days * DAY_MS));

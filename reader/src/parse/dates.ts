@@ -1,4 +1,4 @@
-import type { Day, WallClock } from '@capazo/core/time';
+import { DAY_MS, type Day, type WallClock } from '@capazo/core/time';
 
 import { datesIn, isClockRow, timeIn } from './date-forms';
 import type { Entry } from './entries';
@@ -27,7 +27,6 @@ const LONG_YEAR = /[/.-]20\w\w/;
 /** A digit read with less confidence is as likely wrong as right. */
 const GUESSED = 0.5;
 /** Time zones put a till up to a day ahead. */
-const DAY_MS = 86_400_000;
 const MOST_WORDS_BESIDE = 5;
 const LEAST_RUNNER_UP = 0.05;
 const SURE_SPACE = 0.75;
