@@ -6,6 +6,7 @@ import { layout, radius, space } from '@/constants/scales';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
+import { Rise } from './Rise';
 import { Inline } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -35,19 +36,21 @@ function ToastCard({
     action?.onPress();
   };
   return (
-    <Inline role="status" style={styles.toast}>
-      <Icon name={icon} color="inverse" size={20} />
-      <Text variant="small" weight="medium" color="inverse" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable label={action.label} onPress={act} style={styles.action}>
-          <Text variant="small" weight="bold" color="inverse" style={styles.link}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </Inline>
+    <Rise style={[styles.place, !action && styles.passive]}>
+      <Inline role="status" style={styles.toast}>
+        <Icon name={icon} color="inverse" size={20} />
+        <Text variant="small" weight="medium" color="inverse" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable label={action.label} onPress={act} style={styles.action}>
+            <Text variant="small" weight="bold" color="inverse" style={styles.link}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Inline>
+    </Rise>
   );
 }
 
@@ -55,18 +58,26 @@ const config: ToastConfig = {
   plain: ({ isVisible, text1, props }) => isVisible && <ToastCard {...props} message={text1} />,
 };
 
+/** The library would slide a toast up across the tab bar, where it would take a tap on its way. */
+const IN_PLACE = { type: 'timing', duration: 0 } as const;
+
 /** Where toasts appear: above the tab bar, or a screen's footer. */
 export function Toasts() {
   const { bottom } = useSafeAreaInsets();
   return (
-    <Toast config={config} position="bottom" bottomOffset={bottom + layout.tabBar + space.xxl} />
+    <Toast
+      config={config}
+      animationConfig={IN_PLACE}
+      position="bottom"
+      bottomOffset={bottom + layout.tabBar + space.xxl}
+    />
   );
 }
 
 const useStyles = themedStyles(({ colors, shadows }) => ({
+  place: { maxWidth: layout.column, marginHorizontal: space.md },
+  passive: { pointerEvents: 'none' },
   toast: {
-    maxWidth: layout.column,
-    marginHorizontal: space.md,
     paddingHorizontal: space.md,
     borderRadius: radius.md,
     backgroundColor: colors.heading,

@@ -41,6 +41,31 @@ test('a mismatch follows each edit and never blocks Save', async ({ page, enter 
   await expect(row(page, /Tesco.*£3.61/)).toContainText('Confirmed');
 });
 
+test('the toast after Save takes no tap that was meant for something else', async ({
+  page,
+  enter,
+}) => {
+  const takesTaps = (locator) =>
+    locator.evaluate((node) => {
+      const { x, y, width, height } = node.getBoundingClientRect();
+      return node.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+    });
+  const tab = page.getByRole('tab', { name: 'History' });
+  const toast = page.getByText('Receipt saved');
+
+  await page.clock.install();
+  await review(page, enter, SCANNED);
+  await button(page, 'Save').waitFor();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await button(page, 'Save').click();
+  await toast.waitFor();
+  for (let frame = 0; frame < 30; frame++) {
+    await page.clock.runFor(16);
+    expect(await takesTaps(tab), `the tab, in frame ${frame}`).toBe(true);
+  }
+  expect(await takesTaps(toast)).toBe(false);
+});
+
 test('a missing date and total are asked for, never filled in', async ({ page, enter }) => {
   await review(page, enter, { ...SCANNED, at: null, total: null });
   await button(page, 'Save').click();
