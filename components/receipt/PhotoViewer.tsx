@@ -16,18 +16,27 @@ const ZOOM_STEP = 1.6;
 /** Width over height, until a picture has loaded. */
 export const USUAL_SHAPE = 3 / 4;
 
-function Page({ uri }: { uri: string }) {
+function Page({ uri, degrees }: { uri: string; degrees: number }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [aspectRatio, setAspectRatio] = useState(USUAL_SHAPE);
+  const isSideways = degrees % 180 !== 0;
   return (
-    <Image
-      source={uri}
-      accessibilityLabel={t('receipt.photo.title')}
-      allowDownscaling={false}
-      cachePolicy="none"
-      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-      style={{ width: '100%', aspectRatio }}
-    />
+    <View style={[styles.page, { aspectRatio: isSideways ? 1 / aspectRatio : aspectRatio }]}>
+      <Image
+        source={uri}
+        accessibilityLabel={t('receipt.photo.title')}
+        allowDownscaling={false}
+        cachePolicy="none"
+        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+        style={{
+          position: 'absolute',
+          width: `${isSideways ? aspectRatio * 100 : 100}%`,
+          aspectRatio,
+          transform: [{ rotate: `${degrees}deg` }],
+        }}
+      />
+    </View>
   );
 }
 
@@ -35,18 +44,19 @@ const tool = (icon: IconName, label: string, onPress: () => void) => (
   <IconButton plain color="onBrand" icon={icon} label={label} onPress={onPress} />
 );
 
-/** A receipt's pictures one under another, to pinch and drag. */
+/** A receipt's pictures one under another, to pinch, drag and turn. */
 export function PhotoViewer({ uris, onExpand }: { uris: string[]; onExpand?: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { gesture, contentStyle, zoomBy, onFrameLayout, onContentLayout } = useZoom();
+  const [degrees, setDegrees] = useState(0);
   return (
     <View style={styles.frame} onLayout={onFrameLayout}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.touchArea}>
           <Animated.View style={[styles.pages, contentStyle]} onLayout={onContentLayout}>
             {uris.map((uri) => (
-              <Page key={uri} uri={uri} />
+              <Page key={uri} uri={uri} degrees={degrees} />
             ))}
           </Animated.View>
         </View>
@@ -54,6 +64,7 @@ export function PhotoViewer({ uris, onExpand }: { uris: string[]; onExpand?: () 
       <Inline gap="xxs" style={styles.buttons}>
         {tool('minus', t('receipt.photo.zoomOut'), () => zoomBy(1 / ZOOM_STEP))}
         {tool('plus', t('receipt.photo.zoomIn'), () => zoomBy(ZOOM_STEP))}
+        {tool('rotate-right', t('receipt.photo.turn'), () => setDegrees(degrees + 90))}
         {onExpand && tool('arrow-expand', t('receipt.photo.fullScreen'), onExpand)}
       </Inline>
     </View>
@@ -78,6 +89,7 @@ const useStyles = themedStyles(({ colors }) => ({
     transformOrigin: 'left top',
     pointerEvents: 'none',
   },
+  page: { width: '100%', alignItems: 'center', justifyContent: 'center' },
   // Amounts are printed on the right, so the buttons keep to the left.
   buttons: {
     position: 'absolute',

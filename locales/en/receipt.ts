@@ -34,6 +34,7 @@ export const receipt = {
     open: 'View photo',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    turn: 'Rotate',
     fullScreen: 'Full screen',
     none: 'Entered by hand',
     pending: 'Shown once it is uploaded',

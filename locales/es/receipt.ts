@@ -36,6 +36,7 @@ export const receipt: typeof english = {
     open: 'Ver foto',
     zoomIn: 'Acercar',
     zoomOut: 'Alejar',
+    turn: 'Girar',
     fullScreen: 'Pantalla completa',
     none: 'Añadido a mano',
     pending: 'Se verá cuando se suba',

@@ -164,7 +164,7 @@ test('a receipt is entered by hand, with a weight, a refund and a coupon', async
   ]);
 });
 
-test('the photo stands beside the lines, and zooms', async ({ page, enter }) => {
+test('the photo stands beside the lines, zooms and turns', async ({ page, enter }) => {
   await enter();
   await scanFile(page, await renderReceipt(tescoRows('2024-03-14')));
   await button(page, 'View photo').click();
@@ -177,6 +177,16 @@ test('the photo stands beside the lines, and zooms', async ({ page, enter }) => 
   await expect.poll(width).toBeGreaterThan(fitted * 1.5);
   await button(page, 'Zoom out').click();
   await expect.poll(width).toBeCloseTo(fitted);
+
+  const upright = await photo.boundingBox();
+  await button(page, 'Rotate').click();
+  await expect
+    .poll(() => photo.boundingBox())
+    .toMatchObject({
+      x: expect.closeTo(upright.x, 0),
+      width: expect.closeTo(fitted, 0),
+      height: expect.closeTo(fitted ** 2 / upright.height, 0),
+    });
 });
 
 test('Edit reopens a saved receipt, and Save returns to it', async ({ page, enter }) => {

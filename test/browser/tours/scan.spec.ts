@@ -46,6 +46,9 @@ tour('from till to saved', async ({ page, enter, country, t, shot }) => {
   await button(page, t('receipt.photo.open')).click();
   await button(page, t('receipt.photo.zoomIn')).click();
   await shot('receipt-photo');
+  await button(page, t('receipt.photo.zoomOut')).click();
+  await button(page, t('receipt.photo.turn')).click();
+  await shot('receipt-photo-turned');
 });
 
 tour('scans that wait or fail', async ({ page, context, enter, country, t, shot }) => {
