@@ -40,6 +40,7 @@ describe('one product under different till names', () => {
     ['a calibre', 'BERBERECHOS 35/45', 'Berberechos al natural'],
     ['optional words beside a telling one', 'SAL FINA AHUMADA', 'Sal ahumada'],
     ['a name for plant milk', 'LECHE DE SOJA', 'BEGUDA SOJA'],
+    ['a plant milk that only its carton shows', 'ALMENDRA 1L', 'Bebida de almendras'],
     ['an article number', 'Leeks 0081234', 'LEEKS'],
   ])('sees past %s', (_, a, b) => {
     expect(keyOf(a)).toBe(keyOf(b));
@@ -73,6 +74,19 @@ describe('one product under different till names', () => {
     ['Vitamin C', 'Vitamin D'],
     ['Nappies Size 4', 'Nappies Size 5'],
     ['BOLSA BASURA 10L', 'BOLSA BASURA 50L'],
+    ['PORK CHOPS', 'ZHOUG PORK CHOPS'],
+    ['MUSLOS POLLO', 'MUSLOS POLLO TANDOORI'],
+    ['SINGLE CREAM', 'DF SINGLE CREAM'],
+    ['STILL WATER', 'FLAVOURED STILL WATER'],
+    ['COTTAGE CHEESE', 'COTTAGE CHEESE WITH'],
+    ['SMOKED HAM', 'SMOKED HAM & C'],
+    ['ZUMO DE MANZANA', 'ZUMO DE MANZANA Y U'],
+    ['KEFIR NATURAL', 'KEFIR NATURAL CON'],
+    ['BEEF GRAVY', 'BEEF IN GRAVY'],
+    ['CHERRIES', 'CHERRY SWEETS'],
+    ['PATATAS', 'PATATAS ARTESANAS'],
+    ['ARROZ 1KG', 'ARROZ 1L'],
+    ['CAKES', 'WELSH CAKES'],
     ['豆腐', '納豆'],
   ])('keeps %s apart from %s', (a, b) => {
     expect(keyOf(a)).not.toBe(keyOf(b));

@@ -1,9 +1,9 @@
 import type { Size } from '../entities';
-import { keysOf, type Lexicon } from './lexicon';
-import { isFiller, isThing } from './lexicon/dictionary';
+import { keysOf, type Lexicon, type Staple } from './lexicon';
+import { isFiller, isThing, listOf } from './lexicon/dictionary';
 import type { Word } from './lexicon/types';
 import type { Reading } from './reading';
-import { findStaple, rewordStaple, type StapleMatch } from './staples';
+import { belongsTo, findStaple, rewordStaple, type StapleMatch } from './staples';
 
 /** What a name's words come to. */
 export interface Meaning {
@@ -19,9 +19,16 @@ export interface Meaning {
 
 const LONGEST_SYNONYM = 2;
 const MOST_PIECES = 240;
-/** `NARANJA 2L` and `Apple Carton` are drinks, not fruit. */
-const NOT_FRESH = new Set(['flavour', 'carton', 'bottle', 'sabor', 'brik', 'botella']);
+/** In litres. Less soya than this is a sauce. */
+const SMALLEST_CARTON = 0.75;
+/** `Apple Carton` is a drink, and `PATATAS ARTESANAS` are crisps. */
+const NOT_FRESH = new Set(
+  listOf(`bottle carton original artesano botella brik casero clasico frasco gourmet natural pet`),
+);
+const FLAVOURS = new Set(['flavour', 'flavoured', 'sabor']);
 const FLAVOURED: Word = { key: 'flavoured', shown: '', role: 'qualifier' };
+/** Stands for what the till cut off after `and` or `with`. */
+const UNFINISHED: Word = { key: 'etc', shown: '', role: 'qualifier' };
 /** Beside these, a number is a percentage of cocoa or fat, or a baby's size or stage. */
 const GRADED = new Set(['chocolate', 'lindt', 'mince', 'aptamil', 'dodot', 'huggies', 'pampers']);
 /** A number after one of these words is part of the name. */
@@ -29,6 +36,7 @@ const NUMBERED = /^(size|stage|talla|etapa|spf|fps|factor|no|num|numero)$/;
 
 /** No synonym reaches across these: `leche con avena` is not `leche de avena`. */
 const JOINS_TWO = new Set(['with', 'con', 'amb']);
+const ADDS = new Set([...JOINS_TWO, 'and', 'y']);
 
 const isNumber = (word: Word | undefined): boolean => /^[1-9]\d*$/.test(word?.key ?? '');
 
@@ -48,6 +56,16 @@ function applySynonyms(words: readonly Word[], { synonyms }: Lexicon): Word[] {
     at += phrase.length;
   }
   return result;
+}
+
+/** `HAM & C` and `YOGUR CON` hold something more, though the till left too little to say what. */
+function markAddition(words: readonly Word[]): readonly Word[] {
+  const at = words.map(({ key }) => ADDS.has(key)).lastIndexOf(true);
+  const [before, after] = [words.slice(0, at), words.slice(at + 1)];
+  if (at < 0 || !before.some(isThing)) return words;
+  return after.every(isFiller)
+    ? [...before, UNFINISHED]
+    : words.map((word) => (word === after[0] ? { ...word, telling: true } : word));
 }
 
 /** The words that say something, in the wording that the lexicon prefers. */
@@ -123,12 +141,32 @@ function stapleOf(words: readonly Word[], lexicon: Lexicon): StapleMatch | undef
   return found;
 }
 
-export function meaningOf({ words, lexicon }: Reading, size: Size | null): Meaning {
+/** `AVENA 1L` is oat milk. */
+function withDrink(words: readonly Word[], size: Size | null, { plantMilks }: Lexicon) {
+  const isCarton = size?.unit === 'l' && size.amount >= SMALLEST_CARTON && !isBranded(words);
+  const drink = isCarton ? plantMilks.get(keysOf(words.filter(isThing))) : undefined;
+  return drink ? [...drink, ...words] : words;
+}
+
+/** Whether the pack, or words that say nothing elsewhere, show that this is not the plain staple. */
+function isFlavoured(staple: Staple, words: readonly Word[], size: Size | null): boolean {
+  const extras = words.filter((word) => !belongsTo(staple, word));
+  const hasFlavour = extras.some(({ key }) => FLAVOURS.has(key));
+  if (staple.kind === 'produce') {
+    return hasFlavour || size?.unit === 'l' || extras.some(({ key }) => NOT_FRESH.has(key));
+  }
+  // A treat's name, and a name of two things, already hold their flavour.
+  return hasFlavour && staple.kind !== 'treat' && staple.name.filter(isThing).length === 1;
+}
+
+export function meaningOf(reading: Reading, size: Size | null): Meaning {
+  const { lexicon } = reading;
+  const words = markAddition(reading.words);
   const said = reword(words, lexicon);
   const counter = counterOf(said);
   const sizes = said.filter((word, at) => word === counter || isBareMeasure(word, said[at - 1]));
   const isNoSize = (word: Word) => !sizes.includes(word);
-  const named = said.filter(isNoSize);
+  const named = withDrink(said.filter(isNoSize), size, lexicon);
   const unimplied = dropImplied(named, lexicon);
   const telling = dropPuffery(unimplied, lexicon);
   const branded = isBranded(named);
@@ -137,8 +175,7 @@ export function meaningOf({ words, lexicon }: Reading, size: Size | null): Meani
     stapleOf(unimplied, lexicon) ??
     stapleOf(telling, lexicon);
 
-  const bottled = size?.unit === 'l' || words.some(({ key }) => NOT_FRESH.has(key));
-  const flavoured = bottled && !branded && found?.staple.kind === 'produce' ? [FLAVOURED] : [];
+  const flavoured = found && !branded && isFlavoured(found.staple, words, size) ? [FLAVOURED] : [];
   const name = found
     ? bindDenials([...found.staple.name, ...telling.filter(isRange), ...flavoured])
     : rewordStaple(bindDenials(telling), lexicon);
@@ -146,7 +183,9 @@ export function meaningOf({ words, lexicon }: Reading, size: Size | null): Meani
     key: keyOf(name),
     shown: {
       lexicon,
-      words: words.filter(isNoSize).flatMap((word) => found?.guesses.get(word) ?? word),
+      words: words
+        .filter((word) => isNoSize(word) && word !== UNFINISHED)
+        .flatMap((word) => found?.guesses.get(word) ?? word),
     },
     certain: found?.strays === 0,
     count: counter ? Number(counter.key) : null,

@@ -15,6 +15,7 @@ type Readings = readonly [likelier: Reading, other?: Reading];
 const TOKEN = /\d+(?:[.,]\d+)? ?%|\d+[.,'/]\d+|\p{L}\/|[\p{L}\p{M}\d]+(?:['’][sS]\b)?|&/gu;
 const LONGEST_PHRASE = 4;
 const PARTICLE = 2;
+const SHORTEST_LOAN = 4;
 /** No till cuts its names shorter than this. */
 const NARROWEST_TILL = 12;
 /** Lidl in Spain prints `Label/Name`. */
@@ -65,7 +66,7 @@ function withStump(words: readonly Word[], { key, cut }: Word): readonly Word[] 
 function readAlone(token: Word, listed: readonly Word[] | undefined, last: boolean) {
   if (!listed || token.role !== 'unknown') return [token];
   // No name ends with `a` or `de`, so such an end is what the till left of a word.
-  const isParticle = token.key.length <= PARTICLE && listed[0]?.role === 'filler';
+  const isParticle = token.key.length <= PARTICLE && listed.every(({ role }) => role === 'filler');
   return last && token.cut && isParticle ? [token] : withStump(listed, token);
 }
 
@@ -89,6 +90,18 @@ function guessUnknown({ lexicon, words }: Reading): Reading {
   return { lexicon, words: words.flatMap((one) => (one.role === 'unknown' ? guess(one) : one)) };
 }
 
+/** A word that only the other language has, such as `TIKKA` after `POLLO`, is no packer's name. */
+function borrow({ lexicon, words }: Reading, { dictionary }: Lexicon): Reading {
+  const isLoan = ({ key, role }: Word) =>
+    role === 'unknown' &&
+    key.length >= SHORTEST_LOAN &&
+    dictionary.get(key)?.every((word) => !isFiller(word) && !word.expanded);
+  return {
+    lexicon,
+    words: words.map((word) => (isLoan(word) ? { ...word, telling: true } : word)),
+  };
+}
+
 /** An initial counts for half, since it says little about the language. */
 const unknownLetters = ({ words }: Reading): number =>
   words.reduce((sum, { key, role }) => sum + (role === 'unknown' ? key.length - 0.5 : 0), 0);
@@ -103,9 +116,9 @@ function readInEitherLanguage(name: string): Readings {
   const [guessedEnglish, guessedSpanish] = [guessUnknown(english), guessUnknown(spanish)];
   const englishDoubt = unknownLetters(english) + unknownLetters(guessedEnglish);
   const spanishDoubt = unknownLetters(spanish) + unknownLetters(guessedSpanish);
-  return spanishDoubt < englishDoubt
-    ? [guessedSpanish, guessedEnglish]
-    : [guessedEnglish, guessedSpanish];
+  const inEnglish = borrow(guessedEnglish, spanish.lexicon);
+  const inSpanish = borrow(guessedSpanish, english.lexicon);
+  return spanishDoubt < englishDoubt ? [inSpanish, inEnglish] : [inEnglish, inSpanish];
 }
 
 /** Reads what follows an own label that the lists lack. */

@@ -41,7 +41,7 @@ const nounsOf = (words: readonly Word[]) => keysOf(words.filter(({ role }) => ro
 const has = (words: readonly Word[], { key }: Word) => words.some((word) => word.key === key);
 const tells = ({ key }: Word) => TELLING.has(key);
 
-const belongsTo = ({ required, optional, incidental }: Staple, word: Word): boolean =>
+export const belongsTo = ({ required, optional, incidental }: Staple, word: Word): boolean =>
   has(required, word) || has(optional, word) || incidental.has(word.key);
 
 /** Whether all of a staple's name is among these words, with its nouns in order. */
@@ -72,7 +72,7 @@ function missingWord({ word, first, meanings }: Doubt, { staple, sure, language 
 
 /** Whether a stump is likeliest to be one of the words that the staple may carry. */
 function isOptional({ word, starts, meanings }: Doubt, { staple, sure }: Trial): boolean {
-  if (word.role !== 'unknown') return false;
+  if (word.role !== 'unknown' || word.telling) return false;
   // Beside a single word, a stump is more likely to be news than to say nothing.
   const specific = sure.length > 1;
   if (specific && meanings.some((full) => has(staple.optional, full))) return true;
@@ -88,7 +88,9 @@ function isStray({ word, first, starts }: Doubt, { staple, sure, language }: Tri
   const saysMore = role !== 'unknown' || /\d/.test(key) || DESCRIBING[language].test(key);
   // A staple that had to be guessed at is too unsure to overlook another word for.
   const guessed = !staple.required.every((required) => has(sure, required));
-  if (saysMore || guessed || staple.kind === 'treat') return false;
+  const isFlavour =
+    staple.kind === 'treat' || (staple.kind === 'seasoned' && key.length > CODE_LENGTH);
+  if (saysMore || guessed || isFlavour || word.telling) return false;
 
   const news = starts.filter((full) => !isFiller(full));
   const specific = (language === 'es' ? sure : staple.required).length > 1;

@@ -59,12 +59,14 @@ export const ENGLISH_EQUIVALENCES: Equivalences = {
     wensleydale burrata paneer: cheese; Flora Clover Bertolli: spread; Smirnoff: vodka; Gordon's:
     gin; max: no sugar; juice bread baguette hummus soup pizza: fresh; 70% 72% 74% 85% 90%:
     dark cocoa; Dairy_Milk: chocolate bar; Yorkshire_Tea: tea bag;
-    Haribo Skittles Maynards Rowntree's: sweet; Maltesers Minstrels Skittles: pouch;
+    Haribo Skittles Maynards Rowntree's: sweets; Maltesers Minstrels Skittles: pouch;
     sauvignon lamb: New_Zealand; merlot malbec shiraz chardonnay sauvignon pinot: house`,
 
   puffery: `authentic best big box bumper complete deli delicious everyday gourmet jumbo large
     luxury medium mega perfect plain power premium pure quality select selected sharing simply
     small succulent tasty twin ultimate value XXL`,
+
+  plantMilks: 'drink: almond cashew coconut hazelnut oat rice soya',
 
   stapleGroups: ENGLISH_STAPLES,
 };

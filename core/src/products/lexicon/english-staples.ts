@@ -45,7 +45,7 @@ const PRODUCE: StapleGroup = {
 };
 
 const MEAT_AND_FISH: StapleGroup = {
-  kind: 'commodity',
+  kind: 'seasoned',
   optional: `fresh large medium small extra boneless skinless Aberdeen Angus outdoor bred
     Hereford butcher prime farmed Atlantic tender premium AA rindless succulent responsibly
     sourced MSC ASC RSPCA`,
@@ -105,8 +105,7 @@ const GROCERIES: StapleGroup = {
     all butter; pain au chocolat; hot cross bun; jam doughnut; garlic bread, garlic baguette;
     spaghetti: pasta short; penne: pasta rigate quill; fusilli, pasta twist: pasta twist;
     macaroni: pasta; tagliatelle: pasta; linguine: pasta; lasagne sheet: pasta; egg noodle:
-    medium; basmati rice, basmati: white easy cook; long grain rice: white easy cook; baked bean:
-    tomato sauce rich; chopped tomato: Italian tin juice in_juice rich; peeled tomato,
+    medium; basmati rice, basmati: white easy cook; long grain rice: white easy cook; baked bean: tomato sauce in_sauce rich; chopped tomato: Italian tin juice in_juice rich; peeled tomato,
     peeled plum tomato, tin plum tomato: Italian tin; passata: tomato Italian smooth sieved;
     tomato puree, tomato paste: double concentrate tube; kidney bean: red water; chickpea: water;
     butter bean: water; coconut milk; tuna chunk, tuna brine: brine tin; mayonnaise:
@@ -122,7 +121,7 @@ const GROCERIES: StapleGroup = {
     pure smooth not from concentrate NFC squeezed; apple juice:
     pure pressed cloudy not from concentrate NFC squeezed; still water, spring water,
     mineral water, water, still: spring mineral natural; sparkling water: spring mineral;
-    tonic water, tonic: Indian; lemonade; tea bag, tea: everyday label red; instant coffee:
+    tonic water, tonic: Indian; lemonade; tea bag, tea, red label tea: everyday bag; instant coffee:
     granule rich roast; ground coffee: roast; French fry, fry: crispy thin frozen; oven chip:
     straight cut frozen; garden pea, frozen pea, pea: frozen; petit pois: frozen; hash brown;
     Yorkshire pudding: baked frozen; vanilla icecream: soft scoop; margherita pizza, margherita:
@@ -139,7 +138,7 @@ const GROCERIES: StapleGroup = {
     red Leicester; brie: French; cheese slice; grated mozzarella; margarine, sunflower spread;
     olive spread; spreadable butter, spreadable: salted slightly; condensed milk: sweetened;
     evaporated milk; brown bread: medium thick sliced; farmhouse bread: white soft; ciabatta:
-    bread roll; muffin: white toasting; couscous: plain; red lentil: split dried; black bean:
+    bread roll; English_muffin, toasting muffin, white muffin, breakfast muffin: white; couscous: plain; red lentil: split dried; black bean:
     water; cannellini bean: water; sweetcorn: water tin sweet naturally natural; peach slice:
     juice in_juice; gherkin: pickled whole; green olive: pitted; black olive: pitted; mustard;
     dijon mustard; wholegrain mustard; salad cream; BBQ sauce; sweet chilli sauce: dipping;

@@ -58,10 +58,10 @@ export const ENGLISH: Vocabulary = {
     ricotta rigatoni ring risotto roll roulade rub sack salsa samosa sauce sausage scampi scone
     scourer scrub seasoning serum shake shampoo sheet shortbread shoulder skewer skyr slice
     smoothie snack soap softener sorbet souffle soup spaghetti sponge spray spread sprinkle
-    squash steak stew stick stilton stock strudel stuffing sundae sushi sweetener swirl tablet
-    taco tagliatelle tampon tart teacake thigh tiramisu tissue toothbrush toothpaste topping
-    tortelloni tortilla towel trifle turnover twist tzatziki vinegar wafer waffle wash wedge wing
-    wipe wrap yogurt`,
+    squash steak stew stick stilton stock strudel stuffing sundae sushi sweetener sweets swirl
+    tablet taco tagliatelle tampon tart teacake thigh tiramisu tissue toothbrush toothpaste
+    topping tortelloni tortilla towel trifle turnover twist tzatziki vinegar wafer waffle wash
+    wedge wing wipe wrap yogurt`,
 
   qualifiers: `added adult advanced aged air alcohol all aluminium American anti antibacterial
     arborio assorted baby back baked baking balsamic balti band barista barn basmati basted bath
@@ -75,34 +75,35 @@ export const ENGLISH: Vocabulary = {
     cooked cooking cool corned corner Cornish cottage cotton cox cracked creamed creamy creme
     crinkle crispy crown crumbed crunch crunchy crushed crust crusty Cumberland cup cured curly
     cut daily dairy dark decaf deep deli demerara demi diced diet dijon dishwasher dog double
-    dressed dried dry dusted Earl Easter easy energy English_mustard evaporated extra extreme
-    fabric face facial Fairtrade fancy farmhouse fat filled filtered fine fizzy flaked flame flat
-    floral fluffy forest four fraiche frais free freezer French fresh freshener fried fromage
-    frosted frozen fruity full gala garden gem gentle giant glace glazed gluten goat gold golden
-    gourmet grain granary grand granny granulated grated Greek green Grey grigio grill grilled
-    ground hair half hand hard hash healthy heavy herby high honeydew hot hunter iceberg iced
-    icing in_juice in_oil in_syrup Indian instant Irish_cream Italian jacket jaffa jar jasmine
-    jazz jerk Jersey jumbo kid kidney king kitchen korma lactose lady large laundry lean
-    Leicester lemony life light lightly Lincolnshire little long loose_leaf loose_tea low luxury
-    malbec malt malted margherita marinated Maris masala mashed mature max meal meaty
-    Mediterranean medium melting merlot Mexican microwave midget mild milky mineral mini minted
-    minty mix mixed moist Moroccan multigrain natural new night no non nutty organic oven pale
-    pan Parma party past pedal peeled pen peppered peri petit pickled pilau pin pine pink pinot
-    Piper piri pitted plain plant plus poached pointed pois port portion pouch pounder power
-    press pressed protein puff pulled pump pure purple quarter quick quilted rainbow raising
-    range rapeseed raw ready real red reduced refill refried refuse ribeye rich rioja ripe ripen
-    roast roasted roasting rolled romaine rose rotisserie round royal rump runner rustic salted
-    salty sand saucy sauvignon savoury savoy scented scotch scrambled sea season seasoned seeded
-    seedless self semi sensitive serrano share sharing shaved shell shiraz short shortcrust
-    shower shredded silverskin single sirloin sizzling skimmed skinless skinny sliced slow small
-    smart smashed Smith smoked smoky smooth soft sour sourdough soured southern sparkling spiced
-    spicy spreadable spring squeezy stamp star steam steamed stewed stewing sticky still stir
-    stone stonebaked straight straw streaky string strip strong stuffed sugared summer sun
-    sunblush sundried super sweet sweetened sweetheart swing table tandoori tangy tape tempura
-    tender tenderstem Thai thick thin three tiger tikka tin toasted toastie toilet topped tray
-    trimmed triple tropical twin UHT ultra unsalted unsmoked unsweetened unwaxed up vegan
-    vegetarian vine vintage virgin vitamin washed washing whipping white whole wholegrain
-    wholemeal wholewheat wild Wiltshire wonky wool wrapped yellow Yorkshire zero zesty`,
+    dressed dried dry dusted Earl Easter easy energy English_muffin English_mustard evaporated
+    extra extreme fabric face facial Fairtrade fancy farmhouse fat filled filtered fine fizzy
+    flaked flame flat floral fluffy forest four fraiche frais free freezer French fresh freshener
+    fried fromage frosted frozen fruity full gala garden gem gentle giant glace glazed gluten
+    goat gold golden gourmet grain granary grand granny granulated grated Greek green Grey grigio
+    grill grilled ground hair half hand hard hash healthy heavy herby high honeydew hot hunter
+    iceberg iced icing in_gravy in_jelly in_juice in_oil in_sauce in_syrup Indian instant
+    Irish_coffee Irish_cream Italian jacket jaffa jar jasmine jazz jerk Jersey jumbo kid kidney
+    king kitchen korma lactose lady large laundry lean Leicester lemony life light lightly
+    Lincolnshire little long loose_leaf loose_tea low luxury malbec malt malted margherita
+    marinated Maris masala mashed mature max meal meaty Mediterranean medium melting merlot
+    Mexican microwave midget mild milky mineral mini minted minty mix mixed moist Moroccan
+    multigrain natural new night no non nutty organic oven pale pan Parma party past pedal peeled
+    pen peppered peri petit pickled pilau pin pine pink pinot Piper piri pitted plain plant plus
+    poached pointed pois port portion pouch pounder power press pressed protein puff pulled pump
+    pure purple quarter quick quilted rainbow raising range rapeseed raw ready real red reduced
+    refill refried refuse ribeye rich rioja ripe ripen roast roasted roasting rolled romaine rose
+    rotisserie round royal rump runner rustic salted salty sand saucy sauvignon savoury savoy
+    scented scotch scrambled sea season seasoned seeded seedless self semi sensitive serrano
+    share sharing shaved shell shiraz short shortcrust shower shredded silverskin single sirloin
+    sizzling skimmed skinless skinny sliced slow small smart smashed Smith smoked smoky smooth
+    soft sour sourdough soured southern sparkling spiced spicy spreadable spring squeezy stamp
+    star steam steamed stewed stewing sticky still stir stone stonebaked straight straw streaky
+    string strip strong stuffed sugared summer sun sunblush sundried super sweet sweetened
+    sweetheart swing table tandoori tangy tape tempura tender tenderstem Thai thick thin three
+    tiger tikka tin toasted toastie toilet topped tray trimmed triple tropical twin UHT ultra
+    unsalted unsmoked unsweetened unwaxed up vegan vegetarian vine vintage virgin vitamin washed
+    washing Welsh_cake whipping white whole wholegrain wholemeal wholewheat wild Wiltshire wonky
+    wool wrapped yellow Yorkshire zero zesty`,
 
   fillers: `and British classic English family flavour flavoured for in Irish n of or original
     regular Scottish standard style the traditional Welsh with`,
@@ -187,5 +188,6 @@ export const ENGLISH: Vocabulary = {
     carte d or; wafer thin: w t, w thin; honey roast: h roast, h rst; chopped tomatoes:
     chop tomatoes, chop toms, chop tom, chop tomato; sour cream & onion: sc and o; spring water:
     s water, spr water; hot cross: hot x, h cross; English: eng; diet Coca-Cola: d coke;
-    pinot grigio: p grigio; couscous: cous cous; New_Zealand: nz`,
+    pinot grigio: p grigio; couscous: cous cous; New_Zealand: nz; dairy free: df, d free;
+    meat free: mf, m free`,
 };

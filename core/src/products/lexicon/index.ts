@@ -30,6 +30,8 @@ export interface Lexicon {
   /** For a word's key, the keys that go without saying beside it. */
   implied: ReadonlyMap<string, readonly string[]>;
   puffery: ReadonlySet<string>;
+  /** For a plant's key, the word that its name leaves out on a carton. */
+  plantMilks: ReadonlyMap<string, readonly Word[]>;
   /** By the key of each word that they require. */
   staples: ReadonlyMap<string, readonly Staple[]>;
 }
@@ -124,7 +126,22 @@ function build(language: Language, vocabulary: Vocabulary, equivalences: Equival
   const staples = indexStaples(equivalences.stapleGroups, dictionary);
   const ownPrefixes = new Set(phrasesOf(OWN_PREFIXES[language]));
   const puffery = new Set(dictionary.learn(equivalences.puffery).map(({ key }) => key));
-  return { language, dictionary, ownPrefixes, synonyms, alone, implied, puffery, staples };
+  const plantMilks = new Map(
+    entriesOf(equivalences.plantMilks).flatMap(([drink, plants]) =>
+      dictionary.learn(plants).map(({ key }) => [key, dictionary.learn(drink)] as const),
+    ),
+  );
+  return {
+    language,
+    dictionary,
+    ownPrefixes,
+    synonyms,
+    alone,
+    implied,
+    puffery,
+    plantMilks,
+    staples,
+  };
 }
 
 let english: Lexicon | undefined;

@@ -43,5 +43,7 @@ export const SPANISH_EQUIVALENCES: Equivalences = {
   puffery: `artesano auténtico bolsa caja casero extra gigante gourmet gran grande maxi mediano
     natural normal pequeño premium primera refrigerado selecto superior`,
 
+  plantMilks: 'bebida: almendra arroz avellana avena coco espelta soja',
+
   stapleGroups: SPANISH_STAPLES,
 };

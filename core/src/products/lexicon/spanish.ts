@@ -71,29 +71,29 @@ export const SPANISH: Vocabulary = {
     azucarado azul baby balsámico bañado baño barbacoa basmati basura bebé blanco blando bola
     boloñesa bomba bote botellín brasa braseado bravo brie Burgos cabello caja cajún calcio
     campero canario caramelizado carbonara casero castellano cebo cheddar cherry chino claro
-    cobertura cocido cocina cocinar color compra concentrado condensado conferencia confitado
-    congelado corporal cortado corto cremoso crianza criollo cristal crudo crujiente cuatro
-    cubierto curado dental dermo desalado descafeinado deshidratado deshuesado desmaquillante
-    desmigado desnatado diente digestive doble ducha dulce duro duroc ecológico edam edulcorado
-    embuchado emmental empanado en_zumo energético enriquecido entero escabeche escaldado
-    especial espresso espumoso evaporado exprimido extra extrafino extrajugoso facial fermentado
-    feta fibra fileteado fino flor francés frankfurt freír fresco frito fuerte fuerza fuji
-    fundido fundir gallina garrafa gas gato gigante girasol glas glaseado gluten golden gordo
-    gouda gourmet gran grande granja granny grano grasa gratinado griego grueso guarnición guisar
-    hervido hierba higiénico hogar hoja horneado horno hueso húmedo ibérico iceberg infantil
-    instantáneo integral intenso isotónico italiano jardinera jugo jugoso lactosa laminado largo
-    lata lavado lechal ligero light limpieza limpio líquido liso loncheado macerado maduro mano
-    manojo máquina margarita María marinado marinera marino mechado mediano medio mesa mexicano
-    mezcla micro microondas mineral mini mixto molde molido montar morado moreno multicereal
-    multiusos natural negro noche normal nuevo omega ondulado oreado oriental Padrón paja pardina
-    parmesano parrilla partido payés pelado pequeño perfumado perro picado picante pino pinto
-    piquillo plancha plano plástico polvo precocido precocinado proteína provenzal pueblo pulpa
-    puro rallado rama rebozado reciclado redondo refinado refrigerado relleno reserva rizado rojo
-    romano ropa rosa rosado rústico rustido salado salmuera sazonado seco semicurado
-    semidesnatado semiseco sensible serrano silvestre sin soluble suave suelo surtido tablet
-    tableta tarro tierno tinto tostado triguero triturado troceado tropical trozo trufado UHT
-    ultra vacuno vapor variado vegano vegetal verde viejo virgen virgen_extra vitamina yodado
-    zero`,
+    cobertura cocido cocina cocinar color compra con_alas concentrado condensado conferencia
+    confitado congelado corporal cortado corto cremoso crianza criollo cristal crudo crujiente
+    cuatro cubierto curado dental dermo desalado descafeinado deshidratado deshuesado
+    desmaquillante desmigado desnatado diente digestive doble ducha dulce duro duroc ecológico
+    edam edulcorado embuchado emmental empanado en_zumo energético enriquecido entero escabeche
+    escaldado especial espresso espumoso evaporado exprimido extra extrafino extrajugoso facial
+    fermentado feta fibra fileteado fino flor francés frankfurt freír fresco frito fuerte fuerza
+    fuji fundido fundir gallina garrafa gas gato gigante girasol glas glaseado gluten golden
+    gordo gouda gourmet gran grande granja granny grano grasa gratinado griego grueso guarnición
+    guisar hervido hierba higiénico hogar hoja horneado horno hueso húmedo ibérico iceberg
+    infantil instantáneo integral intenso isotónico italiano jardinera jugo jugoso lactosa
+    laminado largo lata lavado lechal ligero light limpieza limpio líquido liso loncheado
+    macerado maduro mano manojo máquina margarita María marinado marinera marino mechado mediano
+    medio mesa mexicano mezcla micro microondas mineral mini mixto molde molido montar morado
+    moreno multicereal multiusos natural negro noche normal nuevo omega ondulado oreado oriental
+    Padrón paja pardina parmesano parrilla partido payés pelado pequeño perfumado perro picado
+    picante pino pinto piquillo plancha plano plástico polvo precocido precocinado proteína
+    provenzal pueblo pulpa puro rallado rama rebozado reciclado redondo refinado refrigerado
+    relleno reserva rizado rojo romano ropa rosa rosado rústico rustido salado salmuera sazonado
+    seco semicurado semidesnatado semiseco sensible serrano silvestre sin soluble suave suelo
+    surtido tablet tableta tarro tierno tinto tostado triguero triturado troceado tropical trozo
+    trufado UHT ultra vacuno vapor variado vegano vegetal verde viejo virgen virgen_extra
+    vitamina yodado zero`,
 
   fillers: `a ahorro al amb and c calidad clásico classic con cuña d de del e el en estilo
     familiar i la las los nacional original para per sabor selección tipo tradicional y`,
@@ -159,5 +159,5 @@ export const SPANISH: Vocabulary = {
     clasic; original: orig; tradicional: trad; selección: sel, selec; roll-on: rollon; en aceite:
     en a, en ac; para: p/; hummus: humus; Coca-Cola zero: coca cola z; cola zero: cola z; kéfir:
     quefir; reserva: rva; tarrina: tarr; mil flores: milflores; piel de sapo: pell de gripau,
-    pell gripau; carne picada: carne pic`,
+    pell gripau; carne picada: carne pic; con gas: cg; con_alas: c alas`,
 };

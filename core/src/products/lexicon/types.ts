@@ -17,6 +17,8 @@ export interface Word {
   stump?: string;
   /** It ends with a full stop or at the edge of the paper, so it may well have been cut short. */
   cut?: boolean;
+  /** Even if unknown it is no packer's name: it follows `with`, or the other language has it. */
+  telling?: boolean;
   /** A stump stands for it only where no everyday word fits. */
   rare?: boolean;
   /** It is spelt another way than its key, as a rule in Catalan. */
@@ -55,8 +57,11 @@ export interface Vocabulary {
 
 /** Everyday products, whose names may carry certain words without naming anything else. */
 export interface StapleGroup {
-  /** Beside a treat, a word that the lexicon lacks is a flavour. Beside the others it is a packer. */
-  kind: 'produce' | 'commodity' | 'treat';
+  /**
+   * A word that the lexicon lacks is a packer beside produce and commodities, and a flavour beside
+   * treats. Beside seasoned goods it is a flavour too, unless it is as short as a code.
+   */
+  kind: 'produce' | 'commodity' | 'seasoned' | 'treat';
   /** Words that any staple of the group may carry. */
   optional: List;
   /**
@@ -76,5 +81,7 @@ export interface Equivalences {
   implied: Table;
   /** Words of praise or pack size, which say nothing beside a noun unless a staple needs them. */
   puffery: List;
+  /** `drink: plants whose name, alone on a carton, means their milk` */
+  plantMilks: Table;
   stapleGroups: readonly StapleGroup[];
 }
