@@ -41,6 +41,21 @@ describe('one product under different till names', () => {
     ['optional words beside a telling one', 'SAL FINA AHUMADA', 'Sal ahumada'],
     ['a name for plant milk', 'LECHE DE SOJA', 'BEGUDA SOJA'],
     ['a plant milk that only its carton shows', 'ALMENDRA 1L', 'Bebida de almendras'],
+    ['a size cut down to a number', 'MARZIPAN BITES 12', 'Marzipan Bites 125g'],
+    ["a tin's format", 'CABALLA ACEITE RR90', 'Caballa en aceite'],
+    ['a calibre by name', 'NECTARINA CAL.61/67', 'Nectarinas'],
+    ["a pasta's number", 'MACARRON Nº6', 'Macarrones'],
+    ['a percentage that the name already gives', 'Skimmed Milk 0.1%', 'SKIM MILK'],
+    ['a stump outside the staples', 'HOISIN DUCK WRA', 'Hoisin Duck Wrap'],
+    ['a cut optional word that looks whole', 'AJO TIERNO MANO', 'Ajos tiernos'],
+    ['a shortened name of two words', 'HIGHLND SPRING', 'Highland Spring'],
+    ['a cut own label of two words', 'AMONIACO BOSQUE VER', 'AMONIACO'],
+    ["an abbreviation's plural", 'CHAMPIÑONES BCOS', 'Champiñón blanco'],
+    ['an abbreviation without its gap', 'LGRAIN RICE', 'Long Grain Rice'],
+    ['letters that changed places', 'PARSINPS', 'Parsnips'],
+    ['a letter wrongly doubled', 'HALOUMMI', 'Halloumi'],
+    ['words that both languages have', 'MANGO BIO', 'Mango ecológico'],
+    ['a staple named without its noun', 'UHT SEMI SKIMMED', 'Semi Skimmed UHT Milk'],
     ['an article number', 'Leeks 0081234', 'LEEKS'],
   ])('sees past %s', (_, a, b) => {
     expect(keyOf(a)).toBe(keyOf(b));
@@ -87,6 +102,10 @@ describe('one product under different till names', () => {
     ['PATATAS', 'PATATAS ARTESANAS'],
     ['ARROZ 1KG', 'ARROZ 1L'],
     ['CAKES', 'WELSH CAKES'],
+    ['SUN LOTION 30', 'SUN LOTION 50'],
+    ['NUTRIVAL 1', 'NUTRIVAL 2'],
+    ['LECHE CONTINUACION 2', 'LECHE CONTINUACION 3'],
+    ['BREAD 50/50', 'BREAD'],
     ['豆腐', '納豆'],
   ])('keeps %s apart from %s', (a, b) => {
     expect(keyOf(a)).not.toBe(keyOf(b));

@@ -3,7 +3,7 @@ import type { Word } from './lexicon/types';
 import type { Reading } from './reading';
 
 const FEMININE = /(as?|ión|iones)$|^(leche|llet|carne|carn|miel|sal|nuez|nueces|col|coliflor)$/;
-const PARTICLES = '(and|with|in|of|de|con|amb|en|y|a|al|&)';
+const PARTICLES = '(and|with|in|of|de|con|amb|en|y|a|al|no|&)';
 const LOOSE_ENDS = new RegExp(`^(of|de) |( ${PARTICLES})+$`, 'g');
 
 /** An adjective that the till cut short takes the gender and number of what it describes. */

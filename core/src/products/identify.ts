@@ -16,8 +16,8 @@ export interface ProductIdentity {
 function likeliestMeaning(name: string, size: Size | null): Meaning {
   const [likelier, other] = readName(name);
   const meaning = meaningOf(likelier, size);
-  const rival = other && !meaning.certain ? meaningOf(other, size) : undefined;
-  return rival?.certain ? rival : meaning;
+  const rival = other && meaning.strays !== 0 ? meaningOf(other, size) : undefined;
+  return rival?.strays === 0 ? rival : meaning;
 }
 
 function readIdentity(tillName: string): ProductIdentity {

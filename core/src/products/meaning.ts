@@ -2,8 +2,10 @@ import type { Size } from '../entities';
 import { keysOf, type Lexicon, type Staple } from './lexicon';
 import { isFiller, isThing, listOf } from './lexicon/dictionary';
 import type { Word } from './lexicon/types';
+import { counterOf, cutSizeOf, isBareMeasure, lastNumberOf } from './numbers';
 import type { Reading } from './reading';
 import { belongsTo, findStaple, rewordStaple, type StapleMatch } from './staples';
+import { likeliestCompletion } from './unshorten';
 
 /** What a name's words come to. */
 export interface Meaning {
@@ -11,14 +13,13 @@ export interface Meaning {
   key: string;
   /** The words to show for it. */
   shown: Reading;
-  /** It is an everyday product, and no word had to be overlooked to see that. */
-  certain: boolean;
+  /** How many words were overlooked to see an everyday product in it. Null where it is none. */
+  strays: number | null;
   /** The number in `6 Teacakes`. */
   count: number | null;
 }
 
 const LONGEST_SYNONYM = 2;
-const MOST_PIECES = 240;
 /** In litres. Less soya than this is a sauce. */
 const SMALLEST_CARTON = 0.75;
 /** `Apple Carton` is a drink, and `PATATAS ARTESANAS` are crisps. */
@@ -27,21 +28,12 @@ const NOT_FRESH = new Set(
 );
 const FLAVOURS = new Set(['flavour', 'flavoured', 'sabor']);
 const FLAVOURED: Word = { key: 'flavoured', shown: '', role: 'qualifier' };
-/** Stands for what the till cut off after `and` or `with`. */
-const UNFINISHED: Word = { key: 'etc', shown: '', role: 'qualifier' };
-/** Beside these, a number is a percentage of cocoa or fat, or a baby's size or stage. */
-const GRADED = new Set(['chocolate', 'lindt', 'mince', 'aptamil', 'dodot', 'huggies', 'pampers']);
-/** A number after one of these words is part of the name. */
-const NUMBERED = /^(size|stage|talla|etapa|spf|fps|factor|no|num|numero)$/;
 
 /** No synonym reaches across these: `leche con avena` is not `leche de avena`. */
 const JOINS_TWO = new Set(['with', 'con', 'amb']);
 const ADDS = new Set([...JOINS_TWO, 'and', 'y']);
 
-const isNumber = (word: Word | undefined): boolean => /^[1-9]\d*$/.test(word?.key ?? '');
-
 const isBranded = (words: readonly Word[]) => words.some(({ role }) => role === 'brand');
-const isGraded = (words: readonly Word[]) => words.some(({ key }) => GRADED.has(key));
 
 /** Any staple can be organic or have a maker or a capacity, and is then another product. */
 const isRange = ({ key, role }: Word): boolean =>
@@ -62,9 +54,10 @@ function applySynonyms(words: readonly Word[], { synonyms }: Lexicon): Word[] {
 function markAddition(words: readonly Word[]): readonly Word[] {
   const at = words.map(({ key }) => ADDS.has(key)).lastIndexOf(true);
   const [before, after] = [words.slice(0, at), words.slice(at + 1)];
-  if (at < 0 || !before.some(isThing)) return words;
+  const joiner = words[at];
+  if (!joiner || !before.some(isThing)) return words;
   return after.every(isFiller)
-    ? [...before, UNFINISHED]
+    ? [...before, { key: joiner.key, shown: joiner.shown.toLowerCase(), role: 'qualifier' }]
     : words.map((word) => (word === after[0] ? { ...word, telling: true } : word));
 }
 
@@ -74,12 +67,6 @@ function reword(words: readonly Word[], lexicon: Lexicon): readonly Word[] {
   const said = applySynonyms(joined, lexicon).filter((word) => !isFiller(word));
   return lexicon.alone.get(said.map(({ shown }) => shown).join(' ')) ?? said;
 }
-
-/** A weight or volume whose unit the till cut off, an article number, or a calibre such as 8/12. */
-const isBareMeasure = (word: Word, before: Word | undefined): boolean =>
-  /^(\d{3}|\d\d00|\d{5,}|33|[0-2]\.[1-9]\d?|[1-46-9]\d?\/[1-9]\d)$/.test(word.key) &&
-  before !== undefined &&
-  !NUMBERED.test(before.key);
 
 function dropImplied(words: readonly Word[], { implied }: Lexicon): Word[] {
   const needless = words.flatMap(({ key }) => implied.get(key) ?? []);
@@ -117,23 +104,9 @@ function keyOf(words: readonly Word[]): string {
   return [...new Set([...others.sort(), ...nouns])].join(' ');
 }
 
-const isInitials = ({ key, role }: Word, at: number) =>
-  at === 0 && role === 'unknown' && /^[^aeiou\d]{2,3}$/.test(key) && !NUMBERED.test(key);
-
-/** The 6 of `6 Crumpets`, but not the 2 of `2 in 1 Shampoo`. */
-function counterOf(words: readonly Word[]): Word | undefined {
-  const [first, second] = words.filter(
-    (word, at) => word.role !== 'brand' && !isInitials(word, at),
-  );
-  const counts = isNumber(first) && Number(first?.key) <= MOST_PIECES;
-  const graded = first !== words[0] && isGraded(words);
-  return counts && !graded && second && !isNumber(second) ? first : undefined;
-}
-
 function stapleOf(words: readonly Word[], lexicon: Lexicon): StapleMatch | undefined {
-  const plain = words.filter((word) => !isRange(word));
-  // After a staple, a last number is what the till left of its size.
-  const stump = isNumber(plain.at(-1)) && !isGraded(words) ? plain.pop() : undefined;
+  const stump = lastNumberOf(words);
+  const plain = words.filter((word) => !isRange(word) && word !== stump);
   const found = findStaple(plain, lexicon);
   // Where the maker is named, an unknown word is no packer's name.
   if (!found || (isBranded(words) && found.strays > 0)) return undefined;
@@ -159,12 +132,13 @@ function isFlavoured(staple: Staple, words: readonly Word[], size: Size | null):
   return hasFlavour && staple.kind !== 'treat' && staple.name.filter(isThing).length === 1;
 }
 
-export function meaningOf(reading: Reading, size: Size | null): Meaning {
+function interpret(reading: Reading, size: Size | null): Meaning {
   const { lexicon } = reading;
   const words = markAddition(reading.words);
   const said = reword(words, lexicon);
   const counter = counterOf(said);
-  const sizes = said.filter((word, at) => word === counter || isBareMeasure(word, said[at - 1]));
+  const measures = said.filter((word, at) => isBareMeasure(word, said[at - 1]));
+  const sizes = [counter, cutSizeOf(words), ...measures];
   const isNoSize = (word: Word) => !sizes.includes(word);
   const named = withDrink(said.filter(isNoSize), size, lexicon);
   const unimplied = dropImplied(named, lexicon);
@@ -183,11 +157,19 @@ export function meaningOf(reading: Reading, size: Size | null): Meaning {
     key: keyOf(name),
     shown: {
       lexicon,
-      words: words
-        .filter((word) => isNoSize(word) && word !== UNFINISHED)
-        .flatMap((word) => found?.guesses.get(word) ?? word),
+      words: words.filter(isNoSize).flatMap((word) => found?.guesses.get(word) ?? word),
     },
-    certain: found?.strays === 0,
+    strays: found?.strays ?? null,
     count: counter ? Number(counter.key) : null,
   };
+}
+
+export function meaningOf(reading: Reading, size: Size | null): Meaning {
+  const meaning = interpret(reading, size);
+  if (meaning.strays !== null) return meaning;
+  // No staple settled the stumps. The likeliest words are good enough to match by, but not to show.
+  const { lexicon } = reading;
+  const words = reading.words.map((word) => likeliestCompletion(word, lexicon.dictionary) ?? word);
+  const isSettled = words.every((word, at) => word === reading.words[at]);
+  return isSettled ? meaning : { ...meaning, key: interpret({ lexicon, words }, size).key };
 }

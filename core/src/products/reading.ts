@@ -1,7 +1,7 @@
 import { englishLexicon, spanishLexicon, type Lexicon } from './lexicon';
 import { fold, isFiller, isThing } from './lexicon/dictionary';
 import type { Word } from './lexicon/types';
-import { unshorten, unslash } from './unshorten';
+import { unshorten, unshortenPhrase, unslash } from './unshorten';
 
 /** A name as words of one language, with abbreviations expanded. */
 export interface Reading {
@@ -9,7 +9,7 @@ export interface Reading {
   words: readonly Word[];
 }
 
-/** The language that explains more of a name and, unless that explains all of it, the other. */
+/** The language that explains more of a name, and the other unless only the first explains it all. */
 type Readings = readonly [likelier: Reading, other?: Reading];
 
 const TOKEN = /\d+(?:[.,]\d+)? ?%|\d+[.,'/]\d+|\p{L}\/|[\p{L}\p{M}\d]+(?:['’][sS]\b)?|&/gu;
@@ -30,6 +30,8 @@ function tokenOf(shown: string, cut: boolean): Word {
 function tokensOf(name: string): Word[] {
   const spaced = name
     .replace(/\s[\p{L}\d]{1,2}(\.\.\.|…)\s*$/u, '')
+    .replace(/([.,']\d)[º°]/, '$1')
+    .replace(/\bN[º°.] ?(?=\d)/i, 'No ')
     .replace(/(\p{Ll}{2})(\p{Lu})/gu, '$1 $2')
     .replace(/(\p{L}{3})(\d+)\b/gu, '$1 $2')
     .replace(/\b([1-9]\d*)(\p{L}{3})/gu, '$1 $2');
@@ -48,6 +50,8 @@ function phraseAt(tokens: readonly Word[], { dictionary, language }: Lexicon) {
     const words = dictionary.get(keys.slice(0, length).join(' '));
     if (words) return { words, length };
   }
+  const shortened = unshortenPhrase(keys, dictionary);
+  if (shortened) return shortened;
   const printed = tokens[0]?.shown.toLowerCase() ?? '';
   const slashed = language === 'en' && printed.endsWith('/') && unslash(first, second, dictionary);
   if (slashed) return { words: slashed, length: 2 };
@@ -109,9 +113,9 @@ const unknownLetters = ({ words }: Reading): number =>
 function readInEitherLanguage(name: string): Readings {
   const tokens = tokensOf(name);
   const english = lookUp(tokens, englishLexicon());
-  if (unknownLetters(english) === 0) return [english];
   const spanish = lookUp(tokens, spanishLexicon());
-  if (unknownLetters(spanish) === 0) return [spanish];
+  const [whole, alsoWhole] = [english, spanish].filter((one) => unknownLetters(one) === 0);
+  if (whole) return [whole, alsoWhole];
 
   const [guessedEnglish, guessedSpanish] = [guessUnknown(english), guessUnknown(spanish)];
   const englishDoubt = unknownLetters(english) + unknownLetters(guessedEnglish);

@@ -58,9 +58,9 @@ const NAMED_COUNTS: readonly (readonly [RegExp, number])[] = [
   [pattern(String.raw`${START}twin\s?(?:pack|pk)|${START}bipack`), 2],
   [pattern(`${START}decena`), 10],
 ];
-/** Lengths, and counts such as `6-7 UD`, leave the name but give no size. */
+/** Lengths, calibres and counts such as `6-7 UD` leave the name but give no size. */
 const VAGUE = pattern(
-  String.raw`\d+\s*[-/]\s*\d+\s*(?:${PIECES})|(?:\d+${TIMES})?\d+(?:[.,]\d+)?\s*(?:mm|cm|m|mts?|metres?|metros?)(?!\+)`,
+  String.raw`${START}cal(?:ibre)?[. ]*\d+(?:[-/]\d+)?|\d+\s*[-/]\s*\d+\s*(?:${PIECES})|(?:\d+${TIMES})?\d+(?:[.,]\d+)?\s*(?:mm|cm|m|mts?|metres?|metros?)(?!\+)`,
 );
 const PRICE = pattern(
   String.raw`(?:pmp?\s?)?[£€]\s?\d+(?:[.,]\d+)?|(?:\d+x)?\d+(?:[.,]\d+)?\s?€|(?:pmp?\s?|\b)\d\d?p`,

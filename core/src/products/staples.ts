@@ -36,13 +36,19 @@ const CODE_LENGTH = 3;
 const MOST_STRAYS = { en: 1, es: 2 };
 /** An unknown word that ends like these says how the product was prepared. */
 const DESCRIBING = { en: /..(ed|ing|less|free)$/, es: /...([ai]d[ao]?s?|ble|[ae]nte)$/ };
+const PERCENTAGE = /^(?!0+%)[\d.]+%$/;
+/** A tin's format or a strength: `RR125`, `S4`. */
+const FORMAT_CODE = /^[a-z]{1,2}\d+$/;
 
 const nounsOf = (words: readonly Word[]) => keysOf(words.filter(({ role }) => role === 'noun'));
 const has = (words: readonly Word[], { key }: Word) => words.some((word) => word.key === key);
 const tells = ({ key }: Word) => TELLING.has(key);
 
 export const belongsTo = ({ required, optional, incidental }: Staple, word: Word): boolean =>
-  has(required, word) || has(optional, word) || incidental.has(word.key);
+  has(required, word) ||
+  has(optional, word) ||
+  incidental.has(word.key) ||
+  (PERCENTAGE.test(word.key) && optional.some(({ key }) => key === '%'));
 
 /** Whether all of a staple's name is among these words, with its nouns in order. */
 function isNamedBy(words: readonly Word[], { required }: Staple): boolean {
@@ -72,7 +78,11 @@ function missingWord({ word, first, meanings }: Doubt, { staple, sure, language 
 
 /** Whether a stump is likeliest to be one of the words that the staple may carry. */
 function isOptional({ word, starts, meanings }: Doubt, { staple, sure }: Trial): boolean {
-  if (word.role !== 'unknown' || word.telling) return false;
+  if (word.telling) return false;
+  // The end of a longer word may have been cut off: `MANO` for manojo.
+  if (word.role !== 'unknown') {
+    return !tells(word) && !isThing(word) && starts.some((full) => belongsTo(staple, full));
+  }
   // Beside a single word, a stump is more likely to be news than to say nothing.
   const specific = sure.length > 1;
   if (specific && meanings.some((full) => has(staple.optional, full))) return true;
@@ -85,7 +95,9 @@ function isOptional({ word, starts, meanings }: Doubt, { staple, sure }: Trial):
 /** Whether an unknown word is only a packer's name, a code or what the till left of a last word. */
 function isStray({ word, first, starts }: Doubt, { staple, sure, language }: Trial): boolean {
   const { key, role } = word;
-  const saysMore = role !== 'unknown' || /\d/.test(key) || DESCRIBING[language].test(key);
+  const specific = (language === 'es' ? sure : staple.required).length > 1;
+  const isNumbered = /\d/.test(key) && !(specific && FORMAT_CODE.test(key));
+  const saysMore = role !== 'unknown' || isNumbered || DESCRIBING[language].test(key);
   // A staple that had to be guessed at is too unsure to overlook another word for.
   const guessed = !staple.required.every((required) => has(sure, required));
   const isFlavour =
@@ -93,7 +105,6 @@ function isStray({ word, first, starts }: Doubt, { staple, sure, language }: Tri
   if (saysMore || guessed || isFlavour || word.telling) return false;
 
   const news = starts.filter((full) => !isFiller(full));
-  const specific = (language === 'es' ? sure : staple.required).length > 1;
   if (!specific) return !first && key.length <= CODE_LENGTH && news.length === 0;
   // English ends with what the product is, and Spanish begins with it.
   if (first === (language === 'es')) return key.length < CODE_LENGTH && news.length === 0;
@@ -150,9 +161,13 @@ export function findStaple(words: readonly Word[], lexicon: Lexicon): StapleMatc
 export function rewordStaple(words: readonly Word[], { staples }: Lexicon): readonly Word[] {
   const isWithin = (staple: Staple) =>
     isNamedBy(words, staple) && words.every((word) => !isThing(word) || belongsTo(staple, word));
+  // `SEMI SKIMMED` names milk, unless a word that the lexicon lacks names something else.
+  const allKnown = words.every(({ role }) => role !== 'unknown' && role !== 'brand');
+  const isPlain = ({ required }: Staple) =>
+    required.some(isThing) || (allKnown && required.length > 1);
   const [staple] = words
     .flatMap(({ key }) => staples.get(key) ?? [])
-    .filter((one) => one.required.some(isThing) && isWithin(one))
+    .filter((one) => isPlain(one) && isWithin(one))
     .sort(
       (a, b) => b.required.length - a.required.length || (keysOf(a.name) < keysOf(b.name) ? -1 : 1),
     );

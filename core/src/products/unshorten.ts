@@ -1,4 +1,4 @@
-import { fold, type Dictionary } from './lexicon/dictionary';
+import { fold, isFiller, isThing, type Dictionary } from './lexicon/dictionary';
 import type { Word } from './lexicon/types';
 import { isShortFor, skeletonOf } from './shortening';
 
@@ -6,6 +6,8 @@ import { isShortFor, skeletonOf } from './shortening';
 const SHORTEST_CUT = 5;
 const SHORTEST_PART = 4;
 const SHORTEST_STUMP = 3;
+/** Shorter words are too often a slip away from each other: `polo` and `pollo`. */
+const SHORTEST_MISTYPED = 5;
 /** A shorter word that can be pronounced is more likely to be whole than to lack a vowel. */
 const LONG_WORD = 7;
 const WORD_START =
@@ -72,11 +74,57 @@ function splitInTwo(joined: string, dictionary: Dictionary): Word[] | undefined 
   return undefined;
 }
 
-/** What an unknown word stands for, if a till cut it, dropped its vowels or joined two words. */
-export const unshorten = (word: Word, dictionary: Dictionary): Word[] | undefined =>
+/** `BCOS`, where `BCO` is known to stand for blanco. */
+function expandPlural(plural: string, dictionary: Dictionary): readonly Word[] | undefined {
+  if (plural.length <= SHORTEST_STUMP || !plural.endsWith('s')) return undefined;
+  if (dictionary.wordsStarting(plural).length > 0) return undefined;
+  const words = dictionary.get(plural.slice(0, -1));
+  return words?.every(({ expanded }) => expanded) ? words : undefined;
+}
+
+const undoubled = (spelling: string) => spelling.replace(/(.)\1/g, '$1');
+
+/** Mends a letter wrongly doubled or left single, and two letters that changed places. */
+function mendTyping(typed: string, dictionary: Dictionary): Word[] | undefined {
+  if (typed.length < SHORTEST_MISTYPED) return undefined;
+  const bare = undoubled(typed);
+  const swaps = [...typed].map(
+    (letter, at) => typed.slice(0, at) + typed.charAt(at + 1) + letter + typed.slice(at + 2),
+  );
+  const fits = (full: string) =>
+    Math.abs(full.length - typed.length) <= 1 && (swaps.includes(full) || undoubled(full) === bare);
+  return soleWord(dictionary.wordsLike(typed, fits));
+}
+
+/** What an unknown word stands for, if a till cut, squeezed or mistyped it, or joined two words. */
+export const unshorten = (word: Word, dictionary: Dictionary): readonly Word[] | undefined =>
   completeCut(word, dictionary) ??
+  expandPlural(word.key, dictionary) ??
   restoreVowels(word.key, dictionary) ??
-  splitInTwo(word.key, dictionary);
+  splitInTwo(word.key, dictionary) ??
+  mendTyping(word.key, dictionary);
+
+/** A cut word too short to be sure of: the one word that it starts, or else the one thing. */
+export function likeliestCompletion({ key, role, cut }: Word, dictionary: Dictionary) {
+  if (role !== 'unknown' || key.length < (cut ? SHORTEST_STUMP : SHORTEST_PART)) return undefined;
+  const starts = dictionary.wordsStarting(key).filter((word) => !isFiller(word));
+  return (soleWord(starts) ?? soleWord(starts.filter(isThing)))?.[0];
+}
+
+/** A name of several words, some of them shortened: `HIGHLND SPRING`, `BOSQUE VER`. */
+export function unshortenPhrase(keys: readonly string[], dictionary: Dictionary) {
+  const isWhole = (key: string) => dictionary.get(key)?.every(({ expanded }) => !expanded);
+  const fits = (full: string, at: number) => {
+    const key = keys[at] ?? '';
+    const mayBeShort = key.length >= SHORTEST_STUMP && full.startsWith(key.charAt(0));
+    return key === full || (mayBeShort && isShortFor(key, full) && !isWhole(key));
+  };
+  const phrase = dictionary
+    .phrasesLike(keys[0] ?? '')
+    .find((parts) => parts.every(fits) && parts.some((part, at) => part === keys[at]));
+  const words = phrase && dictionary.get(phrase.join(' '));
+  return words && { words, length: phrase.length };
+}
 
 /** English tills put a slash for the middle of a word: `C/FLOWER`, `G/FRUIT`. */
 export function unslash(initial: string, end: string, dictionary: Dictionary): Word[] | undefined {

@@ -42,6 +42,7 @@ export class Dictionary {
   private readonly meanings = new Map<string, readonly Word[]>();
   private readonly phraseStarts = new Set<string>();
   private readonly byInitial = new Map<string, string[]>();
+  private readonly phrasesByInitial = new Map<string, string[][]>();
 
   constructor(private readonly inflect: Vocabulary['inflect']) {}
 
@@ -63,6 +64,11 @@ export class Dictionary {
     return this.wordsLike(stump, (spelling) => spelling.startsWith(stump));
   }
 
+  /** The spellings in full that have several words and the initial of `stump`, word by word. */
+  phrasesLike(stump: string): readonly (readonly string[])[] {
+    return this.phrasesByInitial.get(stump.charAt(0)) ?? [];
+  }
+
   /** The first meaning given to a spelling stays. */
   define(spelling: string, words: readonly Word[]): void {
     if (this.meanings.has(spelling)) return;
@@ -78,7 +84,10 @@ export class Dictionary {
 
   private defineInFull(word: Word): void {
     const spelling = fold(word.shown);
-    if (!this.meanings.has(spelling)) addTo(this.byInitial, spelling.charAt(0), spelling);
+    if (this.meanings.has(spelling)) return;
+    const initial = spelling.charAt(0);
+    addTo(this.byInitial, initial, spelling);
+    if (spelling.includes(' ')) addTo(this.phrasesByInitial, initial, spelling.split(' '));
     this.define(spelling, [word]);
   }
 
@@ -99,7 +108,7 @@ export class Dictionary {
   learn(phrase: string): Word[] {
     return listOf(phrase).flatMap((shown): readonly Word[] => {
       if (shown === '&') return [{ key: 'and', shown, role: 'filler' }];
-      if (/^[\d.]+%?$/.test(shown)) return [{ key: shown, shown, role: 'qualifier' }];
+      if (/^[\d.%]+$/.test(shown)) return [{ key: shown, shown, role: 'qualifier' }];
       if (!this.meanings.has(fold(shown))) this.addWords(wordsOf(shown, 'qualifier'));
       return this.meanings.get(fold(shown)) ?? [];
     });

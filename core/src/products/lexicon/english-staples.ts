@@ -84,7 +84,7 @@ const MEAT_AND_FISH: StapleGroup = {
 const GROCERIES: StapleGroup = {
   kind: 'commodity',
   optional: `small medium large big jumbo twin box jar pure premium 100% PDO DOP farm`,
-  staples: `semi skimmed milk, semi milk, semi skimmed; skimmed milk; whole milk, full fat milk;
+  staples: `semi skimmed milk, semi milk, semi skimmed: % fat; skimmed milk: % fat; whole milk, full fat milk: % fat;
     oat milk, oat drink; soya milk, soya drink; almond milk, almond drink; double cream: pot;
     single cream; sour cream; whipping cream; creme fraiche, cream fraiche: French; butter:
     salted block creamery; unsalted butter: block; egg: mixed weight size caged barn;

@@ -36,6 +36,9 @@ export interface Lexicon {
   staples: ReadonlyMap<string, readonly Staple[]>;
 }
 
+/** `S SKIM` is also printed `SSKIM`. Fewer letters than this would clash with other words. */
+const SHORTEST_JOINED = 5;
+
 export const keysOf = (words: readonly Word[]): string => words.map(({ key }) => key).join(' ');
 
 function wordsIn(vocabulary: Vocabulary): Word[] {
@@ -68,7 +71,11 @@ function buildDictionary(language: Language, vocabulary: Vocabulary): Dictionary
   dictionary.addWords(wordsIn(vocabulary));
   for (const [full, shorts] of entriesOf(vocabulary.abbreviations)) {
     const words = dictionary.learn(full).map((word) => ({ ...word, expanded: true }));
-    for (const short of phrasesOf(shorts)) dictionary.define(short, words);
+    for (const short of phrasesOf(shorts)) {
+      dictionary.define(short, words);
+      const joined = short.replaceAll(' ', '');
+      if (joined.length >= SHORTEST_JOINED) dictionary.define(joined, words);
+    }
   }
   for (const label of phrasesOf(OWN_BRANDS[language])) dictionary.addLabel(label);
   return dictionary;

@@ -1,12 +1,12 @@
 import type { StapleGroup } from './types';
 
-/** It may carry `etc`, since a last `CON` after a vegetable is what is left of Consum. */
+/** It may carry `con`, since that after a vegetable is what is left of Consum. */
 const PRODUCE: StapleGroup = {
   kind: 'produce',
   optional: `fresco bolsa red caja cesta manojo saco grande mediano pequeño gordo extra primera
     país entero lavado maduro punto su temporada Almería Murcia Valencia Huelva España español
     Málaga Navarra gallego andaluz huerta campo local proximidad importación selecto premium IGP
-    DOP limpio cultivado Maresme Lleida etc`,
+    DOP limpio cultivado Maresme Lleida con`,
   staples: `plátano: canario Canarias IGP; banana; manzana; golden, manzana golden; manzana fuji;
     manzana roja: dulce; manzana gala: royal; manzana granny: Smith; manzana reineta;
     manzana pink lady; pera; pera conferencia, conferencia; pera ercolina; pera blanquilla;

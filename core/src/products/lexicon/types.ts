@@ -66,7 +66,7 @@ export interface StapleGroup {
   optional: List;
   /**
    * `name, other name: optional words`, where the colon and what follows may be left out.
-   * `apple|pear juice` is short for a staple of each.
+   * `apple|pear juice` is short for a staple of each, and an optional `%` is any percentage.
    */
   staples: Table;
 }
