@@ -52,10 +52,15 @@ describe('one product under different till names', () => {
     ['a cut own label of two words', 'AMONIACO BOSQUE VER', 'AMONIACO'],
     ["an abbreviation's plural", 'CHAMPIÑONES BCOS', 'Champiñón blanco'],
     ['an abbreviation without its gap', 'LGRAIN RICE', 'Long Grain Rice'],
-    ['letters that changed places', 'PARSINPS', 'Parsnips'],
-    ['a letter wrongly doubled', 'HALOUMMI', 'Halloumi'],
     ['words that both languages have', 'MANGO BIO', 'Mango ecológico'],
     ['a staple named without its noun', 'UHT SEMI SKIMMED', 'Semi Skimmed UHT Milk'],
+    ['a cut word that looks like another thing', 'PURE DE PATA.', 'Puré de patatas'],
+    ["a chain's name cut to four letters", 'FLAN DE HUEVO CARR', 'FLAN HUEVO CONS'],
+    ['a till that puts the product first', 'MUSHROOMS CHESTNUT', 'Chestnut Mushrooms'],
+    ['where it comes from', 'Icelandic Cod Fillets', 'COD FILLET'],
+    ['where it comes from, in Spanish', 'PISTACHO CALIFORNIA', 'Pistachos'],
+    ["what a maker's name implies", 'Kelloggs Coco Pops Cereal', 'COCO POPS'],
+    ['wordings of less fat', 'Reduced Fat Coleslaw', 'LIGHTER COLESLAW'],
     ['an article number', 'Leeks 0081234', 'LEEKS'],
   ])('sees past %s', (_, a, b) => {
     expect(keyOf(a)).toBe(keyOf(b));
@@ -106,6 +111,10 @@ describe('one product under different till names', () => {
     ['NUTRIVAL 1', 'NUTRIVAL 2'],
     ['LECHE CONTINUACION 2', 'LECHE CONTINUACION 3'],
     ['BREAD 50/50', 'BREAD'],
+    ['OLIVA VIRGEN', 'OLIVA VIRGEN EXTRA'],
+    ['GARRAFA AGUA DE MAR', 'GARRAFA AGUA'],
+    ['DIARY', 'DAIRY'],
+    ['GAVI 75CL', 'GAVISCON'],
     ['豆腐', '納豆'],
   ])('keeps %s apart from %s', (a, b) => {
     expect(keyOf(a)).not.toBe(keyOf(b));
@@ -186,6 +195,7 @@ describe('names for showing', () => {
     ['MUSH SOUP', 'Mushroom soup'],
     ['CEREZA BANDEJA APROX', 'Cereza'],
     ['ARROZ ECOLOGIC', 'Arroz ecológico'],
+    ['COUNTRY VEG SOUP', 'Country veg soup'],
     ['TESCO 500G', 'TESCO 500G'],
   ])('shows %s as %s', (printed, shown) => {
     expect(identifyProduct(printed).displayName).toBe(shown);

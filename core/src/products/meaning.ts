@@ -117,7 +117,7 @@ function stapleOf(words: readonly Word[], lexicon: Lexicon): StapleMatch | undef
 /** `AVENA 1L` is oat milk. */
 function withDrink(words: readonly Word[], size: Size | null, { plantMilks }: Lexicon) {
   const isCarton = size?.unit === 'l' && size.amount >= SMALLEST_CARTON && !isBranded(words);
-  const drink = isCarton ? plantMilks.get(keysOf(words.filter(isThing))) : undefined;
+  const drink = isCarton ? plantMilks.get(keysOf(bindDenials(words).filter(isThing))) : undefined;
   return drink ? [...drink, ...words] : words;
 }
 

@@ -14,10 +14,12 @@ type Readings = readonly [likelier: Reading, other?: Reading];
 
 const TOKEN = /\d+(?:[.,]\d+)? ?%|\d+[.,'/]\d+|\p{L}\/|[\p{L}\p{M}\d]+(?:['’][sS]\b)?|&/gu;
 const LONGEST_PHRASE = 4;
-const PARTICLE = 2;
+const PARTICLE = 3;
 const SHORTEST_LOAN = 4;
 /** No till cuts its names shorter than this. */
 const NARROWEST_TILL = 12;
+/** Spanish tills print accents, and a full stop after a word that they cut. */
+const SPANISH_PRINT = /[a-z]{3}\.(?!\.)|[áíóúñ]/i;
 /** Lidl in Spain prints `Label/Name`. */
 const LABELLED = /^([^/]{3,})\/([A-ZÁÉÍÓÚ][a-zà-ÿ].*)$/;
 
@@ -63,7 +65,7 @@ function phraseAt(tokens: readonly Word[], { dictionary, language }: Lexicon) {
 /** Keeps what was printed where its neighbours may show it to be short for another word. */
 function withStump(words: readonly Word[], { key, cut }: Word): readonly Word[] {
   const [word, ...more] = words;
-  const mayBeShort = word && more.length === 0 && (word.expanded ?? (cut && !isThing(word)));
+  const mayBeShort = word && more.length === 0 && (word.expanded ?? word.rare ?? cut);
   return mayBeShort ? [{ ...word, stump: key }] : words;
 }
 
@@ -81,10 +83,10 @@ function lookUp(tokens: readonly Word[], lexicon: Lexicon): Reading {
     if (at < next) return;
     const phrase = phraseAt(tokens.slice(at, at + LONGEST_PHRASE), lexicon);
     next = at + (phrase?.length ?? 1);
-    const isPrefix =
-      words.every(({ role }) => role === 'label') && lexicon.ownPrefixes.has(token.key);
+    const isFirst = words.every(({ role }) => role === 'label');
+    const isLabel = (isFirst ? lexicon.ownPrefixes : lexicon.ownSuffixes).has(token.key);
     if (phrase && phrase.length > 1) words.push(...phrase.words);
-    else if (!isPrefix) words.push(...readAlone(token, phrase?.words, next === tokens.length));
+    else if (!isLabel) words.push(...readAlone(token, phrase?.words, next === tokens.length));
   });
   return { lexicon, words };
 }
@@ -99,6 +101,7 @@ function borrow({ lexicon, words }: Reading, { dictionary }: Lexicon): Reading {
   const isLoan = ({ key, role }: Word) =>
     role === 'unknown' &&
     key.length >= SHORTEST_LOAN &&
+    lexicon.dictionary.wordsStarting(key).length === 0 &&
     dictionary.get(key)?.every((word) => !isFiller(word) && !word.expanded);
   return {
     lexicon,
@@ -122,7 +125,9 @@ function readInEitherLanguage(name: string): Readings {
   const spanishDoubt = unknownLetters(spanish) + unknownLetters(guessedSpanish);
   const inEnglish = borrow(guessedEnglish, spanish.lexicon);
   const inSpanish = borrow(guessedSpanish, english.lexicon);
-  return spanishDoubt < englishDoubt ? [inSpanish, inEnglish] : [inEnglish, inSpanish];
+  const isSpanish =
+    spanishDoubt === englishDoubt ? SPANISH_PRINT.test(name) : spanishDoubt < englishDoubt;
+  return isSpanish ? [inSpanish, inEnglish] : [inEnglish, inSpanish];
 }
 
 /** Reads what follows an own label that the lists lack. */

@@ -81,13 +81,15 @@ function isOptional({ word, starts, meanings }: Doubt, { staple, sure }: Trial):
   if (word.telling) return false;
   // The end of a longer word may have been cut off: `MANO` for manojo.
   if (word.role !== 'unknown') {
-    return !tells(word) && !isThing(word) && starts.some((full) => belongsTo(staple, full));
+    const fits = (full: Word) =>
+      word.key.length > CODE_LENGTH ? belongsTo(staple, full) : has(staple.optional, full);
+    return !tells(word) && !isThing(word) && starts.some(fits);
   }
   // Beside a single word, a stump is more likely to be news than to say nothing.
   const specific = sure.length > 1;
   if (specific && meanings.some((full) => has(staple.optional, full))) return true;
   const isNews = (full: Word) =>
-    !belongsTo(staple, full) && (specific ? isThing(full) : tells(full));
+    !belongsTo(staple, full) && (tells(full) || (specific && isThing(full)));
   const fits = meanings.some((full) => belongsTo(staple, full));
   return fits && word.key.length >= CODE_LENGTH && !starts.some(isNews);
 }

@@ -6,8 +6,6 @@ import { isShortFor, skeletonOf } from './shortening';
 const SHORTEST_CUT = 5;
 const SHORTEST_PART = 4;
 const SHORTEST_STUMP = 3;
-/** Shorter words are too often a slip away from each other: `polo` and `pollo`. */
-const SHORTEST_MISTYPED = 5;
 /** A shorter word that can be pronounced is more likely to be whole than to lack a vowel. */
 const LONG_WORD = 7;
 const WORD_START =
@@ -82,32 +80,19 @@ function expandPlural(plural: string, dictionary: Dictionary): readonly Word[] |
   return words?.every(({ expanded }) => expanded) ? words : undefined;
 }
 
-const undoubled = (spelling: string) => spelling.replace(/(.)\1/g, '$1');
-
-/** Mends a letter wrongly doubled or left single, and two letters that changed places. */
-function mendTyping(typed: string, dictionary: Dictionary): Word[] | undefined {
-  if (typed.length < SHORTEST_MISTYPED) return undefined;
-  const bare = undoubled(typed);
-  const swaps = [...typed].map(
-    (letter, at) => typed.slice(0, at) + typed.charAt(at + 1) + letter + typed.slice(at + 2),
-  );
-  const fits = (full: string) =>
-    Math.abs(full.length - typed.length) <= 1 && (swaps.includes(full) || undoubled(full) === bare);
-  return soleWord(dictionary.wordsLike(typed, fits));
-}
-
-/** What an unknown word stands for, if a till cut, squeezed or mistyped it, or joined two words. */
+/** What an unknown word stands for, if a till cut it, dropped its vowels or joined two words. */
 export const unshorten = (word: Word, dictionary: Dictionary): readonly Word[] | undefined =>
   completeCut(word, dictionary) ??
   expandPlural(word.key, dictionary) ??
   restoreVowels(word.key, dictionary) ??
-  splitInTwo(word.key, dictionary) ??
-  mendTyping(word.key, dictionary);
+  splitInTwo(word.key, dictionary);
 
 /** A cut word too short to be sure of: the one word that it starts, or else the one thing. */
 export function likeliestCompletion({ key, role, cut }: Word, dictionary: Dictionary) {
-  if (role !== 'unknown' || key.length < (cut ? SHORTEST_STUMP : SHORTEST_PART)) return undefined;
-  const starts = dictionary.wordsStarting(key).filter((word) => !isFiller(word));
+  if (role !== 'unknown' || !cut || key.length < SHORTEST_STUMP) return undefined;
+  const starts = dictionary
+    .wordsStarting(key)
+    .filter((word) => !isFiller(word) && word.role !== 'brand');
   return (soleWord(starts) ?? soleWord(starts.filter(isThing)))?.[0];
 }
 

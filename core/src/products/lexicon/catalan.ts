@@ -94,4 +94,12 @@ export const CATALAN: Table = `aceite: oli; acelga: bleda; adobado: adobat; agua
   tomillo: farigola; tortilla: truita; tortita: coqueta; tostado: torrat, torrada; trigo: blat;
   triturado: triturat; troceado: trossejat, trossejada; trozo: tros; turrón: torró; unidad:
   unitat; uva: raïm; vacuno: boví; variado: variat; vaso: got; vela: espelma; verde: verd, verda;
-  viejo: vell; vino: vi; virgen: verge; zanahoria: pastanaga, safanòria; zumo: suc`;
+  viejo: vell; vino: vi; virgen: verge; zanahoria: pastanaga, safanòria; zumo: suc; agridulce:
+  agredolç; amargo: amarg; aperitivo: aperitiu; artesano: artesà; bicarbonato: bicarbonat;
+  boloñesa: bolonyesa; braseado: brasejat; cabello: cabell; cebolleta: cebeta; cebollino:
+  cibulet; chipirón: calamarsó; codillo: garró; condensado: condensat; corto: curt, curta;
+  cremoso: cremós; crujiente: cruixent; eneldo: anet; espuma: escuma; grasa: greix; grueso:
+  gruixut, gruixuda; guindilla: bitxo; hidratante: hidratant; isotónico: isotònic; lazo: llaç;
+  lino: lli; madre: mare; magro: magre; manteca: llard; morcilla: botifarró; pimentón:
+  pebre vermell; rabanito: ravenet; rodaballo: turbot; sésamo: sèsam; sorbete: sorbet; trucha:
+  truita de riu; vegano: vegà; yodado: iodat, iodada; selección: selecció`;

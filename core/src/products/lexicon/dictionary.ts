@@ -26,6 +26,8 @@ export const wordsOf = (list: string, role: Role): Word[] =>
     role,
   }));
 
+export const asRare = (word: Word): Word => ({ ...word, rare: true });
+
 export const isThing = ({ role }: Word): boolean => role === 'noun' || role === 'form';
 
 export const isFiller = ({ role }: Word): boolean =>
@@ -86,8 +88,9 @@ export class Dictionary {
     const spelling = fold(word.shown);
     if (this.meanings.has(spelling)) return;
     const initial = spelling.charAt(0);
-    addTo(this.byInitial, initial, spelling);
+    // One word never stands for several: `COUNTRY` is no Country Life.
     if (spelling.includes(' ')) addTo(this.phrasesByInitial, initial, spelling.split(' '));
+    else addTo(this.byInitial, initial, spelling);
     this.define(spelling, [word]);
   }
 
@@ -104,12 +107,12 @@ export class Dictionary {
     }
   }
 
-  /** Reads a phrase of the lexicon's own tables. A word that no list has is a qualifier. */
+  /** Reads a phrase of the lexicon's own tables. A word that no list has is a rare qualifier. */
   learn(phrase: string): Word[] {
     return listOf(phrase).flatMap((shown): readonly Word[] => {
       if (shown === '&') return [{ key: 'and', shown, role: 'filler' }];
       if (/^[\d.%]+$/.test(shown)) return [{ key: shown, shown, role: 'qualifier' }];
-      if (!this.meanings.has(fold(shown))) this.addWords(wordsOf(shown, 'qualifier'));
+      if (!this.meanings.has(fold(shown))) this.addWords(wordsOf(shown, 'qualifier').map(asRare));
       return this.meanings.get(fold(shown)) ?? [];
     });
   }

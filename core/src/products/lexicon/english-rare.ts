@@ -1,29 +1,42 @@
 import type { RareWords } from './types';
 
 export const ENGLISH_RARE: RareWords = {
-  things: `aftershave aioli allspice amaretti antihistamine arancini aspirin bakewell bandage bao
-    barm basa battenberg bento bicarbonate biltong biscotti bisque blade blondie bonbon bouillon
-    boule bouquet bratwurst bream bresaola buckwheat burrata buttercream calamari calzone candy
-    cassava cayenne chai chapatti charcoal chard chowder cluster coley conchiglie cornichon
-    crackling crayfish crepe crispbake croquette daffodil descaler dhal dishcloth dripping duster
-    fettuccine filo firelighter fondant fool frittata frosting gelatine ghee gingerbread
-    gorgonzola grissini gruyere haggis halibut hoop jerky kabanos kimchi kofta lard limeade
-    liqueur magazine manchego marrow mascara mask medallion medley mist monkfish mop mortadella
-    moussaka multivitamin mutton nectar newspaper okra orzo pakora panettone panko pantyliner
-    pappardelle paratha parfait pastille pecorino pheasant piccalilli pilsner plantain plate
-    polenta quail quark quince rabbit ramen ratatouille rooibos roquefort rosti roti rusk
-    samphire sanitiser sauerkraut schnitzel scratching seafood seaweed seitan semolina shandy
-    shank sherbet sherry shortcake shot shrimp slaw sock sole stollen stout suet swordfish tagine
-    tahini tealight tempeh tequila terrine tilapia toast topper topside traybake triangle
-    trimming udon vermicelli vermouth vinaigrette wensleydale whitebait yam`,
+  things: `aftershave aioli allsort allspice amaretti americano antihistamine antipasti arancini
+    aspirin bakewell bandage banger bao barm basa battenberg belly bento bicarbonate biltong
+    biscotti bisque blade blondie bonbon bouillon boule bouquet bratwurst bream bresaola bucatini
+    buckwheat bunny burrata buttercream caddy caerphilly calamari calendar calzone candy caplet
+    carob cassava caviar cayenne chai challah chapatti charcoal chard cherryade chowder cluster
+    coin coley compost comté conchiglie coppa cornichon cornmeal crabstick crackling crayfish
+    crepe crispbake croquette curl daffodil daikon descaler dhal dinner dishcloth dripping duster
+    farl fenugreek fettuccine fibre filo firelighter flaxseed fondant fool frangipane frittata
+    frosting galangal garibaldi gelatine gelato ghee gingerbread gorgonzola goulash gratin
+    grissini gruyere haggis halibut hock hollandaise hoop humbug infusion jambalaya jarlsberg
+    jerky kabanos kimchi kofta kohlrabi kumquat lace langoustine lard lassi limeade liqueur
+    lollipop macaron macaroon madeleine magazine mallow manchego marjoram marrow mascara mask
+    medallion medley millet minestrone mist molasses monkfish mooli mop mortadella moussaka
+    multivitamin mutton nduja neck nectar nest newspaper nibble oatmeal octopus okra orangeade
+    orecchiette orzo oxtail pakora panettone panko pant pantyliner pappardelle paratha parfait
+    pastille pecorino peel persimmon pheasant physalis piccalilli pikelet pilsner plantain plate
+    polenta quail quark quesadilla quince rabbit rack radicchio raita ramen ratatouille rooibos
+    roquefort rosti roti rusk samphire sangria sanitiser sauerkraut sausagemeat schnitzel
+    scratching seafood seaweed segment seitan semolina shandy shank sherbet sherry shin shortcake
+    shot shrimp silverside slaw sock sole sprat stollen stout suet sumac swordfish tagine tahini
+    tamari tamarind taramasalata tartlet tealight tempeh tenderloin tequila terrine tilapia toast
+    tongue topper topside traybake triangle trimming tulip udon vermicelli vermouth vinaigrette
+    wellington wensleydale whitebait whiting yam`,
 
-  qualifiers: `active arrabbiata Asian Bavarian beechwood bhuna Bombay borlotti bourguignon
-    Brazil broad brûlée cabernet cart chasseur Cheshire chianti Colombian compact cubed
-    dauphinoise desiccated dippy dirty dopiaza drizzle fiery frying gummy haricot herbal hickory
-    Himalayan infant isotonic Japanese junior kalamata kitten Korean kosher lattice loaded manuka
-    marrowfat men micellar Milano Neapolitan newborn noir oriental plan pocket popping porcini
-    portobello powdered print probiotic processed puppy ranch ripple rock rogan shawarma shiitake
-    Singapore slimline sport squirty stroganoff Swedish Swiss Szechuan tempranillo toddler
-    Toulouse Turkish Victoria Viennese vindaloo wagyu whipped whitening women Worcestershire
-    zinfandel`,
+  qualifiers: `active aromatic arrabbiata Asian Assam banoffee Bavarian beechwood bhuna blush
+    Bombay borlotti bourguignon Brazil broad brûlée buffet burst cabernet Cantonese cart chasseur
+    chenin Cheshire chianti chimichurri chow Colombian compact creole cubed dauphinoise
+    desiccated devilled dippy dirty dopiaza draught drinking drizzle feast fiery firecracker
+    fragrance fragrant frying glass gochujang grab gummy halal haricot herbal heritage hickory
+    Himalayan infant isotonic Jamaican Japanese junior kalamata kitten Korean kosher lane lattice
+    limited live living loaded lunch manuka marrowfat medjool mein men micellar Milano
+    millionaire moisturising multi mung Nashville Neapolitan newborn noir oriental overnight part
+    pearl Peking pinto plan ploughman pocket popping porcini portobello powdered print probiotic
+    processed puppy purpose pyramid ranch riesling ripple rock rocky rogan sanitary sanitising
+    shawarma shiitake shortcut side Singapore skin slimline sockeye sport sprouting squirty
+    stringless stroganoff superfood surface Swedish Swiss Szechuan tempranillo tinted toddler
+    Toulouse trail Turkish Victoria Viennese vindaloo viognier wagyu whipped whitening women
+    Worcestershire zinfandel`,
 };

@@ -108,15 +108,15 @@ export const ENGLISH: Vocabulary = {
   fillers: `and British classic English family flavour flavoured for in Irish n of or original
     regular Scottish standard style the traditional Welsh with`,
 
-  packs: `approx bottle carton ea each ISB kg loose mpk multipack pack packet per pk pmp pp
-    prepack prepacked punnet std top_down tub UK`,
+  packs: `approx bottle carton ea each edition ISB kg loose mpk multipack pack packet pasteurised
+    per pk pm pmp pp prepack prepacked punnet std top_down tub UK`,
 
   rare: ENGLISH_RARE,
 
   variants: `hummus: houmous; yogurt: yoghurt; whisky: whiskey; soya: soy; pitta: pita; chilli:
     chili; mince: minced; tortelloni: tortellini; tin: tinned, canned; vegetable: veg; chapatti:
     chapati; lasagne: lasagna; kiev: kyiv; poppadom: poppadum, pappadum; liquorice: licorice;
-    dhal: dal, daal`,
+    dhal: dal, daal; roast: roasted`,
 
   abbreviations: `semi skimmed: s skim, s skimmed, s skmd, s skm, s sk, sskim, semi skim,
     semi sk, ss, s s, semi skm, smi skm, sem skim; skimmed: skim, skm, skmd; whole: whl, whle;
@@ -150,7 +150,7 @@ export const ENGLISH: Vocabulary = {
     mat cheddar, mat ched, mat chedd; mozzarella: mozz, mozzerella, mozarella; parmesan: parm;
     yogurt: yog, ygt, yogh, ygrt, yg; yogurts: yogs; cream: crm; double: dbl, dble; single: sgl;
     butter: btr, bttr, butt; milk: mlk, mk; natural: nat, ntrl; Greek: grk; margarine: marg;
-    spreadable: sprdbl; mayonnaise: mayo; ketchup: ketch; sauce: sce, sau; vinegar: vin;
+    spreadable: sprdbl; mayonnaise: mayo; ketchup: ketch; sauce: sce, sau, sc; vinegar: vin;
     spaghetti: spag; bolognese: bol, bolog; tagliatelle: tag; biscuits: bisc, biscs, bics;
     digestives: digs; doughnuts: dnuts, donuts, d nuts; doughnut: donut; bread: brd; white: wht,
     whi, wh; brown: brn, brwn; black: blk; green: grn; yellow: ylw; sweet: swt; sliced: slcd,
@@ -189,5 +189,23 @@ export const ENGLISH: Vocabulary = {
     chop tomatoes, chop toms, chop tom, chop tomato; sour cream & onion: sc and o; spring water:
     s water, spr water; hot cross: hot x, h cross; English: eng; diet Coca-Cola: d coke;
     pinot grigio: p grigio; couscous: cous cous; New_Zealand: nz; dairy free: df, d free;
-    meat free: mf, m free`,
+    meat free: mf, m free; red: rd; organic: js so, wr do, dorg; Italian: ital; punnet: pun;
+    fresh semi skimmed: fr s skmd, fr s skim, fr semi; fresh whole: fr whl, fr whole; coloured:
+    col, cld; grated: grtd, grt; reduced: rdcd, redu; unsweetened: unswt, unsw; lightly salted:
+    l salted, lt salted; southern fried: s fried, sth fried; southern fried chicken: sf chicken,
+    sf chkn, sf ckn; purple sprouting: purple spr, p sprouting; purple sprouting broccoli: psb;
+    ripen at home: rah; bag for life: bfl, bag 4 life; Yorkshire: yrk, york; puddings: puds;
+    pudding: pud; leek & potato: leek and pot, leek pot; Edward potatoes: edward pots;
+    charlotte potatoes: charlotte pots; mashed potato: mash pot, mashed pot; biscuits: bisk,
+    bisks; Dairy_Milk: d milk; Aberdeen Angus: a angus; outdoor bred: odb, o bred; rashers: rash,
+    rshr, rshrs; steak: stk; steaks: stks; sandwich: sarnie; mince: mnc; back: bck, bk;
+    vegetables: vegs; beetroot: b root; courgettes: courg; aubergine: aub; asparagus: asp;
+    clementines: clems, clem; satsumas: sats; conference: conf; coriander: cori; peppers: peps,
+    pprs; pepper: pep, ppr; chestnut: chest; coconut: ccnut; Leicester: leic, leics; cottage:
+    cott; sourdough: s dough; farmhouse: f house; baguette: bagu, bgte; croissants: crois; plain:
+    pln; honey: hny; noodles: ndls, nood; dressing: drsg; mustard: must; semi skimmed: semi s,
+    s ski; free range: free r, fre rng; lactose free: lacto free; wholewheat: w w; long life:
+    l life; multi purpose: m purpose; shampoo: shamp, shmp; shower gel: s gel, shwr gel;
+    mouthwash: m wash; batteries: batt, batts; cheese & tomato: c and t, chs and tom; parmesan:
+    parm reggiano, parm regg; meatballs: m balls; Nescafé: nesc; Coca-Cola: c cola`,
 };

@@ -1,5 +1,5 @@
-import { BRANDS, OWN_BRANDS, OWN_PREFIXES } from './brands';
-import { addTo, Dictionary, entriesOf, phrasesOf, wordsOf } from './dictionary';
+import { BRANDS, OWN_BRANDS, OWN_PREFIXES, OWN_SUFFIXES } from './brands';
+import { addTo, asRare, Dictionary, entriesOf, phrasesOf, wordsOf } from './dictionary';
 import { ENGLISH } from './english';
 import { ENGLISH_EQUIVALENCES } from './english-equivalences';
 import { SPANISH } from './spanish';
@@ -23,6 +23,7 @@ export interface Lexicon {
   language: Language;
   dictionary: Dictionary;
   ownPrefixes: ReadonlySet<string>;
+  ownSuffixes: ReadonlySet<string>;
   /** By the keys of the wording that gives way. */
   synonyms: ReadonlyMap<string, readonly Word[]>;
   /** By the spelling of a word that is the whole name. */
@@ -54,7 +55,7 @@ function wordsIn(vocabulary: Vocabulary): Word[] {
     ...wordsOf(vocabulary.qualifiers, 'qualifier'),
     ...wordsOf(vocabulary.fillers, 'filler'),
     ...wordsOf(vocabulary.packs, 'pack'),
-    ...rare.map((word) => ({ ...word, rare: true })),
+    ...rare.map(asRare),
   ];
   const bySpelling = new Map(words.map((word) => [word.shown, word]));
   for (const [spelling, variants] of entriesOf(vocabulary.variants)) {
@@ -132,6 +133,7 @@ function build(language: Language, vocabulary: Vocabulary, equivalences: Equival
   }
   const staples = indexStaples(equivalences.stapleGroups, dictionary);
   const ownPrefixes = new Set(phrasesOf(OWN_PREFIXES[language]));
+  const ownSuffixes = new Set(phrasesOf(OWN_SUFFIXES[language]));
   const puffery = new Set(dictionary.learn(equivalences.puffery).map(({ key }) => key));
   const plantMilks = new Map(
     entriesOf(equivalences.plantMilks).flatMap(([drink, plants]) =>
@@ -142,6 +144,7 @@ function build(language: Language, vocabulary: Vocabulary, equivalences: Equival
     language,
     dictionary,
     ownPrefixes,
+    ownSuffixes,
     synonyms,
     alone,
     implied,

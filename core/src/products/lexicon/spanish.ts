@@ -70,10 +70,10 @@ export const SPANISH: Vocabulary = {
     aluminio amargo amarillo andaluz añejo añojo antical anticaspa aromático artesano asado
     azucarado azul baby balsámico bañado baño barbacoa basmati basura bebé blanco blando bola
     boloñesa bomba bote botellín brasa braseado bravo brie Burgos cabello caja cajún calcio
-    campero canario caramelizado carbonara casero castellano cebo cheddar cherry chino claro
-    cobertura cocido cocina cocinar color compra con_alas concentrado condensado conferencia
-    confitado congelado corporal cortado corto cremoso crianza criollo cristal crudo crujiente
-    cuatro cubierto curado dental dermo desalado descafeinado deshidratado deshuesado
+    campero campo canario caramelizado carbonara casero castellano cebo cheddar cherry chino
+    claro cobertura cocido cocina cocinar color compra con_alas concentrado condensado
+    conferencia confitado congelado corporal cortado corto cremoso crianza criollo cristal crudo
+    crujiente cuatro cubierto curado dental dermo desalado descafeinado deshidratado deshuesado
     desmaquillante desmigado desnatado diente digestive doble ducha dulce duro duroc ecológico
     edam edulcorado embuchado emmental empanado en_zumo energético enriquecido entero escabeche
     escaldado especial espresso espumoso evaporado exprimido extra extrafino extrajugoso facial
@@ -82,31 +82,32 @@ export const SPANISH: Vocabulary = {
     gordo gouda gourmet gran grande granja granny grano grasa gratinado griego grueso guarnición
     guisar hervido hierba higiénico hogar hoja horneado horno hueso húmedo ibérico iceberg
     infantil instantáneo integral intenso isotónico italiano jardinera jugo jugoso lactosa
-    laminado largo lata lavado lechal ligero light limpieza limpio líquido liso loncheado
-    macerado maduro mano manojo máquina margarita María marinado marinera marino mechado mediano
-    medio mesa mexicano mezcla micro microondas mineral mini mixto molde molido montar morado
-    moreno multicereal multiusos natural negro noche normal nuevo omega ondulado oreado oriental
-    Padrón paja pardina parmesano parrilla partido payés pelado pequeño perfumado perro picado
-    picante pino pinto piquillo plancha plano plástico polvo precocido precocinado proteína
-    provenzal pueblo pulpa puro rallado rama rebozado reciclado redondo refinado refrigerado
-    relleno reserva rizado rojo romano ropa rosa rosado rústico rustido salado salmuera sazonado
-    seco semicurado semidesnatado semiseco sensible serrano silvestre sin soluble suave suelo
-    surtido tablet tableta tarro tierno tinto tostado triguero triturado troceado tropical trozo
-    trufado UHT ultra vacuno vapor variado vegano vegetal verde viejo virgen virgen_extra
-    vitamina yodado zero`,
+    laminado largo lata lavado lechal light limpieza limpio líquido liso loncheado macerado
+    maduro mano manojo máquina margarita María marinado marinera marino mechado mediano medio
+    mesa mexicano mezcla micro microondas mineral mini mixto molde molido montar morado moreno
+    multicereal multiusos natural negro noche normal nuevo omega ondulado oreado oriental Padrón
+    paja pardina parmesano parrilla partido payés pelado pequeño perfumado perro picado picante
+    pino pinto piquillo plancha plano plástico polvo precocido precocinado proteína provenzal
+    pueblo pulpa puro rallado rama rebozado reciclado redondo refinado refrigerado relleno
+    reserva rizado rojo romano ropa rosa rosado rústico rustido salado salmuera sazonado seco
+    semicurado semidesnatado semiseco sensible serrano silvestre sin soluble suave suelo surtido
+    tablet tableta tarro tierno tinto tostado triguero triturado troceado tropical trozo trufado
+    UHT ultra vacuno vapor variado vegano vegetal verde viejo virgen virgen_extra vitamina yodado
+    zero`,
 
   fillers: `a ahorro al amb and c calidad clásico classic con cuña d de del e el en estilo
     familiar i la las los nacional original para per sabor selección tipo tradicional y`,
 
-  packs: `aprox bandeja barqueta blíster bocabajo botella brik calibre cat categoría doypack
-    envasado envase estuche formato frasco granel kg kilo lote malla oferta pack paq paquete peso
-    pet pieza pk pz pza tarrina terrina tub tubo u ud uds un und unid unidad unidades`,
+  packs: `aprox bandeja barqueta blíster bocabajo botella brik calibre cat categoría cubeta
+    doypack envasado envase estuche flowpack formato frasco granel kg kilo lote malla oferta pack
+    paq paquete peso pet pieza pk pz pza retráctil tarrina terrina tub tubo u ud uds un und unid
+    unidad unidades`,
 
   rare: SPANISH_RARE,
 
-  variants: `yogurt: yogur, iogurt; spaghetti: espagueti; burger: hamburguesa; fresa: fresón;
-    ala: alita; taco: taquito; zero: cero; conferencia: conference; rama: ramo; ecológico: eco,
-    bio, orgánico; ${CATALAN}; gnocchi: ñoqui; patata: papa`,
+  variants: `light: ligero; yogurt: yogur, iogurt; spaghetti: espagueti; burger: hamburguesa;
+    fresa: fresón; ala: alita; taco: taquito; zero: cero; conferencia: conference; rama: ramo;
+    ecológico: eco, bio, orgánico; ${CATALAN}; gnocchi: ñoqui; patata: papa`,
 
   abbreviations: `sin lactosa: s lact, s lactosa, s lac, sin lac, s l, sl; lactosa: lact;
     sin gluten: s gluten, s glut, sg; sin azúcar: s azucar, s azuc, s az, s a, sin az, sin azuc,
@@ -135,29 +136,47 @@ export const SPANISH: Vocabulary = {
     vac cer, vac cerd; boví i porc: bov porc; lonchas: lonch, lon, lonc; salchichas: salch;
     longaniza: long, longa; solomillo: solom; contramuslo: contram; bacalao: bac, bacal; salmón:
     salm; mejillones: mejill, mej; langostino: lang, langost; boquerones: boq; manzana: manz,
-    mzna; tomate: tom, tomat; pimiento: pim, pmto, pimto, pto, pimient; patatas: pat; zanahoria:
-    zanah, zana; champiñón: champi, champin; naranja: nar, nja, naranj; melocotón: meloc;
-    plátano: plat; cebolla: ceb, ceboll; lechuga: lechu; ensalada: ens, ensal; espárragos:
-    esparr; garbanzos: garb; verduras: verdu; piquillo: piq; conferencia: conf; almendra: alm,
-    almend; azúcar: azuc; detergente: det, deterg; suavizante: suaviz; limpiador: limp;
-    lavavajillas: lavav, lavavaj, lavavajilla; friegasuelos: fregasuelos; desodorante: deo,
-    desod; toallitas: toall; servilletas: serv, servill; bolsa: bol, bols, bsa; máquina: maq;
-    aluminio: alum; spaghetti: spagueti, spaguetti, espaguetti; bacon: beicon, baicon;
-    mozzarella: mozz, mozarella, mozzarela; brócoli: broculi; endibias: endivia, endivias; caqui:
-    kaki; croissant: cruasan, croisant; cuscús: cous cous; mayonesa: mahonesa; ColaCao: cola cao;
-    ElPozo: el pozo; sin: s/; con: c/, a/; rellena de anchoa: r anchoa; bebida energética:
-    b energetica, b energ; formatge semicurat: formatge semi; Coca-Cola: c cola; troceado: troc;
-    barbacoa: barb, bbq; familiar: fam; proteína: prot; negro: neg; microfibra: microf;
-    refrigerado: ref, refrig; talla 1: t1; talla 2: t2; talla 3: t3, t 3; talla 4: t4, t 4;
-    talla 5: t5, t 5; talla 6: t6, t 6; formatge: form, format; del día: del dia; picada: picad;
-    preparado: prep; bebida de avena: b avena; bebida de soja: b soja; bebida de almendra:
-    b almendra, b almendras; aceite de girasol: ac girasol, a girasol; claro: cl; escabeche:
-    escab; cápsulas: caps; rosquillas: rosq; croquetas: croq; magdalenas: magd; mandarina: mand;
-    vainilla: vain; concentrado: conc; laminado: lam; fresco: fco, fca; adobado: adob; azucarado:
-    azucdo; rojo: roj; mezcla: mezc; sin cebolla: s ceb; sin espinas: s espinas, s esp; primera:
-    1a; chorizo: chor; mortadela: mort; pan de molde: pan m, p molde; sabor: sab; clásico: clas,
-    clasic; original: orig; tradicional: trad; selección: sel, selec; roll-on: rollon; en aceite:
-    en a, en ac; para: p/; hummus: humus; Coca-Cola zero: coca cola z; cola zero: cola z; kéfir:
+    mzna; tomate: tom; pimiento: pim, pmto, pimto, pto, pimient; patatas: pat; zanahoria: zanah,
+    zana; champiñón: champi, champin; naranja: nar, nja, naranj; melocotón: meloc; plátano: plat;
+    cebolla: ceb, ceboll; lechuga: lechu; ensalada: ens, ensal; espárragos: esparr; garbanzos:
+    garb; verduras: verdu; piquillo: piq; conferencia: conf; almendra: alm, almend; azúcar: azuc;
+    detergente: det, deterg; suavizante: suaviz; limpiador: limp; lavavajillas: lavav, lavavaj,
+    lavavajilla; friegasuelos: fregasuelos; desodorante: deo, desod; toallitas: toall;
+    servilletas: serv, servill; bolsa: bol, bols, bsa; máquina: maq; aluminio: alum; spaghetti:
+    spagueti, spaguetti, espaguetti; bacon: beicon, baicon; mozzarella: mozz, mozarella,
+    mozzarela; brócoli: broculi; endibias: endivia, endivias; caqui: kaki; croissant: cruasan,
+    croisant; cuscús: cous cous; mayonesa: mahonesa; ColaCao: cola cao; ElPozo: el pozo; sin: s/;
+    con: c/, a/; rellena de anchoa: r anchoa; bebida energética: b energetica, b energ;
+    formatge semicurat: formatge semi; Coca-Cola: c cola; troceado: troc; barbacoa: barb, bbq;
+    familiar: fam; proteína: prot; negro: neg; microfibra: microf; refrigerado: ref, refrig;
+    talla 1: t1; talla 2: t2; talla 3: t3, t 3; talla 4: t4, t 4; talla 5: t5, t 5; talla 6: t6,
+    t 6; formatge: form, format; del día: del dia; picada: picad; preparado: prep;
+    bebida de avena: b avena; bebida de soja: b soja; bebida de almendra: b almendra,
+    b almendras; aceite de girasol: ac girasol, a girasol; claro: cl; escabeche: escab; cápsulas:
+    caps; rosquillas: rosq; croquetas: croq; magdalenas: magd; mandarina: mand; vainilla: vain;
+    concentrado: conc; laminado: lam; fresco: fco, fca; adobado: adob; azucarado: azucdo; rojo:
+    roj; mezcla: mezc; sin cebolla: s ceb; sin espinas: s espinas, s esp; primera: 1a; chorizo:
+    chor; mortadela: mort; pan de molde: pan m, p molde; sabor: sab; clásico: clas, clasic;
+    original: orig; tradicional: trad; selección: sel, selec; roll-on: rollon; en aceite: en a,
+    en ac; para: p/; hummus: humus; Coca-Cola zero: coca cola z; cola zero: cola z; kéfir:
     quefir; reserva: rva; tarrina: tarr; mil flores: milflores; piel de sapo: pell de gripau,
-    pell gripau; carne picada: carne pic; con gas: cg; con_alas: c alas`,
+    pell gripau; carne picada: carne pic; con gas: cg; con_alas: c alas; doble capa: 2c, d capa;
+    formato ahorro: f ahorro; formato familiar: f familiar; filete: fte, flt; formatge ratllat:
+    f ratllat, f ratll; formatge fresc: f fresc; pechuga: pechu, pchg; cornflakes: corn flakes;
+    Estrella_Galicia: e galicia, est galicia; Estrella_Damm: e damm, est damm; San_Miguel:
+    s miguel; Font_Vella: f vella; Gallina_Blanca: g blanca; Don_Simón: d simon; papel higiénico:
+    p hig; bolsa: bls; bandeja: bdeja, bnd, saf; manojo: mjo; granel: grnl, grl; botella: btl,
+    botell; lata: lta; brik: brk; paquete: pqte; pieza: pzas; garrafa: garr, gfa; frasco: fsco;
+    lonchas: lch, lchs, lonchs; finas: fnas; deshuesado: deshue; salsa: sals; salsa americana:
+    s americana; cerdo: cdo; conejo: conej; cordero: cord; costilla: cost; chuleta: chul;
+    merluza: merl; calabacín: calabac; berenjena: berenj; aguacate: aguac; espinacas: espin;
+    alubias: alub; macarrones: macarr; cereales: cere; bizcocho: bizc; natillas: natill; helado:
+    hel; frambuesa: framb; albaricoque: albar; avellana: avell; cacahuete: cacah; vinagre: vinag;
+    harina: har; levadura: lev; champú: chp; acondicionador: acond; dentífrico: dentif;
+    ambientador: ambient; desmaquillante: desm, desmaq; edulcorado: edulc, edul; enriquecido:
+    enriq; exprimido: expr, exprim; soluble: solub; rebozado: reboz; amarillo: amllo; verde: vde;
+    negro: ngo, ngra; dulce: dulc; surtido: surt; vegetal: veg; importación: imp, import;
+    nacional: nac, nal; selección: selecc; espresso: expreso; sin azúcar: s azucares,
+    sin azucares; sin alcohol: sin alc; bajo en sal: b sal, r sal; gran reserva: g reserva,
+    g rva; punto de sal: pto sal, p sal; farcida anxova: f anxova`,
 };
