@@ -61,6 +61,8 @@ describe('one product under different till names', () => {
     ['where it comes from, in Spanish', 'PISTACHO CALIFORNIA', 'Pistachos'],
     ["what a maker's name implies", 'Kelloggs Coco Pops Cereal', 'COCO POPS'],
     ['wordings of less fat', 'Reduced Fat Coleslaw', 'LIGHTER COLESLAW'],
+    ['pulses that only their jar shows to be cooked', 'LENTEJAS FRASCO', 'Lenteja cocida'],
+    ["an abbreviation that is another word's too", 'HUEVOS GALL. CAMPERA', 'Huevos camperos'],
     ['an article number', 'Leeks 0081234', 'LEEKS'],
   ])('sees past %s', (_, a, b) => {
     expect(keyOf(a)).toBe(keyOf(b));
@@ -115,6 +117,9 @@ describe('one product under different till names', () => {
     ['GARRAFA AGUA DE MAR', 'GARRAFA AGUA'],
     ['DIARY', 'DAIRY'],
     ['GAVI 75CL', 'GAVISCON'],
+    ['LENTEJAS FRASCO', 'LENTEJAS 1KG'],
+    ['ARROZ INTEGRAL', 'ARROZ INTEGRAL VASITOS'],
+    ['HOT CROSS BUNS', 'YUZU HOT CROSS BUNS'],
     ['豆腐', '納豆'],
   ])('keeps %s apart from %s', (a, b) => {
     expect(keyOf(a)).not.toBe(keyOf(b));
@@ -156,6 +161,8 @@ describe('pack sizes', () => {
     ['NATILLAS P-4 125G', 0.5, 'kg'],
     ['8 Pork Sausages 454g', 0.454, 'kg'],
     ['Bagels 5pk', 5, 'each'],
+    ['SUAVIZ.CONC.60 LAV', 60, 'each'],
+    ['2 L/GRAIN RICE', 2, 'each'],
     ['PEARS X4', 4, 'each'],
     ['JS 6 TEACAKES', 6, 'each'],
     ['HUEVOS 12 L', 12, 'each'],

@@ -24,7 +24,8 @@ const LONGEST_SYNONYM = 2;
 const SMALLEST_CARTON = 0.75;
 /** `Apple Carton` is a drink, and `PATATAS ARTESANAS` are crisps. */
 const NOT_FRESH = new Set(
-  listOf(`bottle carton original artesano botella brik casero clasico frasco gourmet natural pet`),
+  listOf(`bottle carton original artesano bote botella brik casero clasico gourmet natural pet
+    tarro`),
 );
 const FLAVOURS = new Set(['flavour', 'flavoured', 'sabor']);
 const FLAVOURED: Word = { key: 'flavoured', shown: '', role: 'qualifier' };

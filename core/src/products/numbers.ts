@@ -14,7 +14,8 @@ const MEASURE = /^(\d{3}|\d\d00|\d{5,}|33|[0-2]\.[1-9]\d?)$/;
 const CALIBRE = /^(?!50\/50)([4-9]|\d{2,3})\/\d+$/;
 
 const isNumber = (word: Word | undefined): boolean => /^[1-9]\d{0,2}$/.test(word?.key ?? '');
-const isGraded = (words: readonly Word[]) => words.some(({ key }) => GRADED.has(key));
+const isGraded = (words: readonly Word[]) =>
+  words.some(({ key }) => GRADED.has(key)) && !words.some(({ key }) => key.endsWith('%'));
 
 /** A weight or volume whose unit the till cut off, an article number, or a calibre. */
 export const isBareMeasure = (word: Word, before: Word | undefined): boolean =>

@@ -23,7 +23,8 @@ const NUMBER = String.raw`(\d/\d|\d+(?:[.,']\d+)?|(?<![${LETTERS}\d])[.,]\d+)`;
 const UNIT = `(${[...MEASURE_OF.keys()].join('|')})`;
 const TIMES = String.raw`\s*[x×*]\s*`;
 const START = String.raw`(?<![${LETTERS}])`;
-const END = String.raw`(?![${LETTERS}\d%])\.?`;
+/** The W of `6 W/MEAL BAPS` starts a word and is no unit. */
+const END = String.raw`(?![${LETTERS}\d%]|(?<= [a-z])/[a-z])\.?`;
 const PIECES =
   'pk|pck|pack|pc|pcs|pce|pieces|ct|u|ud|uds|un|und|uni|unid|unidades|unitats|pzas|' +
   'washes|wash|w|lav|lavados|dosis|sobres|sachets|sheets|hojas';
@@ -44,7 +45,7 @@ const PACK_OF = pattern(
   String.raw`${START}(?:(?:pack|pk|paq|lote)[\s.-]*(?:de |of )?|p[.-]?)(\d{1,3})(?![.,]\d)`,
 );
 const COUNTS = [
-  pattern(String.raw`(?<![\d.,])(\d+)(?:[\s-]*(?:${PIECES})|'?s)`),
+  pattern(String.raw`(?<!\d[.,]?)(\d+)(?:[\s-]*(?:${PIECES})|'?s)`),
   pattern(
     String.raw`(?<=[${LETTERS}]{3}.*)(\d+)\s*(?:rolls?|rollos?|rotlles?|r|bags|bolsitas|tablets|caplets|capsules|c[aá]psulas)`,
   ),

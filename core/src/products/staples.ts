@@ -34,8 +34,8 @@ interface Trial {
 const CODE_LENGTH = 3;
 /** Spanish names end with their packer, whose name may be two words. */
 const MOST_STRAYS = { en: 1, es: 2 };
-/** An unknown word that ends like these says how the product was prepared. */
-const DESCRIBING = { en: /..(ed|ing|less|free)$/, es: /...([ai]d[ao]?s?|ble|[ae]nte)$/ };
+/** An unknown word that ends like these says how the product was prepared or portioned. */
+const DESCRIBING = { en: /..(ed|ing|less|free)$/, es: /...([ai]d[ao]?s?|ble|[ae]nte|it[ao]s?)$/ };
 const PERCENTAGE = /^(?!0+%)[\d.]+%$/;
 /** A tin's format or a strength: `RR125`, `S4`. */
 const FORMAT_CODE = /^[a-z]{1,2}\d+$/;
@@ -76,20 +76,25 @@ function missingWord({ word, first, meanings }: Doubt, { staple, sure, language 
   return meanings.find((full) => has(required, full) && !has(sure, full));
 }
 
+/** Whether a known word is the start of one that the staple may carry: `MANO` for manojo. */
+function hidesOptional(word: Word, starts: readonly Word[], staple: Staple): boolean {
+  if (tells(word) || (isThing(word) && !word.expanded)) return false;
+  // A group has so many words that a short word or a thing would start one by chance.
+  const couldBeChance = isThing(word) || word.key.length <= CODE_LENGTH;
+  return starts.some((full) =>
+    couldBeChance ? has(staple.optional, full) : belongsTo(staple, full),
+  );
+}
+
 /** Whether a stump is likeliest to be one of the words that the staple may carry. */
 function isOptional({ word, starts, meanings }: Doubt, { staple, sure }: Trial): boolean {
   if (word.telling) return false;
-  // The end of a longer word may have been cut off: `MANO` for manojo.
-  if (word.role !== 'unknown') {
-    const fits = (full: Word) =>
-      word.key.length > CODE_LENGTH ? belongsTo(staple, full) : has(staple.optional, full);
-    return !tells(word) && !isThing(word) && starts.some(fits);
-  }
+  if (word.role !== 'unknown') return hidesOptional(word, starts, staple);
   // Beside a single word, a stump is more likely to be news than to say nothing.
   const specific = sure.length > 1;
   if (specific && meanings.some((full) => has(staple.optional, full))) return true;
   const isNews = (full: Word) =>
-    !belongsTo(staple, full) && (tells(full) || (specific && isThing(full)));
+    !belongsTo(staple, full) && (specific ? isThing(full) : tells(full));
   const fits = meanings.some((full) => belongsTo(staple, full));
   return fits && word.key.length >= CODE_LENGTH && !starts.some(isNews);
 }

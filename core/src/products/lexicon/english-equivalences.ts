@@ -37,7 +37,10 @@ export const ENGLISH_EQUIVALENCES: Equivalences = {
     mini avocado: baby avocado; mini cucumber: baby cucumber; seafood stick: crab stick,
     crabstick; kiwi: kiwifruit; passion fruit: passionfruit; persimmon: sharon fruit; hand gel:
     hand sanitiser; cheese slice: cheese single, sliced cheese; pitted: stoned; sausagemeat:
-    sausage meat; multiseed: multi seed; jasmine rice: fragrant rice; ${headFirst}`,
+    sausage meat; multiseed: multi seed; jasmine rice: fragrant rice; ${headFirst}; Piper potato:
+    Piper pot; smooth: no bit; meat free: meatfree; Dairy_Milk button: Cadbury button;
+    bio capsule: bio pod; beef pork: pork beef; sweet salted: sweet salty, sweet salt;
+    sourdough bread: sourdough bloomer, sourdough boule; sauce: cooking sauce`,
 
   alone: `sweet pepper: peppers; mint sweets: mints; assorted chocolate: chocolates;
     spring green: greens`,
@@ -104,7 +107,12 @@ export const ENGLISH_EQUIVALENCES: Equivalences = {
     Fanta Sprite 7UP Tango Irn-Bru Dr_Pepper Coca-Cola Pepsi: soft drink can; Baileys:
     Irish_cream liqueur; Jack_Daniel's: whisky Tennessee; Bacardi: rum;
     Cornetto Magnum Viennetta Häagen-Dazs Carte_D'Or Ben_and_Jerry's: icecream; Pot_Noodle:
-    instant; Andrex: clean; sauvignon: Marlborough blanc; fraiche: French`,
+    instant; Andrex: clean; sauvignon: Marlborough blanc; fraiche: French;
+    cod haddock hake pollock basa plaice: skinless boneless; lardon: bacon;
+    merlot malbec shiraz chardonnay sauvignon pinot rioja zinfandel:
+    Argentinian Australian Californian Chilean French Italian Spanish; Peroni: Nastro Azzurro;
+    Moretti: Birra; Corona: extra; Gordon's Beefeater: London dry gin; Smirnoff: red label; bio:
+    laundry detergent; salted: roast; basmati: rice; tissue: mansize`,
 
   puffery: `authentic best big box bumper complete deli delicious everyday favourite gourmet
     great jumbo large lovely luxury medium mega perfect plain power premium pure quality select

@@ -17,12 +17,12 @@ const PRODUCE: StapleGroup = {
     easy peeler sweet jaffa seedless citrus; lemon: unwaxed; lime: unwaxed; grapefruit; grape:
     seedless; red grape: seedless; green grape, white grape: seedless; black grape:
     seedless sable; mixed grape, grape selection: seedless; strawberry: sweet; raspberry: sweet;
-    blueberry: sweet; blackberry; cherry: sweet; plum: red; peach: yellow; nectarine: yellow;
-    apricot; kiwi, kiwi fruit: green; mango; pineapple: sweet; pomegranate; watermelon; melon;
-    honeydew melon, honeydew, yellow melon; galia melon; cantaloupe melon, cantaloupe; avocado:
-    hass gem; tomato, salad tomato: round red; vine tomato: on; cherry tomato, tomato cherry;
-    baby plum tomato, tomato baby plum; cucumber; half cucumber, cucumber portion; celery:
-    stick head green stalk; iceberg, iceberg lettuce; gem lettuce, little gem: little;
+    blueberry: sweet; blackberry|cherry|apricot: sweet; plum: red sweet; peach|nectarine:
+    yellow sweet; kiwi, kiwi fruit: green; mango; pineapple: sweet; pomegranate; watermelon;
+    melon; honeydew melon, honeydew, yellow melon; galia melon; cantaloupe melon, cantaloupe;
+    avocado: hass gem; tomato, salad tomato: round red; vine tomato: on; cherry tomato,
+    tomato cherry; baby plum tomato, tomato baby plum; cucumber; half cucumber, cucumber portion;
+    celery: stick head green stalk; iceberg, iceberg lettuce; gem lettuce, little gem: little;
     romaine lettuce, romaine: heart; rocket, rocket salad: wild leaf; spinach: baby leaf young;
     watercress; mixed salad, mixed leaf: leaf bowl; spring onion, salad onion; radish: red;
     onion: brown cooking mild yellow; red onion; shallot: echalion; garlic: bulb; ginger: root;
@@ -64,14 +64,15 @@ const MEAT_AND_FISH: StapleGroup = {
     whole chicken: roasting; chicken kiev, garlic kiev: garlic; beef mince, steak mince: steak;
     5% beef mince, 5% mince, lean beef mince: steak lean fat; 10% beef mince: steak fat;
     12% beef mince: steak fat; 15% beef mince: steak fat; 20% beef mince, 20% mince: fat;
-    pork mince; lamb mince; turkey mince; diced beef: lean steak; sirloin|rump|ribeye steak:
-    beef day aged 21 28 30; beef burger: steak; quarter pounder: beef burger; beef meatball;
-    pork chop: loin bone; pork loin steak, pork steak; pork belly: slice strip; lamb chop;
-    gammon steak; gammon joint; pork sausage, sausage: thick butcher %; Cumberland sausage: pork;
-    Lincolnshire sausage: pork; chipolata: pork sausage; cocktail sausage: pork; bacon:
-    back rasher; smoked bacon, smoked back: back rasher dry cure cured; unsmoked bacon,
-    unsmoked back: back rasher dry cure cured; streaky bacon: rasher; smoked streaky bacon,
-    smoked streaky: rasher; ham: cooked slice sliced wafer thin; honey ham:
+    pork mince; lamb mince; turkey mince: breast; diced beef: lean steak;
+    sirloin|rump|ribeye steak: beef day aged 21 28 30; beef burger: steak; quarter pounder:
+    beef burger; beef meatball; pork chop: loin bone; pork loin steak, pork steak; pork belly:
+    slice strip; lamb chop; gammon steak; gammon joint; pork sausage, sausage: thick butcher %;
+    Cumberland sausage: pork; Lincolnshire sausage: pork; chipolata: pork sausage;
+    cocktail sausage: pork; bacon: back rasher; smoked bacon, smoked back:
+    back rasher dry cure cured; unsmoked bacon, unsmoked back: back rasher dry cure cured;
+    streaky bacon: rasher; smoked streaky bacon, smoked streaky: rasher; ham:
+    cooked slice sliced wafer thin; honey ham:
     roast slice sliced wafer thin cooked roasted cured; smoked ham:
     slice sliced wafer thin cooked oak; salmon: fillet portion skin on; smoked salmon: slice oak;
     cod: fillet portion; haddock: fillet portion; seabass: fillet; smoked mackerel: fillet;
@@ -95,7 +96,7 @@ const MEAT_AND_FISH: StapleGroup = {
 };
 
 const GROCERIES: StapleGroup = {
-  kind: 'commodity',
+  kind: 'seasoned',
   optional: `small medium large big jumbo twin box jar pure premium 100% PDO DOP farm`,
   staples: `semi skimmed milk, semi milk, semi skimmed: % fat; skimmed milk: % fat; whole milk,
     full fat milk: % fat; oat milk, oat drink: UHT; soya milk, soya drink: UHT; almond milk,
@@ -144,11 +145,12 @@ const GROCERIES: StapleGroup = {
     garden pea, frozen pea, pea: frozen; petit pois: frozen; hash brown: frozen;
     Yorkshire pudding: baked frozen; vanilla icecream: soft scoop; margherita pizza, margherita:
     thin crispy crust stonebaked; pepperoni pizza, pizza pepperoni: thin crispy crust; hummus:
-    plain smooth; coleslaw: creamy deli; foil: kitchen aluminium tin wrap strong; clingfilm:
-    wrap; baking paper: non stick; kitchen roll: super ultra absorbent white strong ply 2 3;
-    toilet roll: soft white super luxury quilted double ply 2 3; bin bag:
-    tie top handle drawstring black swing pedal heavy duty strong kitchen; bag life,
-    reusable bag: carrier reusable plastic; carrier bag, carrier, bag charge:
+    plain smooth; coleslaw: creamy deli; foil: kitchen aluminium tin wrap extra strong;
+    clingfilm: wrap; baking paper: non stick; kitchen roll:
+    super ultra absorbent white strong ply 2 3; toilet roll:
+    soft white super luxury quilted double ply 2 3; bin bag: tie top handle drawstring black
+    swing pedal heavy duty extra strong kitchen; bag life, reusable bag:
+    carrier reusable plastic; carrier bag, carrier, bag charge, single use bag:
     single use plastic charge; washing up liquid: concentrate; dishwasher tablet: all one 1;
     bleach: thick; fabric conditioner; tissue: facial box soft; cotton bud: wool; cotton pad:
     wool round; handwash, hand soap: liquid antibacterial; shower gel; baby wipe:
@@ -160,38 +162,39 @@ const GROCERIES: StapleGroup = {
     medium thick sliced; farmhouse bread: white soft; ciabatta: bread roll; English_muffin,
     toasting muffin, white muffin, breakfast muffin: white; couscous: plain; red lentil:
     split dried; black bean: water; cannellini bean: water; sweetcorn:
-    water tin sweet naturally natural; peach slice: juice in_juice; gherkin: pickled whole;
-    green olive: pitted; black olive: pitted; mustard; dijon mustard; wholegrain mustard;
-    salad cream; BBQ sauce; sweet chilli sauce: dipping; rapeseed oil: pure; balsamic vinegar:
-    modena; sea salt; bread flour, strong flour: strong white; cornflour; baking powder;
-    brown sugar: soft light; golden syrup; maple syrup: pure; raisin: seedless; sultana; almond:
-    whole; mixed nut; ice cube; AA battery: alkaline; AAA battery: alkaline; sponge scourer,
-    scourer; antibacterial wipe: surface; antibacterial spray: cleaner; laundry liquid:
-    detergent; food bag: resealable; freezer bag; sandwich bag; toothpaste; mouthwash;
-    mild|mature cheddar slice; grated mature cheddar; grated mild cheddar; vintage cheddar:
-    block; double Gloucester; goat cheese: soft French; edam: wedge; stilton: blue wedge;
-    light soft cheese; clotted cream: Cornish; fat free Greek yogurt, 0% Greek yogurt:
-    style natural fat; low fat Greek yogurt: style natural; fat free natural yogurt,
-    0% natural yogurt: fat; low fat natural yogurt; wholemeal roll: soft bread; panini:
-    roll white; seeded wrap, seeded tortilla: tortilla; garlic naan: coriander; sesame bagel;
-    cinnamon bagel: raisin; puff|shortcrust|filo pastry: ready rolled sheet; pasta shell,
-    conchiglie; wholewheat spaghetti|penne|fusilli; rice noodle; brown|pilau rice; jasmine rice:
-    Thai; risotto rice, arborio rice: arborio; tuna spring water: chunk; tuna sunflower oil:
-    chunk; green lentil; red pesto; dark|light soya sauce; English_mustard;
-    red|white wine vinegar; cider vinegar: apple; mint|apple|tartare|cranberry sauce;
-    mango chutney; mixed herb: dried; paprika: ground; smoked paprika; cumin: ground; cinnamon:
-    ground; turmeric: ground; oregano: dried; chilli|curry powder; garlic granule, garlic powder;
-    chicken|beef|vegetable stock pot; demerara sugar; cocoa: powder; yeast: dried;
-    crunchy|smooth peanut butter; apricot|blackcurrant jam; lemon curd; chocolate spread:
-    hazelnut; dry roasted peanut; pineapple|cranberry juice: drink not from concentrate;
-    diet tonic, slimline tonic: Indian water; soda water; diet|cloudy lemonade;
-    orange|lemon squash: double strength concentrate; green|peppermint|camomile tea: bag;
-    Earl Grey: tea bag; decaf tea: bag; coffee bean; potato wedge, wedge: frozen; potato waffle;
-    roast potato: frozen; onion ring: battered; mixed vegetable: frozen; mushy pea; light hummus;
-    red pepper hummus; guacamole: dip; tzatziki: dip; salsa: dip; vegetable spring roll;
-    cheese tomato pizza: thin crispy crust; dishwasher salt; rinse aid;
-    toilet|bathroom|kitchen cleaner: spray; pocket tissue; rubber glove; kefir: natural;
-    grana padano; camembert; mascarpone; ricotta; paneer; gouda|edam|emmental slice;
+    water tin super sweet naturally natural; peach slice: juice in_juice; gherkin: pickled whole;
+    green|black olive: pitted brine; mustard; dijon mustard; wholegrain mustard; salad cream;
+    BBQ sauce; sweet chilli sauce: dipping; rapeseed oil: pure; balsamic vinegar: modena;
+    sea salt; bread flour, strong flour: strong white; cornflour; baking powder; brown sugar:
+    soft light; golden syrup; maple syrup: pure; raisin: seedless; sultana; almond: whole;
+    mixed nut; ice cube; AA battery: alkaline; AAA battery: alkaline; sponge scourer, scourer;
+    antibacterial wipe: surface; antibacterial spray: cleaner; laundry liquid: detergent;
+    food bag: resealable; freezer bag; sandwich bag; toothpaste; mouthwash; mild cheddar slice,
+    sliced mild cheddar; mature cheddar slice, sliced mature cheddar; grated mature cheddar;
+    grated mild cheddar; vintage cheddar: block; double Gloucester; goat cheese:
+    soft French mild log; edam: wedge; stilton: blue wedge; light soft cheese; clotted cream:
+    Cornish; fat free Greek yogurt, 0% Greek yogurt: style natural fat; low fat Greek yogurt:
+    style natural; fat free natural yogurt, 0% natural yogurt: fat; low fat natural yogurt;
+    wholemeal roll: soft bread; panini: roll white; seeded wrap, seeded tortilla: tortilla;
+    garlic naan: coriander; sesame bagel; cinnamon bagel: raisin; puff|shortcrust|filo pastry:
+    ready rolled sheet; pasta shell, conchiglie; wholewheat spaghetti|penne|fusilli; rice noodle;
+    brown|pilau rice; jasmine rice: Thai; risotto rice, arborio rice: arborio; tuna spring water:
+    chunk; tuna sunflower oil: chunk; green lentil; red pesto; dark|light soya sauce;
+    English_mustard; red|white wine vinegar; cider vinegar: apple; mint|tartare|cranberry sauce;
+    apple sauce: bramley; mango chutney; mixed herb: dried; paprika: ground; smoked paprika;
+    cumin: ground; cinnamon: ground; turmeric: ground; oregano: dried; chilli|curry powder;
+    garlic granule, garlic powder; chicken|beef|vegetable stock pot; demerara sugar; cocoa:
+    powder; yeast: dried; crunchy|smooth peanut butter; apricot|blackcurrant jam; lemon curd;
+    chocolate spread: hazelnut; dry roasted peanut; pineapple|cranberry juice:
+    drink not from concentrate; diet tonic, slimline tonic: Indian water; soda water;
+    diet|cloudy lemonade; orange|lemon squash: double strength concentrate;
+    green|peppermint|camomile tea: bag; Earl Grey: tea bag; decaf tea: bag; coffee bean;
+    potato wedge, wedge: frozen; potato waffle; roast potato: frozen; onion ring: battered;
+    mixed vegetable: frozen; mushy pea; light hummus; red pepper hummus; guacamole: dip;
+    tzatziki: dip; salsa: dip; vegetable spring roll; cheese tomato pizza: thin crispy crust;
+    dishwasher salt; rinse aid; toilet|bathroom|kitchen cleaner: spray; pocket tissue;
+    rubber glove; kefir: natural; grana padano; camembert; mascarpone; ricotta; paneer;
+    gouda slice, sliced gouda; edam slice, sliced edam; emmental slice, sliced emmental;
     grated parmesan; light creme fraiche; extra thick cream: double; squirty cream; tofu:
     firm plain; wholemeal|brown baguette; part baked baguette, bake home baguette: white at;
     rye bread; malt bread; rigatoni; farfalle, pasta bow; orzo; gnocchi: potato; udon: noodle;
@@ -219,15 +222,16 @@ const TREATS: StapleGroup = {
     biscuit; chocolate digestive: milk biscuit; chocolate chip cookie; cream cracker; rice cake:
     plain; salted popcorn; sweet popcorn; cola; diet cola; chewing gum; custard: ready serve to;
     rice pudding: creamed; strawberry yogurt: low fat; mince pie; scone: plain; fruit scone,
-    sultana scone; pancake: scotch; teacake; flapjack; brownie: chocolate; apple pie: bramley;
-    lasagne: beef; cottage pie; macaroni cheese; quiche lorraine; tomato soup: cream;
-    chicken soup: cream; mushroom soup: cream; pasta sauce, bolognese sauce: tomato pasta;
-    prawn cocktail crisp; dark chocolate digestive: biscuit; blueberry|chocolate muffin;
-    carrot|chocolate cake; Victoria sponge: cake; ring|custard doughnut; cinnamon bun,
-    cinnamon swirl; almond croissant; cheese scone; egg custard: tart; fig roll: biscuit;
-    oatcake; breadstick: plain; raspberry|vanilla|peach|cherry yogurt: low fat;
-    chocolate|strawberry icecream; chocolate mousse; strawberry trifle; wine gum; energy drink;
-    ginger beer; fish|steak|chicken pie; Cornish pasty; chicken tikka masala; chicken korma;
+    sultana scone; pancake: scotch; teacake: fruit fruited; flapjack; brownie: chocolate;
+    apple pie: bramley; lasagne: beef; cottage pie; macaroni cheese; quiche lorraine;
+    tomato soup: cream; chicken soup: cream; mushroom soup: cream; pasta sauce, bolognese sauce:
+    tomato pasta; prawn cocktail crisp; dark chocolate digestive: biscuit;
+    blueberry|chocolate muffin; carrot|chocolate cake; Victoria sponge: cake;
+    ring|custard doughnut; cinnamon bun, cinnamon swirl; almond croissant; cheese scone;
+    egg custard: tart; fig roll: biscuit; oatcake; breadstick: plain;
+    raspberry|vanilla|peach|cherry yogurt: low fat; chocolate|strawberry icecream;
+    chocolate mousse; strawberry trifle; wine gum; energy drink; ginger beer;
+    fish|steak|chicken pie; Cornish pasty; chicken tikka masala; chicken korma;
     spaghetti bolognese|carbonara; vegetable|lentil soup; potato salad`,
 };
 

@@ -109,7 +109,7 @@ export const ENGLISH: Vocabulary = {
     regular Scottish standard style the traditional Welsh with`,
 
   packs: `approx bottle carton ea each edition ISB kg loose mpk multipack pack packet pasteurised
-    per pk pm pmp pp prepack prepacked punnet std top_down tub UK`,
+    per pk pm pmp pp prepack prepacked punnet std top_down tub UK vac vacuum`,
 
   rare: ENGLISH_RARE,
 
@@ -207,5 +207,7 @@ export const ENGLISH: Vocabulary = {
     s ski; free range: free r, fre rng; lactose free: lacto free; wholewheat: w w; long life:
     l life; multi purpose: m purpose; shampoo: shamp, shmp; shower gel: s gel, shwr gel;
     mouthwash: m wash; batteries: batt, batts; cheese & tomato: c and t, chs and tom; parmesan:
-    parm reggiano, parm regg; meatballs: m balls; Nescafé: nesc; Coca-Cola: c cola`,
+    parm reggiano, parm regg; meatballs: m balls; Nescafé: nesc; Coca-Cola: c cola;
+    eggs free range: eggs fr, egg fr; free range large: fr large, fr lrg, fr lge;
+    free range medium: fr medium, fr med; granules: grans; super soft toilet: ss toilet`,
 };

@@ -17,7 +17,10 @@ export const SPANISH_EQUIVALENCES: Equivalences = {
     copo maíz; semilla calabaza: pipa calabaza; bajo sal: reducido sal; levadura química:
     impulsor; microondas: micro ondas; palomita: pop corn; multicereal: multi cereal; multiusos:
     multi uso; hot dog: hotdog; quitagrasas: desengrasante; bolsa congelación: bolsa congelar;
-    gold: sungold; Figueres: Figueras; limpiador WC: gel WC`,
+    gold: sungold; Figueres: Figueras; limpiador WC: gel WC; yogur desnatado: yogur 0%;
+    bífidus desnatado: bífidus 0%; natural desnatado: natural 0%; cerveza sin alcohol:
+    cerveza 0.0, cerveza 0.0%; quesito: queso porción; huevo campero: huevo pueblo, huevo corral;
+    zero sin cafeína: zero zero`,
 
   alone: `pasta té: pastas; aceituna: olivas; aceituna: olives`,
 
@@ -36,9 +39,8 @@ export const SPANISH_EQUIVALENCES: Equivalences = {
     burger longaniza butifarra pizza: fresco;
     jamón chorizo salchichón mortadela salami bacon lacón chopped: loncha fina; serrano ibérico:
     curado; spaghetti macarrón tallarín fideo espiral hélice penne fusilli: pasta; chocolate:
-    tableta extrafino; mermelada aceituna garbanzo lenteja alubia mayonesa pepinillo: bote tarro;
-    atún sardinilla anchoa berberecho caballa aceituna: lata; lomo: filete fileteado;
-    Estrella_Galicia Estrella_Damm San_Miguel: cerveza lata botellín especial;
+    tableta extrafino; atún sardinilla anchoa berberecho caballa aceituna: lata; lomo:
+    filete fileteado; Estrella_Galicia Estrella_Damm San_Miguel: cerveza lata botellín especial;
     Font_Vella Vichy_Catalán: agua mineral; Red_Bull Monster: bebida energética lata; havarti
     maasdam camembert gorgonzola gruyère provolone roquefort burrata ricotta: queso;
     Rioja Ribera Rueda verdejo albariño tinto: vino DO; La_Casera: gaseosa; Scottex: papel;
@@ -54,10 +56,11 @@ export const SPANISH_EQUIVALENCES: Equivalences = {
     lavavajillas; Kleenex: pañuelo; Dixan Norit: detergente; Aquabona Cabreiroá: agua mineral;
     Solán: cabra; Fallera Nomen: arroz; Carbonell Koipe Koipesol Coosur: aceite; Freixenet: cava;
     Trident: chicle; croqueta nugget varita empanadilla salteado menestra churro: congelado;
-    ristretto lungo espresso: café`,
+    ristretto lungo espresso: café; verdejo albariño godello: blanco; verdejo: Rueda;
+    crianza Rioja Ribera tempranillo: tinto; limpiacristales: pistola`,
 
-  puffery: `artesano auténtico bolsa caja casero extra gigante gourmet gran grande maxi mediano
-    natural normal pequeño premium primera refrigerado selecto superior`,
+  puffery: `artesano auténtico bolsa bote caja casero extra gigante gourmet gran grande maxi
+    mediano natural normal pequeño premium primera refrigerado selecto superior tarro`,
 
   plantMilks: 'bebida: almendra arroz avellana avena coco espelta soja',
 

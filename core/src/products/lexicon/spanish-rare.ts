@@ -26,18 +26,19 @@ export const SPANISH_RARE: RareWords = {
     tinte tintorera tirabeque tiramisú tirita torrezno torrija trenza uña valeriana varita viruta
     vodka whisky wrap yakisoba yakitori yema yuca zamburiña`,
 
-  qualifiers: `acolchado afeitar agrio albariño alto americano angus anticaída antideslizante
-    antigrasa arábica arbequina argentino aromatizado ast asturiano beber belga bellota bicolor
-    blanqueador cabernet campesino candeal cantalupo capilar caribe catalán cazuela chardonnay
-    clarete Colombia continuación cordobés corral crecimiento criado depilatorio desechable
-    desgrasado destilado dietético durum escarchado esterilizado estofado exótico fitness
-    frizzante garnacha garrapiñado germinado godello guisado halal hawaiano hidratante hilado
-    hojaldrado hojiblanca inflado inglés íntimo ipa isotérmico japonés juliana junior kamut
-    Kentucky labial lácteo lager lambrusco lungo macho madrileño Mahón manchego Marsella
-    mediterráneo mencía merengado merlot mex micelar microfibra morrón moruno moscado moscatel
-    multifruta neutro noisette nutritivo oleico oloroso orza oxigenado pedrosillano picual pilsen
-    portugués prefrito protector radler regular reparador repostería Ribera Rioja riojano
-    ristretto roncal Rueda ruso Sajonia salvaje semidulce semiduro solar syrah tamizado tandoori
-    tempranillo tetilla tex texmex texturizado thai torrefacto tritordeum vainillado vaporizado
-    verdejo Viena villeroy vizcaíno zip`,
+  qualifiers: `acolchado afeitar agrio albariño alcalino alto americano angus anticaída
+    antideslizante antigrasa arábica arbequina argentino aromatizado ast asturiano beber belga
+    bellota bicolor blanqueador cabernet campesino candeal cantalupo capilar caribe catalán
+    cazuela chardonnay clarete Colombia continuación cordobés corral crecimiento criado
+    depilatorio desechable desgrasado destilado dietético durum escarchado esterilizado estofado
+    exótico finísimo fitness frizzante garnacha garrapiñado germinado godello guisado halal
+    hawaiano hidratante hilado hojaldrado hojiblanca inflado inglés íntimo ipa isotérmico japonés
+    juliana junior kamut Kentucky labial lácteo lager lambrusco lungo macho madrileño Mahón
+    manchego Marsella mediterráneo mencía merengado merlot mex micelar microfibra mondado montado
+    morrón moruno moscado moscatel multifruta neutro noisette nutritivo oleico oloroso orza
+    oxigenado pasteurizado pedrosillano picual pilsen portugués prefrito protector químico radler
+    rayado regular reparador repostería Ribera Rioja riojano ristretto roncal rubio Rueda ruso
+    Sajonia salvaje semidulce semiduro solar syrah tamizado tandoori tempranillo tetilla tex
+    texmex texturizado thai torrefacto tritordeum vainillado vaporizado verdejo Viena villeroy
+    vizcaíno zip`,
 };

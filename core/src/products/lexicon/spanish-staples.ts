@@ -34,9 +34,9 @@ const PRODUCE: StapleGroup = {
     cebolla blanca; cebolleta, cebolla tierna; ajo: seco morado blanco cabeza; ajo tierno, ajete:
     tierno; puerro; apio: verde rama; zanahoria; patata:
     nueva blanca selecta todo uso monalisa kennebec agria; patata roja; patata guarnición;
-    patata freír; boniato, batata: rojo; brócoli; coliflor; repollo, col: liso; lechuga; iceberg,
-    lechuga iceberg; lechuga romana; cogollo: lechuga Tudela; escarola; endibia; canónigo;
-    rúcula; espinaca: baby hoja cortada; acelga: hoja; alcachofa: Tudela; judía verde,
+    patata freír; boniato, batata: rojo; brócoli; coliflor: blanca; repollo, col: liso; lechuga;
+    iceberg, lechuga iceberg; lechuga romana; cogollo: lechuga Tudela; escarola; endibia;
+    canónigo; rúcula; espinaca: baby hoja cortada; acelga: hoja; alcachofa: Tudela; judía verde,
     judía tierna, judía plana: plana; espárrago verde, espárrago triguero: verde fino; champiñón:
     blanco París; champiñón laminado: limpio; jengibre: raíz; perejil; cilantro; rábano,
     rabanito: rojo; remolacha cocida; chirimoya; níspero; coco; castaña; nabo; chirivía; hinojo;
@@ -63,11 +63,11 @@ const MEAT_AND_FISH: StapleGroup = {
     cinta lomo, filete lomo: cinta filete blanco fino; lomo adobado: cerdo cinta;
     solomillo cerdo: blanco entero; costilla cerdo: tira troceada; chuleta cerdo, chuleta lomo:
     lomo; chuleta aguja: cerdo; secreto cerdo: filete; panceta: cerdo filete loncha; magro cerdo;
-    conejo: entero; filete ternera, filete vacuno, bistec ternera; picada vacuno, picada ternera:
-    carne preparado; picada cerdo: carne preparado; picada mixta, picada vacuno cerdo:
-    carne preparado; picada pollo: carne preparado; burger vacuno, burger ternera: meat m;
-    burger mixta, burger vacuno cerdo: meat m; burger pollo: meat m; jamón cocido:
-    loncha fina extrafino finísimo corte sándwich %; jamón serrano, jamón curado:
+    conejo: entero; filete ternera, filete vacuno, filete añojo, bistec ternera: plancha;
+    picada vacuno, picada ternera: carne preparado; picada cerdo: carne preparado; picada mixta,
+    picada vacuno cerdo: carne preparado; picada pollo: carne preparado; burger vacuno,
+    burger ternera: meat m; burger mixta, burger vacuno cerdo: meat m; burger pollo: meat m;
+    jamón cocido: loncha fina extrafino finísimo corte sándwich %; jamón serrano, jamón curado:
     loncha fina extrafino corte gran reserva bodega; paleta cebo: ibérica loncha 50%; jamón cebo:
     ibérico loncha 50%; bacon: loncha ahumado; chorizo: loncha; salchichón: loncha; mortadela:
     loncha; fuet, espetec: espetec Vic; salchicha frankfurt, frankfurt; longaniza: cerdo magro;
@@ -77,22 +77,22 @@ const MEAT_AND_FISH: StapleGroup = {
     cruda congelada; surimi, palito cangrejo, palito mar: palito; solomillo pavo|ternera;
     entrecot: ternera vacuno; ternera guisar, vacuno guisar, ternera estofado, vacuno estofado:
     carne taco trozo; chuleta cordero|pavo; codillo: cerdo; picada pavo: carne preparado;
-    burger cerdo|pavo: meat m; albóndiga; jamón ibérico: loncha; taco jamón: serrano; taco bacon,
-    tira bacon, cinta bacon: ahumado; lomo embuchado, lomo curado: loncha; chorizo dulce|picante:
-    sarta; chorizo|salchichón ibérico: loncha; morcilla arroz|cebolla; sobrasada; chistorra;
-    salchicha pollo|pavo; merluza: entera pincho; lomo merluza; filete bacalao, lomo bacalao;
-    sardina; boquerón; boquerón vinagre; sepia; calamar; anilla calamar|pota; pulpo cocido: pata;
-    almeja; gambón; langostino crudo; chorizo fresco, chorizo oreado: oreado;
-    contramuslo sin hueso, filete contramuslo: pollo; aguja cerdo: filete;
-    carrillada cerdo|ternera; lacón: loncha; cecina: loncha; salami: loncha; chorizo Pamplona;
-    paleta serrana, paleta curada: loncha bodega reserva; bacalao punto sal: filete lomo; trucha:
-    entera; pescadilla: entera; chipirón; emperador, pez espada: filete rodaja;
-    filete panga|perca|tilapia|lenguado; gamba cocida`,
+    burger cerdo|pavo: meat m; albóndiga; jamón ibérico: loncha; taco jamón: serrano curado;
+    taco bacon, tira bacon, cinta bacon: ahumado; lomo embuchado, lomo curado: loncha;
+    chorizo dulce|picante: sarta; chorizo|salchichón ibérico: loncha; morcilla arroz|cebolla;
+    sobrasada; chistorra; salchicha pollo|pavo; merluza: entera pincho; lomo merluza;
+    filete bacalao, lomo bacalao; sardina; boquerón; boquerón vinagre; sepia; calamar;
+    anilla calamar|pota; pulpo cocido: pata; almeja; gambón; langostino crudo; chorizo fresco,
+    chorizo oreado: oreado; contramuslo sin hueso, filete contramuslo: pollo; aguja cerdo:
+    filete; carrillada cerdo|ternera; lacón: loncha; cecina: loncha; salami: loncha;
+    chorizo Pamplona; paleta serrana, paleta curada: loncha bodega reserva; bacalao punto sal:
+    filete lomo; trucha: entera; pescadilla: entera; chipirón; emperador, pez espada:
+    filete rodaja; filete panga|perca|tilapia|lenguado; gamba cocida`,
 };
 
 const GROCERIES: StapleGroup = {
   kind: 'commodity',
-  optional: `garrafa tarro caja bolsa grande mediano pequeño extra normal selecto IGP DOP 100%
+  optional: `garrafa caja bolsa grande mediano pequeño extra normal selecto IGP DOP 100%
     ${ORIGINS}`,
   staples: `leche entera: %; leche semidesnatada, semidesnatada: %; leche desnatada, desnatada:
     0% %; leche entera sin lactosa; leche semidesnatada sin lactosa; leche desnatada sin lactosa;
@@ -123,22 +123,24 @@ const GROCERIES: StapleGroup = {
     refinado; vinagre vino, vinagre blanco: blanco; vinagre manzana; vinagre limpieza; mayonesa:
     bote salsa; ketchup: bote; salsa soja; pimienta negra: molida; pimentón dulce: vera; orégano:
     hoja; canela molida; tomate frito: bote lata; tomate triturado: natural lata bote;
-    garbanzo cocido: bote pedrosillano; lenteja cocida: bote; alubia blanca cocida,
-    alubia cocida: bote; lenteja pardina; maíz dulce, maíz lata: lata grano; atún claro;
-    atún oliva, atún aceite oliva: claro aceite lata; atún girasol, atún aceite girasol:
-    claro aceite lata; atún natural: claro lata; mejillón escabeche: lata; sardinilla:
-    aceite oliva girasol; sardina aceite, sardina oliva: oliva girasol; caballa aceite,
-    caballa oliva: filete oliva girasol sur; bonito aceite, bonito oliva: norte oliva;
-    berberecho: natural; anchoa: filete aceite oliva; aceituna anchoa, aceituna rellena,
-    oliva anchoa: rellena verde manzanilla; aceituna negra: sin hueso; aceituna sin hueso:
-    verde manzanilla; pepinillo: vinagre; pimiento piquillo, piquillo: entero; espárrago blanco:
-    grueso lata bote; caldo pollo: casero; caldo verdura; caldo pescado; gazpacho: fresco;
-    salmorejo: fresco; hummus: garbanzo; guacamole: fresco; tortilla patata; nuez:
-    pelada mondada natural; almendra natural, almendra cruda: piel; pistacho: tostado; agua,
-    agua sin gas: mineral natural manantial mineralización débil; agua gas: mineral;
-    zumo naranja: refrigerado exprimido natural fresco 100% recién; zumo piña; zumo manzana;
-    zumo melocotón; tónica; cerveza: rubia pilsen lager; cerveza sin alcohol, cerveza sin;
-    vino tinto, vino negro; vino blanco; café molido: natural tueste; café molido mezcla;
+    garbanzo cocido, garbanzo bote, garbanzo tarro: bote tarro pedrosillano; lenteja cocida,
+    lenteja bote, lenteja tarro: bote tarro pardina; alubia blanca cocida, alubia cocida,
+    alubia blanca bote, alubia blanca tarro, alubia bote, alubia tarro: bote tarro;
+    lenteja pardina; maíz dulce, maíz lata: lata grano; atún claro; atún oliva,
+    atún aceite oliva: claro aceite lata; atún girasol, atún aceite girasol: claro aceite lata;
+    atún natural: claro lata; mejillón escabeche: lata; sardinilla: aceite oliva girasol;
+    sardina aceite, sardina oliva: oliva girasol; caballa aceite, caballa oliva:
+    filete oliva girasol sur; bonito aceite, bonito oliva: norte oliva; berberecho: natural;
+    anchoa: filete aceite oliva; aceituna anchoa, aceituna rellena, oliva anchoa:
+    rellena verde manzanilla; aceituna negra: sin hueso; aceituna sin hueso: verde manzanilla;
+    pepinillo: vinagre; pimiento piquillo, piquillo: entero; espárrago blanco: grueso lata bote;
+    caldo pollo: casero; caldo verdura; caldo pescado; gazpacho: fresco; salmorejo: fresco;
+    hummus: garbanzo; guacamole: fresco; tortilla patata; nuez: pelada mondada natural;
+    almendra natural, almendra cruda: piel; pistacho: tostado; agua, agua sin gas:
+    mineral natural manantial mineralización débil; agua gas: mineral; zumo naranja:
+    refrigerado exprimido natural fresco 100% recién; zumo piña; zumo manzana; zumo melocotón;
+    tónica; cerveza: rubia pilsen lager; cerveza sin alcohol, cerveza sin; vino tinto,
+    vino negro; vino blanco; café molido: natural tueste; café molido mezcla;
     café molido descafeinado; café soluble: natural; café grano: natural tueste; hielo:
     cubito bolsa; guisante: fino congelado tierno; papel higiénico, higiénico:
     doble rollo capa suave blanco compacto acolchado 2 3 4; papel cocina, rollo cocina,
@@ -158,41 +160,43 @@ const GROCERIES: StapleGroup = {
     tomate concentrado: doble; atún claro aceite; caldo carne; caldo cocido; crema verdura;
     crema calabaza; mostaza; alioli; vinagre balsámico, vinagre Módena: Módena; ajo polvo,
     ajo granulado, ajo molido; comino: molido; laurel: hoja; dátil; pasa: uva sultana;
-    vino rosado; cava: brut; té verde; manzanilla: infusión; suavizante: concentrado;
-    friegasuelos; limpiacristales; amoniaco; bayeta: microfibra multiusos; estropajo;
-    lavavajillas máquina, lavavajillas pastilla: pastilla todo uno 1; jabón mano: líquido dermo;
-    bastoncillo: algodón; pila AA: alcalina; pila AAA: alcalina;
-    leche entera|semidesnatada|desnatada calcio; batido fresa|vainilla; yogur natural desnatado,
-    yogur natural 0%: 0%; yogur líquido fresa|natural; mantequilla sal: pastilla;
-    queso rallado cuatro; havarti|gouda|edam|cheddar|emmental loncha; emmental|parmesano rallado;
-    queso oveja: curado cuña; flan vainilla|queso; natilla chocolate; gelatina fresa;
-    pan sin corteza: molde blanco; panecillo; pan pita; tortilla maíz;
+    vino rosado; cava: brut; té verde; manzanilla: infusión; suavizante: concentrado azul;
+    friegasuelos; limpiacristales; amoniaco; bayeta: microfibra multiusos; estropajo,
+    fibra verde: fibra verde; nata spray, nata montada: spray montada; lavavajillas máquina,
+    lavavajillas pastilla: pastilla todo uno 1; jabón mano: líquido dermo; bastoncillo: algodón;
+    pila AA: alcalina; pila AAA: alcalina; leche entera|semidesnatada|desnatada calcio;
+    batido fresa|vainilla; yogur natural desnatado: 0%; yogur líquido fresa|natural;
+    mantequilla sal: pastilla; queso rallado cuatro; havarti|gouda|edam|cheddar|emmental loncha;
+    emmental|parmesano rallado; queso oveja: curado cuña; flan vainilla|queso; natilla chocolate;
+    gelatina fresa; pan sin corteza: molde blanco; panecillo; pan pita; tortilla maíz;
     croissant mantequilla|chocolate; napolitana chocolate|crema; spaghetti|macarrón integral;
     arroz vaporizado|cocido; harina repostería|integral|maíz|avena;
     mermelada frambuesa|albaricoque|naranja|arándano|ciruela: extra; crema cacao: avellana;
-    crema cacahuete, mantequilla cacahuete; vinagre Jerez; salsa barbacoa|brava|boloñesa;
-    pimentón picante; canela rama; tomate rallado: natural; alubia pinta|roja cocida;
-    alubia blanca; sardina tomate|escabeche; aceituna hueso: verde manzanilla; alcaparra;
-    pimiento asado: tira; corazón alcachofa; piña jugo: su rodaja; melocotón|piña almíbar;
-    tortilla patata cebolla, tortilla cebolla; tortilla patata sin cebolla, tortilla sin cebolla;
-    patata prefrita: congelada; patata gajo; almendra|avellana tostada; almendra frita|molida;
-    zumo tomate|uva; tinto verano; café soluble descafeinado; poleo: menta infusión; tila:
-    infusión; té rojo|negro; bolsa congelación; lejía perfumada|detergente;
-    detergente polvo|cápsula; fregona; dentífrico; cepillo dental, cepillo diente: medio;
-    enjuague bucal, colutorio; disco desmaquillante, disco algodón: algodón redondo; arena gato;
-    mejillón natural: lata; leche polvo; pimienta blanca: molida; cerveza limón|tostada;
-    cebolla frita|caramelizada|polvo; puré patata; queso fresco cabra|ligero; atún escabeche:
-    claro lata; feta: griego; espiral vegetal, espiral tricolor: pasta; cerveza limón,
-    cerveza radler, radler; estropajo salvauñas, salvauñas; clara huevo: líquida pasteurizada;
-    huevo cocido; grana padano; queso polvo: rallado; cuajada; pan tostado integral,
-    biscote integral; barra rústica: pan; hogaza: pan; fideo grueso, fideo gordo: no; pajarita:
-    pasta; placa lasaña|canelón: pasta cocida; sal yodada: fina marina mesa; levadura química:
-    polvo; cacao puro: polvo desgrasado 0%; perejil seco: hoja; nuez moscada: molida;
-    dátil sin hueso; ciruela pasa, ciruela seca: sin hueso; orejón: albaricoque; piñón: pelado;
-    semilla calabaza: pelada; ventresca atún: claro aceite oliva; calamar salsa americana;
-    calamar tinta: su; champiñón lata: laminado entero; mosto: uva; sidra; agua destilada;
-    agua oxigenada; sal lavavajillas: máquina; abrillantador: lavavajillas máquina; quitagrasas:
-    pistola spray; limpiador multiusos, multiusos: pistola spray; limpiador baño: pistola spray;
+    crema cacahuete, mantequilla cacahuete; vinagre Jerez: reserva;
+    salsa barbacoa|brava|boloñesa; pimentón picante; canela rama; tomate rallado: natural;
+    alubia pinta cocida, alubia pinta bote, alubia pinta tarro: bote tarro; alubia roja cocida,
+    alubia roja bote, alubia roja tarro: bote tarro; alubia blanca; sardina tomate|escabeche;
+    aceituna hueso: verde manzanilla; alcaparra; pimiento asado: tira; corazón alcachofa;
+    piña jugo: su rodaja; melocotón|piña almíbar; tortilla patata cebolla, tortilla cebolla;
+    tortilla patata sin cebolla, tortilla sin cebolla; patata prefrita: congelada; patata gajo;
+    almendra|avellana tostada; almendra frita|molida; zumo tomate|uva; tinto verano;
+    café soluble descafeinado; poleo: menta infusión; tila: infusión; té rojo|negro;
+    bolsa congelación; lejía perfumada|detergente; detergente polvo|cápsula; fregona; dentífrico;
+    cepillo dental, cepillo diente: medio; enjuague bucal, colutorio; disco desmaquillante,
+    disco algodón: algodón redondo; arena gato; mejillón natural: lata; leche polvo;
+    pimienta blanca: molida; cerveza limón|tostada; cebolla frita|caramelizada|polvo;
+    puré patata; queso fresco cabra|ligero; atún escabeche: claro lata; feta: griego;
+    espiral vegetal, espiral tricolor: pasta; cerveza limón, cerveza radler, radler;
+    estropajo salvauñas, salvauñas; clara huevo: líquida pasteurizada; huevo cocido;
+    grana padano; queso polvo: rallado; cuajada; pan tostado integral, biscote integral;
+    barra rústica: pan; hogaza: pan; fideo grueso, fideo gordo: no; pajarita: pasta;
+    placa lasaña|canelón: pasta cocida; sal yodada: fina marina mesa; levadura química: polvo;
+    cacao puro: polvo desgrasado 0%; perejil seco: hoja; nuez moscada: molida; dátil sin hueso;
+    ciruela pasa, ciruela seca: sin hueso; orejón: albaricoque; piñón: pelado; semilla calabaza:
+    pelada; ventresca atún: claro aceite oliva; calamar salsa americana; calamar tinta: su;
+    champiñón lata: laminado entero; mosto: uva; sidra; agua destilada; agua oxigenada;
+    sal lavavajillas: máquina; abrillantador: lavavajillas máquina; quitagrasas: pistola spray;
+    limpiador multiusos, multiusos: pistola spray; limpiador baño: pistola spray;
     guante látex|nitrilo|vinilo; desodorante roll-on, roll-on; maquinilla: afeitar desechable;
     espuma|gel afeitar; pan blanco`,
 };
@@ -205,7 +209,7 @@ const TREATS: StapleGroup = {
     lisa; yogur griego, griego: natural; yogur fresa; yogur limón; yogur coco; bífidus: natural;
     arroz leche; tortita maíz; tortita arroz; pipa: girasol; cacahuete: tostado; anacardo:
     natural crudo; palomita: maíz; nacho; pizza jamón queso: fresca; pizza cuatro queso: fresca;
-    pizza barbacoa: fresca; croqueta jamón; cola; cola zero; gaseosa; horchata: chufa;
+    pizza barbacoa: fresca; croqueta jamón: serrano; cola; cola zero; gaseosa; horchata: chufa;
     galleta chocolate|avena|salada; chocolate almendra|avellana; chocolate negro almendra;
     patata ondulada|campesina: frita; yogur plátano|piña|vainilla|macedonia|fruta;
     griego fresa|azucarado|ligero|stracciatella: yogur natural;

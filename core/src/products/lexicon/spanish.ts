@@ -99,15 +99,15 @@ export const SPANISH: Vocabulary = {
     familiar i la las los nacional original para per sabor selección tipo tradicional y`,
 
   packs: `aprox bandeja barqueta blíster bocabajo botella brik calibre cat categoría cubeta
-    doypack envasado envase estuche flowpack formato frasco granel kg kilo lote malla oferta pack
-    paq paquete peso pet pieza pk pz pza retráctil tarrina terrina tub tubo u ud uds un und unid
+    doypack envasado envase estuche flowpack formato granel kg kilo lote malla oferta pack paq
+    paquete peso pet pieza pk pz pza retráctil tarrina terrina tub tubo u ud uds un und unid
     unidad unidades`,
 
   rare: SPANISH_RARE,
 
-  variants: `light: ligero; yogurt: yogur, iogurt; spaghetti: espagueti; burger: hamburguesa;
-    fresa: fresón; ala: alita; taco: taquito; zero: cero; conferencia: conference; rama: ramo;
-    ecológico: eco, bio, orgánico; ${CATALAN}; gnocchi: ñoqui; patata: papa`,
+  variants: `light: ligero; tarro: frasco; yogurt: yogur, iogurt; spaghetti: espagueti; burger:
+    hamburguesa; fresa: fresón; ala: alita; taco: taquito; zero: cero; conferencia: conference;
+    rama: ramo; ecológico: eco, bio, orgánico; ${CATALAN}; gnocchi: ñoqui; patata: papa`,
 
   abbreviations: `sin lactosa: s lact, s lactosa, s lac, sin lac, s l, sl; lactosa: lact;
     sin gluten: s gluten, s glut, sg; sin azúcar: s azucar, s azuc, s az, s a, sin az, sin azuc,
@@ -178,5 +178,7 @@ export const SPANISH: Vocabulary = {
     negro: ngo, ngra; dulce: dulc; surtido: surt; vegetal: veg; importación: imp, import;
     nacional: nac, nal; selección: selecc; espresso: expreso; sin azúcar: s azucares,
     sin azucares; sin alcohol: sin alc; bajo en sal: b sal, r sal; gran reserva: g reserva,
-    g rva; punto de sal: pto sal, p sal; farcida anxova: f anxova`,
+    g rva; punto de sal: pto sal, p sal; farcida anxova: f anxova; bandeja: ban; malla: mal;
+    pack: pac; unidad: uni; envase: env; sin semillas: s pep, sin pep, sin sem; DO: d o; DOP:
+    d o p; IGP: i g p; cuscús: cus cus; champiñón laminado: champ lam, champ laminado`,
 };

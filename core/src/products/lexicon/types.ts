@@ -59,7 +59,7 @@ export interface Vocabulary {
 export interface StapleGroup {
   /**
    * A word that the lexicon lacks is a packer beside produce and commodities, and a flavour beside
-   * treats. Beside seasoned goods it is a flavour too, unless it is as short as a code.
+   * treats. Beside goods that also come seasoned it is a flavour, unless it is as short as a code.
    */
   kind: 'produce' | 'commodity' | 'seasoned' | 'treat';
   /** Words that any staple of the group may carry. */
