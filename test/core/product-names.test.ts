@@ -120,6 +120,7 @@ describe('one product under different till names', () => {
     ['LENTEJAS FRASCO', 'LENTEJAS 1KG'],
     ['ARROZ INTEGRAL', 'ARROZ INTEGRAL VASITOS'],
     ['HOT CROSS BUNS', 'YUZU HOT CROSS BUNS'],
+    ['DESNATADO NATURAL', 'LECHE DESNATADA'],
     ['豆腐', '納豆'],
   ])('keeps %s apart from %s', (a, b) => {
     expect(keyOf(a)).not.toBe(keyOf(b));

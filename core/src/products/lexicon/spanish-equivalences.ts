@@ -57,10 +57,11 @@ export const SPANISH_EQUIVALENCES: Equivalences = {
     Solán: cabra; Fallera Nomen: arroz; Carbonell Koipe Koipesol Coosur: aceite; Freixenet: cava;
     Trident: chicle; croqueta nugget varita empanadilla salteado menestra churro: congelado;
     ristretto lungo espresso: café; verdejo albariño godello: blanco; verdejo: Rueda;
-    crianza Rioja Ribera tempranillo: tinto; limpiacristales: pistola`,
+    crianza Rioja Ribera tempranillo: tinto; limpiacristales: pistola;
+    mermelada aceituna mayonesa pepinillo miel mostaza polvo: bote`,
 
-  puffery: `artesano auténtico bolsa bote caja casero extra gigante gourmet gran grande maxi
-    mediano natural normal pequeño premium primera refrigerado selecto superior tarro`,
+  puffery: `artesano auténtico bolsa caja casero extra gigante gourmet gran grande maxi mediano
+    natural normal pequeño premium primera refrigerado selecto superior tarro`,
 
   plantMilks: 'bebida: almendra arroz avellana avena coco espelta soja',
 

@@ -165,12 +165,13 @@ const GROCERIES: StapleGroup = {
     fibra verde: fibra verde; nata spray, nata montada: spray montada; lavavajillas máquina,
     lavavajillas pastilla: pastilla todo uno 1; jabón mano: líquido dermo; bastoncillo: algodón;
     pila AA: alcalina; pila AAA: alcalina; leche entera|semidesnatada|desnatada calcio;
-    batido fresa|vainilla; yogur natural desnatado: 0%; yogur líquido fresa|natural;
-    mantequilla sal: pastilla; queso rallado cuatro; havarti|gouda|edam|cheddar|emmental loncha;
-    emmental|parmesano rallado; queso oveja: curado cuña; flan vainilla|queso; natilla chocolate;
-    gelatina fresa; pan sin corteza: molde blanco; panecillo; pan pita; tortilla maíz;
-    croissant mantequilla|chocolate; napolitana chocolate|crema; spaghetti|macarrón integral;
-    arroz vaporizado|cocido; harina repostería|integral|maíz|avena;
+    batido fresa|vainilla; yogur natural desnatado, natural desnatado: 0%;
+    yogur líquido fresa|natural; mantequilla sal: pastilla; queso rallado cuatro;
+    havarti|gouda|edam|cheddar|emmental loncha; emmental|parmesano rallado; queso oveja:
+    curado cuña; flan vainilla|queso; natilla chocolate; gelatina fresa; pan sin corteza:
+    molde blanco; panecillo; pan pita; tortilla maíz; croissant mantequilla|chocolate;
+    napolitana chocolate|crema; spaghetti|macarrón integral; arroz vaporizado|cocido;
+    harina repostería|integral|maíz|avena;
     mermelada frambuesa|albaricoque|naranja|arándano|ciruela: extra; crema cacao: avellana;
     crema cacahuete, mantequilla cacahuete; vinagre Jerez: reserva;
     salsa barbacoa|brava|boloñesa; pimentón picante; canela rama; tomate rallado: natural;
