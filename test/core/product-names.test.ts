@@ -121,6 +121,7 @@ describe('one product under different till names', () => {
     ['ARROZ INTEGRAL', 'ARROZ INTEGRAL VASITOS'],
     ['HOT CROSS BUNS', 'YUZU HOT CROSS BUNS'],
     ['DESNATADO NATURAL', 'LECHE DESNATADA'],
+    ['HUEVOS TALLA M-L', 'HUEVOS TALLA L'],
     ['豆腐', '納豆'],
   ])('keeps %s apart from %s', (a, b) => {
     expect(keyOf(a)).not.toBe(keyOf(b));

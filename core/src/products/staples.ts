@@ -78,7 +78,8 @@ function missingWord({ word, first, meanings }: Doubt, { staple, sure, language 
 
 /** Whether a known word is the start of one that the staple may carry: `MANO` for manojo. */
 function hidesOptional(word: Word, starts: readonly Word[], staple: Staple): boolean {
-  if (tells(word) || (isThing(word) && !word.expanded)) return false;
+  const isWhole = word.key.length < CODE_LENGTH || (isThing(word) && !word.expanded);
+  if (isWhole || tells(word)) return false;
   // A group has so many words that a short word or a thing would start one by chance.
   const couldBeChance = isThing(word) || word.key.length <= CODE_LENGTH;
   return starts.some((full) =>

@@ -62,7 +62,7 @@ export const OWN_PREFIXES = {
   es: 'bp, hac, basic',
 };
 
-/** Shortened own labels that could start a product's name, and so count only after its first word. */
+/** Cut own labels that could start a product's name, and so count only after its first word. */
 export const OWN_SUFFIXES = {
   en: 'ess, essential, essentials',
   es: 'alip, auch, basic, bonp, bp, carr, carre, cons, ero, hac, hace',

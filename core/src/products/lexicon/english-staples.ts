@@ -117,8 +117,8 @@ const GROCERIES: StapleGroup = {
     hot dog roll, finger roll: white; tortilla wrap, wrap, tortilla:
     plain white wheat flour soft large super; pitta: bread white; wholemeal wrap,
     wholemeal tortilla: tortilla; wholemeal pitta: bread; naan: bread plain; bagel: plain;
-    crumpet: toasting; croissant: all butter plain French; pain au chocolat: all butter;
-    hot cross bun; jam doughnut; garlic bread, garlic baguette; spaghetti: pasta short; penne:
+    crumpet: toasting; croissant: all butter plain; pain au chocolat: all butter; hot cross bun;
+    jam doughnut; garlic bread, garlic baguette; spaghetti: pasta short; penne:
     pasta rigate quill; fusilli, pasta twist: pasta twist; macaroni: pasta; tagliatelle: pasta;
     linguine: pasta; lasagne sheet: pasta; egg noodle: medium; basmati rice, basmati:
     white easy cook; long grain rice, white rice: white easy cook American; baked bean:
