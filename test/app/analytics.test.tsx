@@ -7,10 +7,7 @@ import { localDay } from '@/locales/format';
 import { item, recordsOf, visit } from '../core/support/shopping';
 import { renderApp } from './support/renderApp';
 
-const SLOW_MACHINE = { timeout: 60_000 };
-
-const press = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }, SLOW_MACHINE));
+const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 test('a custom period is chosen with the platform’s date picker', async () => {
   const records = recordsOf([
@@ -28,7 +25,7 @@ test('a custom period is chosen with the platform’s date picker', async () => 
   );
   await press('button', 'Apply');
 
-  await screen.findByText(/^10 Mar 2020 –/, {}, SLOW_MACHINE);
+  await screen.findByText(/^10 Mar 2020 –/);
   expect(screen.getByTestId('analytics-total')).toHaveTextContent('£7.00');
 });
 
@@ -47,11 +44,9 @@ test('Compare does no work while it is behind another screen, and catches up on 
   );
   fireEvent.changeText(screen.getByLabelText('Name'), 'White loaf');
   await press('button', 'Save');
-  await screen.findByRole('heading', { name: 'White loaf' }, SLOW_MACHINE);
+  await screen.findByRole('heading', { name: 'White loaf' });
   expect(screen.getByText('Bread', { includeHiddenElements: true })).toBeTruthy();
 
   await press('button', 'Back');
-  expect(await screen.findByRole('button', { name: /White loaf/ }, SLOW_MACHINE)).toHaveTextContent(
-    /£0\.20/,
-  );
+  expect(await screen.findByRole('button', { name: /White loaf/ })).toHaveTextContent(/£0\.20/);
 });

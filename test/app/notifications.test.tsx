@@ -8,9 +8,6 @@ import { renderApp } from './support/renderApp';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 
-const SLOW_MACHINE = { timeout: 60_000 };
-
-const eventually = (check) => waitFor(check, SLOW_MACHINE);
 const allowSwitch = () => screen.getByRole('switch', { name: 'Allow notifications' });
 const press = (name) => userEvent.press(screen.getByRole('button', { name }));
 const records = recordsOf(coffeeTrips('2026-06-09'));
@@ -23,7 +20,7 @@ beforeEach(() => {
 test('with permission, the phone is handed today’s tip and the evening’s reminder', async () => {
   centre.permission = PERMISSIONS.allowed;
   await renderApp({ path: 'settings', records });
-  await eventually(() => expect(centre.scheduled.size).toBe(8));
+  await waitFor(() => expect(centre.scheduled.size).toBe(8));
   expect(centre.shown).toMatchObject([
     {
       content: { title: 'Coffee is cheaper at Aldi', body: expect.stringContaining('£2.00') },
@@ -39,7 +36,7 @@ test('with permission, the phone is handed today’s tip and the evening’s rem
   );
 
   await press(/Sign out/);
-  await eventually(() => expect([centre.scheduled.size, centre.shown]).toEqual([0, []]));
+  await waitFor(() => expect([centre.scheduled.size, centre.shown]).toEqual([0, []]));
 });
 
 test('a refusal shows the switch off, says why and leads to the system’s settings', async () => {
@@ -49,7 +46,7 @@ test('a refusal shows the switch off, says why and leads to the system’s setti
   expect(centre.questions).toBe(0);
 
   await press('Give permission');
-  await eventually(() => expect(allowSwitch()).not.toBeChecked());
+  await waitFor(() => expect(allowSwitch()).not.toBeChecked());
   expect(screen.getByText('Notification permission was denied')).toBeOnTheScreen();
   await press('Open system settings');
   expect(openSettings).toHaveBeenCalled();
@@ -57,14 +54,14 @@ test('a refusal shows the switch off, says why and leads to the system’s setti
 
   centre.permission = PERMISSIONS.allowed;
   await act(async () => phone.setForeground(true));
-  await eventually(() => expect(centre.scheduled.size).toBe(8));
+  await waitFor(() => expect(centre.scheduled.size).toBe(8));
   expect(allowSwitch()).toBeChecked();
 });
 
 test('notifications switched off in the system’s settings show as off', async () => {
   centre.permission = PERMISSIONS.switchedOff;
   await renderApp({ path: 'settings' });
-  await eventually(() => expect(allowSwitch()).not.toBeChecked());
+  await waitFor(() => expect(allowSwitch()).not.toBeChecked());
 });
 
 test.each(['running', 'closed'])(
@@ -72,13 +69,13 @@ test.each(['running', 'closed'])(
   async (app) => {
     centre.permission = PERMISSIONS.allowed;
     const phone = await renderApp({ records });
-    await eventually(() => expect(centre.shown).toHaveLength(1));
+    await waitFor(() => expect(centre.shown).toHaveLength(1));
 
     if (app === 'closed') screen.unmount();
     await act(async () => centre.tap(centre.shown[0]));
     if (app === 'closed') await renderApp({ phone, signedIn: false });
 
-    expect(await screen.findByRole('heading', { name: 'Coffee' }, SLOW_MACHINE)).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Coffee' })).toBeOnTheScreen();
     expect(centre.lastResponse).toBeNull();
   },
 );

@@ -22,7 +22,6 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
 }));
 
-const SLOW = { timeout: 30_000 };
 const CANCELLED = { canceled: true, assets: null };
 
 const READ = extractionSchema.parse({
@@ -45,9 +44,9 @@ const READ = extractionSchema.parse({
   ],
 });
 
-const find = (name) => screen.findByRole('button', { name }, SLOW);
+const find = (name) => screen.findByRole('button', { name });
 const press = async (name) => userEvent.press(await find(name));
-const see = async (text) => expect(await screen.findByText(text, {}, SLOW)).toBeOnTheScreen();
+const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 function allowCamera(granted) {
   ImagePicker.getCameraPermissionsAsync.mockResolvedValue({ granted });
@@ -204,7 +203,7 @@ describe('when Android closes the app behind the camera', () => {
 
 test('a screen reader deletes from History without swiping', async () => {
   await renderApp({ path: 'history', records: recordsOf({ lines: [['LEEKS', 2]] }) });
-  const row = await screen.findByTestId('history-row', {}, SLOW);
+  const row = await screen.findByTestId('history-row');
   fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
   await press('Delete');
   await see('No receipts yet');

@@ -12,7 +12,6 @@ jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: async () => null,
 }));
 
-const SLOW_MACHINE = { timeout: 60_000 };
 const TODAY = '2026-06-24';
 
 const history = inventHistory({
@@ -82,7 +81,7 @@ async function expectToRender(_route, [who, path, ...texts]) {
   const crashes = jest.spyOn(reporter, 'record').mockClear();
 
   const phone = await renderApp({ ...who, path });
-  for (const text of texts) await screen.findAllByText(text, {}, SLOW_MACHINE);
+  for (const text of texts) await screen.findAllByText(text);
   layOut();
 
   expect(screen.queryByText('Something went wrong')).toBeNull();

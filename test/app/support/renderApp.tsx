@@ -9,8 +9,6 @@ import { createAppStore } from '@/store/createAppStore';
 
 jest.mock('@/services/platform', () => ({ platform: {} }));
 
-const SLOW_MACHINE = { timeout: 60_000 };
-
 /** Signs a device in and gives it records, as an earlier run of the app would have. */
 async function prepare(phone, records) {
   const { store, ready, close } = createAppStore(phone);
@@ -34,7 +32,7 @@ export async function renderApp({
   if (signedIn) await prepare(phone, records);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`capazo://${path}`);
   render(<App />);
-  await screen.findAllByRole('heading', {}, SLOW_MACHINE);
+  await screen.findAllByRole('heading');
   await act(() => new Promise(setImmediate));
   return phone;
 }
