@@ -139,3 +139,9 @@ export function categorise(tillName: string, context: CategoryContext): Category
   // Fruit that is sold by the litre is a drink.
   return modifier?.to ?? (category === 'fruit_veg' && size?.unit === 'l' ? 'drinks' : category);
 }
+
+/** Whether a name holds a word, and not merely a likeness of one, for something that grocers sell. */
+export function namesGrocery(name: string): boolean {
+  const { category, weight } = winnerOf(weigh(name, guessLanguage(name)).votes);
+  return category !== 'other' && weight >= TIER_WEIGHT.goods * FLAVOUR_WEIGHT;
+}

@@ -1,3 +1,3 @@
-export { categorise } from './categorise';
+export { categorise, namesGrocery } from './categorise';
 export type { Language } from './glossary';
 export { respell } from './respell';

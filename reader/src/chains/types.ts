@@ -14,6 +14,8 @@ export interface Habits {
   wrapsNames?: boolean | 'mixed case';
   /** A saving on several products is already printed in parts, one under each. */
   spreadsOffers?: boolean;
+  /** An unsigned coupon is always a payment, even where a smaller total follows it. */
+  couponsPay?: boolean;
   /** Matches a saving that is printed after all the products, not under its own. */
   detachedOffer?: RegExp;
   /** Matches a tax class, code or other flag at the start or end of a name. */

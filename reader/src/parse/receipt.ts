@@ -27,12 +27,22 @@ export interface Receipt extends Bill {
   stamp?: Stamp;
 }
 
+const TAX_INCLUDED = ['GBP', 'EUR'];
+
 /** Classifies the rows, gathers them into items, and lets the arithmetic say what each means. */
-function billOf(rows: readonly RereadRow[], chain: Chain | undefined): Bill {
+function billOf(rows: readonly RereadRow[], chain: Chain | undefined, country: Country): Bill {
   const entries = entriesOf(rows, chain?.wording);
   const layout = layoutOf(entries, chain && { wrapsNames: false, ...chain });
-  // A restaurant's bill may end at its subtotal. A chain's has only been cut off there.
-  const ledger = reconcile(itemsOf(entries, layout), layout, !chain, printedCount(entries));
+  // Where prices include tax, a restaurant's bill may have no more than a subtotal over its foot.
+  // Any other has only been cut off there.
+  const subtotalMayStand =
+    !chain && TAX_INCLUDED.includes(country.currency) && entries.at(-1)?.role !== 'subtotal';
+  const ledger = reconcile(
+    itemsOf(entries, layout),
+    layout,
+    subtotalMayStand,
+    printedCount(entries),
+  );
   return { entries, ledger, lines: linesOf(ledger, layout) };
 }
 
@@ -51,14 +61,14 @@ const withCents = (row: RereadRow): RereadRow => ({
 
 /** Where the rows as they stand make no whole bill, tries the other things that they can be. */
 function bestBillOf(rows: readonly RereadRow[], chain: Chain | undefined, country: Country): Bill {
-  const bill = billOf(rows, chain);
+  const bill = billOf(rows, chain, country);
   if (isWhole(bill)) return bill;
   const { entries, ledger } = bill;
   const fuel =
     bill.lines.length <= MOST_PUMP_FIELDS && ledger.total && pumpedLine(entries, ledger.total);
   if (fuel) return { entries, ledger: { ...ledger, balanced: true }, lines: [fuel] };
   const others = country.centless ? [rows.map(withCents)] : realignments(entries);
-  return others.map((other) => billOf(other, chain)).find(isWhole) ?? bill;
+  return others.map((other) => billOf(other, chain, country)).find(isWhole) ?? bill;
 }
 
 export function interpret(rows: readonly RereadRow[]): Receipt {

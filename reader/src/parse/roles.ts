@@ -1,4 +1,4 @@
-import { find, labels, wordsOf, type Match, type Phrase } from './phrases';
+import { find, labels, mentions, phrases, wordsOf, type Match, type Phrase } from './phrases';
 import { leastConfidence, SURE, type Print } from './print';
 import { WORDING, type Role, type Wording } from './wording';
 
@@ -54,3 +54,8 @@ export const is = ({ role }: Pick<Caption, 'role'>, ...roles: Role[]): boolean =
 
 export const isPlainly = (caption: Caption, ...roles: Role[]): boolean =>
   caption.plain && is(caption, ...roles);
+
+const VOUCHERS = phrases('coupon, voucher, vale, cheque');
+
+/** Paper that one shop takes as payment and another as a saving. */
+export const isVoucher = ({ text }: Print): boolean => mentions(wordsOf(text), VOUCHERS);

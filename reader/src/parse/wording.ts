@@ -52,6 +52,7 @@ export const WORDING = {
     card tend*, tender*, *tendered*, paid*, amount, amount paid, total paid, payment*,
     total payment*, visa*, *visa, *visa debit*, *mastercard*, maestro, amex*, american express*,
     debit*, credit*, contactless*, eft*, apple pay*, google pay*, gift card, voucher, coupon, sale,
+    gift voucher, evoucher, healthy start*, *redemption, cheque, cheque regalo, vale, vales, bizum,
     tarjeta*, targeta*, txartela*, tarj*, *efectivo*, *efectiu*, entrega*, *entregado*,
     total entregado*, entregat, lliurat, contado, metalico, pagado*, total pagado, total tarjeta,
     pago*, pagament*, forma de pago*, venta, importe, import, imp, importe moneda, bar, geg*,

@@ -1,8 +1,9 @@
 import { sumOf } from '@capazo/core/money';
 
+import type { Habits } from '../chains/types';
 import type { Item } from '../parse/items';
 import { isLegible } from '../parse/names';
-import { is, isPlainly } from '../parse/roles';
+import { is, isPlainly, isVoucher } from '../parse/roles';
 
 /** What an amount does to the bill. */
 export const EFFECTS = ['adds', 'takes', 'none'] as const;
@@ -44,8 +45,8 @@ function ofPlain(item: Item, amidProducts: boolean): Effects {
   if (is(item, 'tender', 'change') && amidProducts) {
     return { adds: USUAL, none: COMMON, takes: POSSIBLE };
   }
-  if (is(item, 'tender')) return { none: USUAL, takes: UNLIKELY, adds: UNLIKELY };
-  if (item.section !== 'list') return { none: USUAL };
+  if (item.section !== 'list' || is(item, 'due')) return { none: USUAL };
+  if (is(item, 'tender')) return { none: USUAL, adds: UNLIKELY };
   return { none: USUAL, adds: amidProducts ? POSSIBLE : RARE };
 }
 
@@ -83,13 +84,16 @@ function ofPositive(item: Item, outside: number): Effects {
 }
 
 /** What each item may do to the bill, going by its wording, its sign and where it stands. */
-export function effectsOf(items: readonly Item[]): Effects[] {
+export function effectsOf(items: readonly Item[], { couponsPay }: Habits): Effects[] {
   const isListed = (item: Item) => item.section === 'list' && !item.role && item.amount.sound;
   const [first, last] = [items.findIndex(isListed), items.findLastIndex(isListed)];
   const savings = items.filter(
     (item) => item.amount.negative && item.section !== 'foot' && !is(item, 'savings', 'tender'),
   );
   const saved = sumOf(savings, (item) => item.amount.value);
+  const savedAfterList = sumOf(savings, ({ section, amount }) =>
+    section === 'list' ? 0 : amount.value,
+  );
   const savedInList = new Set(
     savings.filter(({ section }) => section === 'list').map(({ amount }) => amount.value),
   );
@@ -99,17 +103,29 @@ export function effectsOf(items: readonly Item[]): Effects[] {
       section,
       amount: { negative, value },
     } = item;
+    const [previous, next] = [items[at - 1], items[at + 1]];
+    // An unsigned coupon is a payment, unless the till's next total has it taken off.
+    const redeemed = isPlainly(item, 'tender') && isVoucher(item.title) && !negative;
+    if (redeemed && !couponsPay && section !== 'foot' && next && is(next, 'due', 'total')) {
+      return { none: USUAL, takes: UNLIKELY, adds: UNLIKELY };
+    }
     if (section === 'head' || section === 'foot') {
+      if (isPlainly(item, 'due', 'total', 'tender', 'change') && !negative) return { none: USUAL };
       const cost = is(item, 'tax', 'taxTable') ? POSSIBLE : UNLIKELY;
       return { none: USUAL, [negative ? 'takes' : 'adds']: cost };
     }
     // The sum of the savings counts only where they are not listed one by one.
     if (is(item, 'savings') && (item.plain || section !== 'list')) {
+      if (value === saved || value === savedAfterList) return { none: USUAL };
       return negative && saved === 0
         ? { takes: USUAL, none: COMMON }
         : { none: USUAL, takes: saved ? RARE : COMMON };
     }
-    const repeats = saved === 2 * value || (section !== 'list' && savedInList.has(value));
+    // Among the products, only a garbled row next to a saving may be a sum.
+    const maySum =
+      section !== 'list' || (!item.role && [previous, next].some((one) => one?.amount.negative));
+    const repeats =
+      (maySum && saved === 2 * value) || (section !== 'list' && savedInList.has(value));
     const outside = first < 0 ? Number(item.plain) : Math.max(0, first - at, at - last);
     return negative ? ofNegative(item, repeats) : ofPositive(item, outside);
   });

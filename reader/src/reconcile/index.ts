@@ -1,12 +1,14 @@
 import { sumOf, type Minor } from '@capazo/core/money';
 import { MISMATCH_TOLERANCE } from '@capazo/core/receipts';
 
+import { namesGrocery } from '../categories';
 import type { Item } from '../parse/items';
 import type { Layout } from '../parse/layout';
 import { best } from '../parse/lists';
 import { countIn } from './count';
 import { changeOf, optionsOf, type Option } from './options';
-import { claimsOf, LONGEST_TALLY, type Claim } from './totals';
+import { LONGEST_TALLY } from './running';
+import { claimsOf, type Claim } from './totals';
 
 /** An item as it is finally understood. */
 export interface Posting extends Option {
@@ -55,11 +57,12 @@ function keep(paths: Map<Minor, Path>, path: Path): void {
   paths.set(path.sum, { ...winner, rival: Math.min(winner.rival, rival) });
 }
 
-function advance(paths: readonly Path[], options: readonly Option[]): Path[] {
+function advance(paths: readonly Path[], item: Item, options: readonly Option[] = []): Path[] {
   const next = new Map<Minor, Path>();
   for (const previous of paths) {
     // A row that repeats the sum so far is a subtotal, whatever its words were read as.
-    const echoes = options[0]?.value === previous.sum && previous.products > 1;
+    const echoes =
+      options[0]?.value === previous.sum && previous.products > 1 && !namesGrocery(item.title.text);
     const echo: Option = { effect: 'none', value: previous.sum, cost: UNREAD_SUBTOTAL_COST };
     for (const option of echoes ? [...options, echo] : options) {
       if (previous.cost + option.cost > NEAR_MISS_BUDGET) continue;
@@ -104,8 +107,8 @@ export function reconcile(
   itemsSold = 0,
 ): Ledger {
   const stages: Path[][] = [[{ sum: 0, cost: 0, products: 0, signature: 0, rival: Infinity }]];
-  for (const options of optionsOf(items, layout))
-    stages.push(advance(stages.at(-1) ?? [], options));
+  const options = optionsOf(items, layout);
+  items.forEach((item, at) => stages.push(advance(stages[at] ?? [], item, options[at])));
 
   // Where the till counted more items than were read, a repair only hides the loss of a row.
   const hidesLoss = (path: Path) =>

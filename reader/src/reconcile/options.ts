@@ -37,7 +37,7 @@ function productReadings(item: Item, layout: Layout): Reading[] {
 
 /** The ways to understand each item, the likeliest first. */
 export function optionsOf(items: readonly Item[], layout: Layout): Option[][] {
-  const effects = effectsOf(items);
+  const effects = effectsOf(items, layout);
   return items.map((item, at) =>
     EFFECTS.flatMap<Option>((effect) => {
       const cost = effects[at]?.[effect];

@@ -1,9 +1,14 @@
 import type { Entry } from '../parse/entries';
 import { rightOf } from '../parse/print';
+import { is } from '../parse/roles';
 import type { Row } from '../rows/types';
 
 const MOST_LONE_AMOUNTS = 2;
 const DIRECTIONS = [-1, 1];
+const SAVINGS = ['discount', 'basket', 'savings'] as const;
+
+/** Its words and its sign agree, which shows that its amount has not moved. */
+const isSaving = (entry: Entry) => is(entry, ...SAVINGS) && entry.amount?.negative;
 
 /** A row's cells on either side of the gap before its amount. */
 function halves({ row: { cells }, label, amount }: Entry) {
@@ -18,7 +23,7 @@ function halves({ row: { cells }, label, amount }: Entry) {
 function shifted(entries: readonly Entry[], lone: Entry, step: number): Row[] | undefined {
   const rows: Row[] = entries.map(({ row }) => row);
   for (let from = lone, to; (to = entries[from.index + step]); from = to) {
-    if (!from.amount?.apart) return undefined;
+    if (!from.amount?.apart || (isSaving(from) && !is(to, ...SAVINGS))) return undefined;
     const cells = [...halves(to).words, ...halves(from).figures];
     rows[to.index] = { cells, advance: to.row.advance, height: to.row.height, doubtful: true };
     if (!to.amount) return to.nameless ? undefined : rows.toSpliced(lone.index, 1);

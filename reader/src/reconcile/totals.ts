@@ -1,10 +1,21 @@
 import { sumOf, type Minor } from '@capazo/core/money';
 import { distance } from 'fastest-levenshtein';
 
+import { namesGrocery } from '../categories';
 import { valuesIn } from '../parse/amounts';
 import type { Item } from '../parse/items';
-import { is, isPlainly } from '../parse/roles';
+import { is } from '../parse/roles';
 import { opensList } from '../parse/sections';
+import { paymentsIn, type Payment } from './payments';
+import {
+  carriedOn,
+  isLeftOpen,
+  isSuperseded,
+  isTotal,
+  LONGEST_TALLY,
+  mayRead,
+  valueOf,
+} from './running';
 
 /** A figure that may be what was owed. */
 export interface Claim {
@@ -17,24 +28,20 @@ export interface Claim {
   item: Item;
 }
 
+interface Bill {
+  items: readonly Item[];
+  /** The items of known wording, savings on products aside. */
+  tally: readonly Item[];
+  payments: readonly Payment[];
+}
+
 const WITNESS_WORTH = 1.5;
 const MOST_WITNESSES = 2;
 /** More than it costs to leave the lines unreconciled: a sum never makes a subtotal the total. */
 const SUPERSEDED_COST = 10;
-/** No receipt has more rows of totals, payments and tax than this. */
-export const LONGEST_TALLY = 60;
 /** How many of the last rows of no known wording may be a total whose wording was misread. */
 const LAST_UNLABELLED = 3;
 const SMALLEST_BANKNOTE: Minor = 500;
-
-const valueOf = (item: Item) => item.amount.value;
-const mayRead = (item: Item, value: Minor) =>
-  item.amount.readings.some((one) => one.value === value);
-const isSaving = (item: Item) => item.amount.negative || is(item, 'discount', 'basket');
-
-/** The `TOTAL` of a tax table has more than one figure. */
-const isTotal = (item: Item) =>
-  isPlainly(item, 'due', 'total') && valuesIn(item.entry.label.text).length === 0;
 
 function wordingCost(item: Item): number {
   if (is(item, 'due')) return 0;
@@ -50,54 +57,25 @@ function grossOf({ entry }: Item): Minor {
 }
 
 /** The other ways in which a receipt says its total: repeats, tender less change, the tax table. */
-function witnessesOf(item: Item, tally: readonly Item[]): Minor[] {
+function witnessesOf(item: Item, { tally, payments }: Bill): Minor[] {
   const others = tally.filter((other) => other !== item);
-  const tenders = others.filter((other) => is(other, 'tender')).map(valueOf);
-  const change = others.find((other) => is(other, 'change'))?.amount.value ?? 0;
   const taxRows = others.filter(
     (other) => is(other, 'taxTable', 'tax') && other.entry.print.text.includes('%'),
   );
-  const [first = 0, second = 0] = tenders;
   return [
     ...others.filter((other) => is(other, 'due', 'total')).map(valueOf),
-    ...tenders.map((tender) => tender - change),
-    ...(second && second !== first ? [first + second - change] : []),
+    ...payments.filter(({ tenders }) => !tenders.includes(item)).map(({ value }) => value),
     sumOf(taxRows, grossOf),
   ].filter((value) => value > 0);
 }
 
-/** Whether a later row, whatever it is called, is this figure with the rows between applied. */
-function isCarriedOn(value: Minor, after: readonly Item[]): boolean {
-  let running = value;
-  for (const item of after) {
-    if (running !== value && valueOf(item) === running) return true;
-    if (is(item, 'tender', 'change') && !item.amount.negative) break;
-    if (!is(item, 'savings', 'total', 'subtotal'))
-      running += valueOf(item) * (isSaving(item) ? -1 : 1);
-  }
-  return false;
-}
-
-/** Whether the bill goes on after this row: with savings, charges or products, to a new total. */
-function isSuperseded(item: Item, value: Minor, after: readonly Item[]): boolean {
-  const paid = after.findIndex((next) => is(next, 'tender', 'change') && !next.amount.negative);
-  const rest = paid < 0 ? after : after.slice(0, paid);
-  const later = rest.find(
-    (next) => isTotal(next) && next.amount.sound && !mayRead(next, value) && valueOf(next) > 0,
-  );
-  if (!item.role && rest.some((next) => is(next, 'due', 'total'))) return true;
-  if (!later) return !is(item, 'due') && isCarriedOn(value, after);
-  if (!isTotal(item)) return true;
-
-  const between = rest.slice(0, rest.indexOf(later));
-  if (valueOf(later) > value) return between.length > 0;
-  return is(later, 'due') || between.some((one) => isSaving(one) || is(one, 'savings'));
-}
-
 /** A payment stands in for the total only where that is missing or looks misread. */
-function contradictionCost(value: Minor, before: readonly Item[]): number {
-  const total = before.findLast((item) => isTotal(item) && item.section !== 'foot');
+function contradictionCost(item: Item, value: Minor, before: readonly Item[]): number {
+  const total = before.findLast((one) => isTotal(one) && one.section !== 'foot');
   if (!total?.amount.sound || mayRead(total, value)) return 0;
+  const since = [...before.slice(before.indexOf(total) + 1), item];
+  const outdated = isSuperseded(total, valueOf(total), since);
+  if (outdated && carriedOn(valueOf(total), since) === value) return 0;
   return distance(String(value), String(valueOf(total))) <= 1 ? 2 : 6 * total.amount.confidence;
 }
 
@@ -110,14 +88,18 @@ function doubtAbout(item: Item, value: Minor, items: readonly Item[]): number {
   const before = items.slice(0, at);
   // After a part payment, a till prints what is left to pay.
   const resumed = is(item, 'due') && before.filter(isTotal).every((one) => valueOf(one) <= value);
-  return resumed ? 0 : contradictionCost(value, before);
+  return resumed ? 0 : contradictionCost(item, value, before);
 }
 
-/** Change belongs to the payment just before it. */
-function changeFrom(tender: Item, tally: readonly Item[]): Minor {
-  const next = tally.slice(tally.indexOf(tender) + 1).find((item) => is(item, 'tender', 'change'));
-  return next && is(next, 'change') ? valueOf(next) : 0;
-}
+/** Under a total that several tenders paid, a smaller figure is one's share, or what was left. */
+const isShare = ({ item, value }: Claim, { tally, payments }: Bill) =>
+  tally.some(
+    (total) =>
+      isTotal(total) &&
+      total.entry.index < item.entry.index &&
+      valueOf(total) > value &&
+      payments.some((paid) => paid.tenders.length > 1 && paid.value === valueOf(total)),
+  );
 
 /** Where a total heads the receipt, its products run to the tax table or the payment. */
 function endOf(item: Item, items: readonly Item[]): number {
@@ -128,32 +110,41 @@ function endOf(item: Item, items: readonly Item[]): number {
   return end < 0 ? items.length : end;
 }
 
-function claimsBy(
-  item: Item,
-  items: readonly Item[],
-  tally: readonly Item[],
-  subtotalMayStand: boolean,
-) {
-  const witnesses = witnessesOf(item, tally);
-  const paying = is(item, 'tender');
-  const change = paying ? changeFrom(item, tally) : 0;
-  // Two prices can come to a third by chance, but hardly three to a fourth.
-  const needsWitness = item.role
-    ? is(item, 'subtotal') && !subtotalMayStand
-    : items.indexOf(item) < 3;
+/** The figures that a row stands for. A tender stands for each payment that starts with it. */
+function figuresOf(item: Item, { payments }: Bill) {
+  const { readings, value: read } = item.amount;
+  if (!is(item, 'tender')) return readings.map((one) => ({ ...one, vouched: item.plain }));
+  return payments
+    .filter(({ tenders }) => tenders[0] === item)
+    .flatMap(({ tenders, value: paid }) => {
+      if (tenders.length > 1) return { value: paid, cost: 0, vouched: false };
+      return readings.map(({ value, cost }) => {
+        const banknote = paid === read && value % SMALLEST_BANKNOTE === 0;
+        return { value: value + paid - read, cost, vouched: item.plain && !banknote };
+      });
+    })
+    .filter(({ value }) => value > 0);
+}
 
-  return item.amount.readings.flatMap<Claim>((reading) => {
-    const value = reading.value - change;
+function claimsBy(item: Item, bill: Bill, subtotalMayStand: boolean): Claim[] {
+  const { items } = bill;
+  const at = items.indexOf(item);
+  const witnesses = witnessesOf(item, bill);
+  const needsWitness = item.role
+    ? (is(item, 'subtotal') && !subtotalMayStand) || isLeftOpen(item, items)
+    : // Two prices can come to a third by chance, but hardly three to a fourth.
+      at < 3 || namesGrocery(item.title.text);
+  // Some tills print every tender negative, so that the rest must say that it is a refund.
+  const isRefund = !is(item, 'tender') || (items.find(isTotal) ?? items[0])?.amount.negative;
+
+  return figuresOf(item, bill).flatMap<Claim>(({ value, cost, vouched }) => {
     const support = Math.min(witnesses.filter((one) => one === value).length, MOST_WITNESSES);
-    if ((needsWitness && support === 0) || (paying && value <= 0)) return [];
-    const banknote = paying && change === 0 && value % SMALLEST_BANKNOTE === 0;
-    const vouched = (item.plain && !banknote) || (item.role !== undefined && support > 0);
-    const doubt = doubtAbout(item, value, items);
+    if (needsWitness && support === 0) return [];
     return {
-      value: item.amount.negative && !paying ? 0 - value : value,
+      value: item.amount.negative && isRefund ? 0 - value : value,
       end: endOf(item, items),
-      cost: wordingCost(item) + reading.cost + doubt - WITNESS_WORTH * support,
-      stated: vouched && value > 0,
+      cost: wordingCost(item) + cost + doubtAbout(item, value, items) - WITNESS_WORTH * support,
+      stated: (vouched || (item.role !== undefined && support > 0)) && value > 0,
       item,
     };
   });
@@ -162,11 +153,16 @@ function claimsBy(
 /** Every figure that could be the total, with how unlikely that is before any lines are added. */
 export function claimsOf(items: readonly Item[], subtotalMayStand: boolean): Claim[] {
   const tally = items.filter((item) => item.role && !is(item, 'discount')).slice(-LONGEST_TALLY);
+  const bill = { items, tally, payments: paymentsIn(items) };
   const unlabelled = items.filter((item) => !item.role && !item.amount.negative);
+  const last = unlabelled.filter((item) => item.section !== 'foot').slice(-LAST_UNLABELLED);
+  const lastProduct = last.findLastIndex(({ title }) => namesGrocery(title.text));
   return [
     ...tally.filter((item) => is(item, 'due', 'total', 'tender')),
     ...tally.filter((item) => is(item, 'subtotal') && item.section !== 'foot'),
-    ...unlabelled.filter((item) => item.section !== 'foot').slice(-LAST_UNLABELLED),
+    ...last.slice(Math.max(0, lastProduct)),
     ...unlabelled.filter((item) => item.section === 'foot').slice(0, LAST_UNLABELLED),
-  ].flatMap((item) => claimsBy(item, items, tally, subtotalMayStand));
+  ]
+    .flatMap((item) => claimsBy(item, bill, subtotalMayStand))
+    .filter((claim) => !isShare(claim, bill));
 }

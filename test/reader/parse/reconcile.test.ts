@@ -63,6 +63,31 @@ describe('reconciling', () => {
     expect(linesOn(result)).toEqual(['SUET: 1.4', 'FIGS: 2']);
   });
 
+  it.each([
+    ['a coupon and a card', ['COUPON|0.40', 'VISA|3.00']],
+    ['two cards', ['VISA|1.70', 'VISA|1.70']],
+    ['three tenders', ['VOUCHER|1.00', 'GIFT CARD|0.40', 'CASH|5.00', 'CHANGE|3.00']],
+  ])('finds a lost total from %s', async (_, foot) => {
+    const result = await readPhotos(shop('SUET|1.40', 'FIGS|2.00', ...foot));
+    expect(result.total).toBe(3.4);
+    expect(linesOn(result)).toEqual(['SUET: 1.4', 'FIGS: 2']);
+  });
+
+  it('takes an unsigned coupon off the bill only where the till does', async () => {
+    const rows = ['SUET|1.40', 'FIGS|2.00', 'COUPON|0.40', 'TOTAL|3.00', 'VISA|3.00'];
+    expect((await readPhotos(shop(...rows))).total).toBe(3);
+    expect((await readPhotos(['TESCO', ...rows].join('\n'))).total).toBe(3.4);
+  });
+
+  it.each([
+    ['savings', ['TOTAL|3.40', 'Figs Offer|-0.50']],
+    ['a charge', ['Subtotal|3.40', 'Service Charge|0.34']],
+    ['a product that costs as much as the rest', ['KALE|0.60', 'GAMMON|4.00']],
+  ])('gives no total for a paper torn off under %s', async (_, foot) => {
+    const rows = ['QUAY MARKET', '02/02/2025 12:00', 'SUET|1.40', 'FIGS|2.00', ...foot];
+    expect(await readPhotos(rows.join('\n'))).toMatchObject({ isReceipt: true, total: null });
+  });
+
   it('keeps a product whose amount is illegible, for the user to fill in', async () => {
     const result = await readPhotos(shop('SUET|1.40', 'KALE', 'FIGS|2.00', 'TOTAL|4.35'));
     expect(linesOn(result)).toEqual(['SUET: 1.4', 'KALE: 0', 'FIGS: 2']);

@@ -10,6 +10,7 @@ export const tesco: Chain = {
   ownBrand: /^(\d+\s+)?Tesco\s|^Cc\s/,
   wrapsNames: 'mixed case',
   spreadsOffers: true,
+  couponsPay: true,
   flag: /\s[xX¥]$/,
   wording: { discount: 'cc*', basket: 'brand guarantee', note: 'total up to*' },
 };
