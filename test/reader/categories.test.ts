@@ -66,6 +66,16 @@ describe('categorise', () => {
     expect(grocery('XQZ 12')).toBe('other');
   });
 
+  it.each([
+    ['ROGGENBROT', 'bakery'],
+    ['ERDBEEREN JOGHURT', 'dairy'],
+    ['ROOKWORST', 'deli'],
+    ['MELANZ. TONDE', 'fruit_veg'],
+    ['JUS POMME', 'drinks'],
+  ])('reads %s in the language of its own country', (name, category) => {
+    expect(categorise(name, { kind: 'grocery', abroad: true })).toBe(category);
+  });
+
   it("files a café's dishes under other, but not a pharmacy's goods", () => {
     expect(categorise('Carrot Cake', { kind: 'other' })).toBe('other');
     expect(categorise('Ibuprofen', { kind: 'other' })).toBe('personal_care');

@@ -11,13 +11,15 @@ import {
   type Tier,
 } from './glossary';
 import { findMatches, isInPhrase, type Match } from './matches';
-import { guessLanguage } from './spelling';
+import { guessLanguage, lettersOf } from './spelling';
 import { tokenise, type Token } from './tokens';
 import { MODIFIERS, type Modifier } from './vocabulary/modifiers';
 
 export interface CategoryContext {
   kind: ReceiptKind;
   language?: Language;
+  /** The receipt is from a country of another language. */
+  abroad?: boolean;
   /** The department printed above the line, such as `PESCADO`. */
   heading?: string;
 }
@@ -36,6 +38,9 @@ const FLAVOUR_WEIGHT = 0.7;
 const HEAD_NOUN_WEIGHT: Record<Language, number> = { en: 1.35, es: 3 };
 const SURE_ENOUGH = 0.45;
 const OTHER_LANGUAGE_WEIGHT = 0.7;
+/** In its own country a word outweighs any likeness to English or Spanish. */
+const NATIVE_WEIGHT = 10;
+const SHORTEST_PART = 4;
 const HEADING_WEIGHT = 0.3;
 /** What a category's other votes add to its strongest. */
 const SECONDING = 0.15;
@@ -90,6 +95,24 @@ function borrowedVotes(
   }));
 }
 
+/** German and Dutch join their nouns, and the last says what the product is. Tills cut them short. */
+function foreignVotes(name: string): Vote[] {
+  const glossary = glossaryOf('abroad');
+  return lettersOf(name).flatMap((text) => {
+    const endings = Array.from({ length: text.length - SHORTEST_PART }, (_, at) =>
+      text.slice(at + 1),
+    );
+    const whole = [text, ...endings].map((ending) => glossary.wordFor(ending)).find(Boolean);
+    const cut = glossary
+      .wordsWithInitialOf(text)
+      .find((word) => text.length >= SHORTEST_PART && word.startsWith(text));
+    return glossary.termsWith(whole ?? cut ?? '').map((term) => ({
+      category: term.category,
+      weight: (whole ? NATIVE_WEIGHT : TIER_WEIGHT.goods) * (isFlavour(term) ? FLAVOUR_WEIGHT : 1),
+    }));
+  });
+}
+
 function weigh(name: string, language: Language): { votes: Vote[]; modifiers: Modifier[] } {
   const glossary = glossaryOf(language);
   const tokens = tokenise(name, language);
@@ -129,7 +152,12 @@ export function categorise(tillName: string, context: CategoryContext): Category
     ...vote,
     weight: vote.weight * HEADING_WEIGHT,
   }));
-  const { category, weight } = winnerOf([...printed.votes, ...tidy.votes, ...department]);
+  const { category, weight } = winnerOf([
+    ...printed.votes,
+    ...tidy.votes,
+    ...department,
+    ...(context.abroad ? foreignVotes(name) : []),
+  ]);
 
   if (context.kind === 'other') {
     return SOLD_ELSEWHERE.includes(category) && weight >= TIER_WEIGHT.goods ? category : 'other';
@@ -141,7 +169,12 @@ export function categorise(tillName: string, context: CategoryContext): Category
 }
 
 /** Whether a name holds a word, and not merely a likeness of one, for something that grocers sell. */
-export function namesGrocery(name: string): boolean {
-  const { category, weight } = winnerOf(weigh(name, guessLanguage(name)).votes);
-  return category !== 'other' && weight >= TIER_WEIGHT.goods * FLAVOUR_WEIGHT;
-}
+export const namesGrocery = (name: string): boolean =>
+  [glossaryOf('en'), glossaryOf('es')].some((glossary) =>
+    lettersOf(name)
+      .flatMap((text) => glossary.termsWith(glossary.wordFor(text) ?? ''))
+      .some(
+        ({ words, tier, category }) =>
+          words.length === 1 && tier !== 'hints' && category !== 'other',
+      ),
+  );

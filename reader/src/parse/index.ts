@@ -45,7 +45,7 @@ function lineOf(
     reduced,
     uncertain,
     categoryKey: isProduct
-      ? categorise(rawName, { kind, language, heading: item.department })
+      ? categorise(rawName, { kind, language, abroad: !language, heading: item.department })
       : 'other',
   };
 }

@@ -10,26 +10,27 @@ import { countMentions, mentions, phrases } from './phrases';
 import type { Receipt } from './receipt';
 
 /** How a business that is no grocer describes itself. */
-const OTHER_TRADES = phrases(`restaurant, ristorante, cafe, caffe, cafetería, kafetegia, coffee,
-  tea room, bar, pub, inn, arms, tavern, taberna, tapas, bistro, brasserie, pizza, pizzeria,
-  trattoria, grill, diner, kitchen, sushi, tandoori, burger, kebab, takeaway, cervecería, mesón,
-  asador, marisquería, chiringuito, churrería, heladería, hostelería, restauración, hotel,
-  mcdonald's, kfc, subway, starbucks, costa, greggs, pret a manger, nando's, wagamama, wetherspoon,
-  telepizza, vips, pharmacy, chemist, farmacia, pharmacie, apotheke, drogerie, superdrug, petrol,
-  filling station, service station, gasolinera, estación de servicio, tankstelle, repsol, cepsa,
-  ferretería, parking, ikea, decathlon, primark, argos`);
+export const OTHER_TRADES = phrases(`restaurant, ristorante, cafe, caffe, cafetería, kafetegia,
+  coffee, tea room, bar, pub, inn, arms, tavern, taberna, tapas, bistro, brasserie, pizza,
+  pizzeria, trattoria, grill, diner, kitchen, sushi, tandoori, burger, kebab, takeaway,
+  cervecería, mesón, asador, marisquería, chiringuito, churrería, heladería, hostelería,
+  restauración, hotel, mcdonald's, kfc, subway, starbucks, costa, greggs, pret a manger, nando's,
+  wagamama, wetherspoon, telepizza, vips, pharmacy, chemist, farmacia, pharmacie, apotheke,
+  drogerie, superdrug, petrol, filling station, service station, gasolinera, estación de servicio,
+  tankstelle, repsol, cepsa, ferretería, parking, ikea, decathlon, primark, argos`);
 
 export const GROCERS = phrases(`supermarket, supermercado, supermercat, supermarkt, supermarché,
-  supermercato, hipermercado, market, mart, foods, grocer, grocery, convenience, farm shop, butcher,
-  alimentación, frutería, fruites, carnicería, pescadería, panadería, autoservicio, granel, costco,
-  farmfoods, budgens, londis, nisa, booths, dunnes, supervalu, coviran, bonarea, ametller, alimerka,
-  leclerc, intermarché, auchan, monoprix, rewe, edeka, penny, kaufland, esselunga, conad,
-  albert heijn, jumbo, continente, pingo doce, walmart, trader joe's, kroger, safeway, woolworths,
-  coles, migros, coop, unicoop, eurospin, despar, franprix, super u, biedronka, publix, wegmans,
-  centra, costcutter, off licence, masymas, lupa, fairprice`);
+  supermercato, hipermercado, market, mart, stores, foods, grocer, grocery, convenience,
+  farm shop, butcher, alimentación, frutería, fruites, carnicería, pescadería, panadería,
+  autoservicio, granel, costco, farmfoods, budgens, londis, nisa, booths, dunnes, supervalu,
+  coviran, bonarea, ametller, alimerka, leclerc, intermarché, auchan, monoprix, rewe, edeka,
+  penny, kaufland, esselunga, conad, albert heijn, jumbo, continente, pingo doce, walmart,
+  trader joe's, kroger, safeway, woolworths, coles, migros, coop, unicoop, eurospin, despar,
+  franprix, super u, biedronka, publix, wegmans, centra, costcutter, off licence, masymas, lupa,
+  fairprice, billa, hofer, netto, rema 1000, delhaize, colruyt, loblaws`);
 
 /** A numbered table or pump. Supermarkets print these in their cafés and filling stations. */
-const PLACE =
+export const PLACE =
   /(?:^|\t|\d )\W*(?:t[ae]b[l1i]e|tbl|mesa|taula|tisch|tavolo|covers?|guests?|comensales|pump|surtidor|pompe)\s*(?:n[uo°º]\w*)?\W*[A-Z]?\d{1,3}(?![\d.,]*[.,]\d\d)/im;
 const SERVICE =
   /^barra\W*\d*$|\b(?:eat|dine)[ -]?in\b|service ?charge|gratuity|camarer[oa]|waiter/im;
@@ -56,7 +57,11 @@ const LINES_SAMPLED = 40;
 
 /** Groceries are mostly cheap foods at odd prices. Dishes cost more, and their prices are round. */
 function looksLikeGroceries({ country, lines }: Receipt): boolean {
-  const context = { kind: 'grocery', language: country.language } as const;
+  const context = {
+    kind: 'grocery',
+    language: country.language,
+    abroad: !country.language,
+  } as const;
   const foods = shareOf(
     lines.slice(0, LINES_SAMPLED),
     ({ name }) => !SOLD_ANYWHERE.includes(categorise(name, context)),

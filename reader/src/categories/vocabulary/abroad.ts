@@ -9,7 +9,10 @@ export const ABROAD: Vocabulary = {
       obst gemuse mela mele fragole arance limoni pomodori pomodorini patate cipolle carote
       zucchine melanzane peperoni insalata funghi frutta maca laranja morango cenoura cebola
       alface appel aardappel uien komkommer pomodoro cetrioli cipolla carciofi finocchi pesche
-      aardbei aardappelen wortelen bloemkool boerenkool`,
+      aardbei aardappelen wortelen bloemkool boerenkool pasteque pamplemousse myrtille haricot
+      radis endive zwiebel kartoffel beeren kohl pilze spinat kirschen pflaumen limone arancia
+      albicocche ciliegie cachi anguria rucola spinaci lattuga cavolo zucca sinaasappel druiven
+      prei sla spinazie`,
   },
   meat: {
     goods: `poulet boeuf veau agneau dinde canard viande hache saucisse merguez hahnchen rind
@@ -21,19 +24,19 @@ export const ABROAD: Vocabulary = {
       merluzzo gamberi peixe bacalhau camarao zalm`,
   },
   dairy: {
-    goods: `lait beurre fromage yaourt oeuf oeufs chevre milch vollmilch kase joghurt eier sahne
-      schmand burro formaggio uova panna stracchino latteria leite queijo manteiga iogurte ovos
-      melk kaas eieren kwark vla boter`,
+    goods: `lait beurre fromage yaourt oeuf oeufs chevre milch vollmilch kase kaese joghurt eier
+      sahne schmand burro formaggio uova panna stracchino latteria leite queijo manteiga iogurte
+      ovos melk kaas eieren kwark vla boter`,
   },
   bakery: {
-    goods: `pain viennoiserie tarte brot brotchen semmel brezel kuchen pane panino piadina pao
-      bolo brood`,
+    goods: `pain viennoiserie tarte brot brotchen broetchen laugen broodje semmel brezel kuchen
+      pane panino piadina pao bolo brood`,
   },
   deli: {
     goods: `jambon rosette schinken wurst aufschnitt salame presunto worst`,
   },
   frozen: {
-    goods: `surgele glace frites eis pommes tiefkuhl surgelato surgelati gelado`,
+    goods: `surgele glace cone frites eis pommes tiefkuhl surgelato surgelati gelado`,
   },
   pasta_rice: {
     goods: `riz coquillette nudeln reis spatzle riso rijst`,
@@ -62,7 +65,8 @@ export const ABROAD: Vocabulary = {
     goods: `tisane kaffee tee caffe koffie thee`,
   },
   alcohol: {
-    goods: `vin biere cidre pastis wein bier sekt birra grappa vinho cerveja wijn`,
+    goods: `vin biere cidre pastis wein bier pils radler weizenbier sekt birra grappa vinho
+      cerveja wijn`,
   },
   cleaning: {
     goods: `lessive vaisselle nettoyant javel eponge waschmittel spulmittel reiniger detersivo

@@ -151,23 +151,23 @@ export const ENGLISH_FRESH: Vocabulary = {
       jalfrezi madras vindaloo bhuna balti dopiaza rogan-josh tikka-masala chow-mein pad-thai
       katsu-curry chicken-curry beef-curry lamb-curry thai-curry green-curry vegetable-curry
       chicken-tikka butter-chicken hunters-chicken sweet-sour-chicken fried-rice chilli-carne
-      cottage-pie shepherds-pie fish-pie pie pasty quiche frittata omelette hotpot stew
-      stroganoff bourguignon goulash tagine casserole-meal jambalaya enchilada burrito quesadilla
+      cottage-pie shepherds-pie fish-pie pie pasty quiche frittata omelette hotpot stew stroganoff
+      bourguignon goulash tagine casserole-meal jambalaya enchilada burrito quesadilla
       macaroni-cheese mac-cheese cauliflower-cheese pasta-bake spaghetti-bolognese
-      spaghetti-carbonara sausage-mash toad-hole roast-dinner ready-meal meal-deal sandwich
-      sarnie sub blt sushi bento maki nigiri onigiri poke gyoza dumpling dim-sum bao spring-roll
+      spaghetti-carbonara sausage-mash toad-hole roast-dinner ready-meal meal-deal sandwich sarnie
+      sub blt sushi bento maki nigiri onigiri poke gyoza dumpling dim-sum bao spring-roll
       prawn-toast samosa bhaji pakora falafel arancini kiev kyiv schnitzel wellington dauphinoise
       gratin mash mashed-potato saag-aloo bombay-potato dhal daal pasta-salad chicken-salad
       caesar-salad tuna-salad couscous-salad noodle-salad grain-salad chicken-wrap duck-wrap
       caesar-wrap falafel-wrap fajita-wrap bean-wrap chicken-pasta tuna-pasta bacon-pasta
       steak-slice steak-bake chicken-bake onion-slice onion-roll egg-cress tuna-sweetcorn
       ham-cheese chicken-bacon ploughmans all-day-breakfast garlic-bread garlic-baguette
-      dough-ball mozzarella-stick slow-cooked pulled-pork rotisserie tofu tempeh seitan
-      prawn-mayo tuna-mayo chicken-mayo tuna-cucumber cheese-ham cheese-pickle egg-bacon
-      chicken-stuffing chicken-sweetcorn chicken-caesar chicken-noodle singapore-noodle
-      chicken-chasseur chicken-casserole beef-casserole sausage-casserole meatball-pasta
-      chilli-rice potato-skin loaded-skin mozzarella-bite halloumi-fries crispy-duck
-      aromatic-duck food-go hot-chicken`,
+      dough-ball mozzarella-stick slow-cooked pulled-pork rotisserie tofu tempeh seitan prawn-mayo
+      tuna-mayo chicken-mayo tuna-cucumber cheese-ham cheese-pickle egg-bacon chicken-stuffing
+      chicken-sweetcorn chicken-caesar chicken-noodle singapore-noodle chicken-chasseur
+      chicken-casserole beef-casserole sausage-casserole meatball-pasta chilli-rice potato-skin
+      loaded-skin mozzarella-bite halloumi-fries crispy-duck aromatic-duck food-go hot-chicken
+      mushroom-slice onion-bake crispbake`,
     brands: `ginsters pukka-pie charlie-bigham bighams rustlers higgidy pizza-express pieminister
       cauldron tofoo itsu wasabi-sushi yo-sushi fray-bentos pork-farms vivera beyond-meat
       wicked-kitchen plant-chef plant-pioneer kirstys`,

@@ -27,16 +27,16 @@ export const ENGLISH_HOME: Vocabulary = {
       caddy-liner food-bag freezer-bag sandwich-bag roasting-bag carrier carrier-bag bag-life
       bag-charge paper-bag shopping-bag reusable-bag jute-bag tote battery light-bulb lightbulb
       led-bulb candle tealight tea-light diffuser wax-melt incense matches firelighter charcoal
-      briquette kindling coal cocktail-stick toothpick paper-plate paper-cup cake-case
-      muffin-case cupcake-case cake-tin loaf-tin baking-tray oven-tray roasting-tin frying-pan
-      saucepan wok colander sieve grater whisk spatula ladle tongs tin-opener corkscrew
-      chopping-board cutlery knife knives fork spoon teaspoon plate mug tumbler wine-glass jug
-      flask water-bottle water-filter coffee-filter lunch-box lunchbox container tupperware
-      tea-towel oven-glove apron tablecloth placemat coaster towel duvet pillow pillowcase
-      bedding fitted-sheet blanket cushion curtain doormat bath-mat hanger peg airer
-      ironing-board bucket basket storage vase photo-frame torch extension-lead fuse plug glue
-      superglue sellotape scissors twine toaster kettle blender air-fryer insecticide fly-spray
-      shoe-polish`,
+      briquette kindling coal cocktail-stick toothpick paper-plate paper-cup cake-case muffin-case
+      cupcake-case cake-tin loaf-tin baking-tray oven-tray roasting-tin frying-pan saucepan wok
+      colander sieve grater whisk spatula ladle tongs tin-opener corkscrew chopping-board cutlery
+      knife knives fork spoon teaspoon plate mug tumbler wine-glass jug flask water-bottle
+      water-filter coffee-filter lunch-box lunchbox container tupperware tea-towel oven-glove
+      apron tablecloth placemat coaster towel duvet pillow pillowcase bedding fitted-sheet blanket
+      cushion curtain doormat bath-mat hanger peg airer ironing-board bucket basket storage vase
+      photo-frame torch extension-lead fuse plug glue superglue sellotape scissors twine toaster
+      kettle blender air-fryer insecticide fly-spray shoe-polish pizza-cutter cookie-cutter
+      egg-cup muffin-tin roasting-tray`,
     brands: `andrex cushelle nicky regina plenty kleenex bacofoil duracell energizer eveready
       panasonic brita pyrex tefal sistema addis yankee saxon floralys`,
     goods: `bag bin bulb bowl dish tray pan glass lighter liner sack tape hook straw glove brush

@@ -17,18 +17,18 @@ export const ENGLISH_PANTRY: Vocabulary = {
     heads: `soup broth chowder bisque minestrone consomme baked-bean beanz bean-sausage
       kidney-bean butter-bean black-bean cannellini borlotti haricot pinto-bean mixed-bean
       refried-bean flageolet chickpea chick-pea chopped-tomato peeled-tomato peeled-plum
-      tinned-tomato passata polpa tomato-puree tomato-paste sundried-tomato dried-tomato
-      mushy-pea marrowfat processed-pea tuna-chunk tuna-flake corned-beef luncheon-meat
-      spaghetti-hoop spaghetti-ring hot-dog hotdog fruit-cocktail peach-slice peach-halves
-      pear-halves pineapple-slice pineapple-ring mandarin-segment grapefruit-segment gherkin
-      cornichon pickled-onion silverskin sauerkraut kimchi caper roasted-pepper artichoke-heart
-      bamboo-shoot water-chestnut coconut-milk coconut-cream pitted-olive black-olive
-      stuffed-olive pie-filling ratatouille pease-pudding fish-paste pickled-egg cream-tomato
-      cream-chicken cream-mushroom tuna-sunflower tuna-spring tuna-olive tuna-oil tuna-water
-      sardine-tomato sardine-sunflower sardine-olive sardine-oil mackerel-tomato mackerel-olive
-      mackerel-sunflower pilchard-tomato anchovy-olive bean-tomato-sauce spaghetti-tomato-sauce
-      pink-salmon red-salmon chilli-bean taco-bean tuna-sunflower-oil tuna-olive-oil
-      tuna-spring-water sardine-tomato-sauce`,
+      tinned-tomato passata polpa tomato-puree tomato-paste sundried-tomato dried-tomato mushy-pea
+      marrowfat processed-pea tuna-chunk tuna-flake corned-beef luncheon-meat spaghetti-hoop
+      spaghetti-ring hot-dog hotdog fruit-cocktail peach-slice peach-halves pear-halves
+      pineapple-slice pineapple-ring mandarin-segment grapefruit-segment gherkin cornichon
+      pickled-onion silverskin sauerkraut kimchi caper roasted-pepper artichoke-heart bamboo-shoot
+      water-chestnut coconut-milk coconut-cream pitted-olive black-olive stuffed-olive pie-filling
+      ratatouille pease-pudding fish-paste pickled-egg cream-tomato cream-chicken cream-mushroom
+      tuna-sunflower tuna-spring tuna-olive tuna-oil tuna-water sardine-tomato sardine-sunflower
+      sardine-olive sardine-oil mackerel-tomato mackerel-olive mackerel-sunflower pilchard-tomato
+      anchovy-olive bean-tomato-sauce spaghetti-tomato-sauce pink-salmon red-salmon chilli-bean
+      taco-bean tuna-sunflower-oil tuna-olive-oil tuna-spring-water sardine-tomato-sauce
+      red-kidney`,
     brands: `john-west baxters campbells spam green-giant del-monte mutti cirio covent-garden
       cup-soup corale sweet-harvest nixe mrs-elswood fragata ye-olde-oak`,
     goods: `tuna sardine pilchard anchovy sild sweetcorn sweet-corn bean jalapeno`,
@@ -71,7 +71,8 @@ export const ENGLISH_PANTRY: Vocabulary = {
       shortcrust filo pastry-case meringue-nest chia-seed flaxseed linseed sesame-seed poppy-seed
       clear-honey runny-honey set-honey manuka honey-nut choco-pillow choco-pop choco-rice
       malties wheaties wheats cluster multigrain-hoop instant-oat overnight-oat dried-milk
-      cake-decoration cake-topper writing-icing choc-chips chocolate-chips`,
+      cake-decoration cake-topper writing-icing choc-chips chocolate-chips
+      bicarb-soda`,
     brands: `kelloggs weetabix oatibix shreddies cheerios shredded-wheat special-k coco-pops
       rice-krispies krispies frosties crunchy-nut all-bran krave alpen jordans dorset-cereals
       quaker oat-so-simple ready-brek scotts flahavans curiously cookie-crisp golden-nuggets

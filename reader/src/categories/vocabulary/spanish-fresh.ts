@@ -5,8 +5,8 @@ export const SPANISH_FRESH: Vocabulary = {
     heads: `judia-verde judia-plana judia-redonda judia-perona judia-bobby esparrago-verde
       esparrago-triguero ajo-tierno brote-tierno hoja-roble piel-sapo cuatro-estaciones
       col-bruselas maiz-mazorca fruta-pasion fruteria verduleria mezcla-gourmet ensalada-gourmet
-      preparado-verdura corazon-lechuga corazon-cogollo corazon-romana sopa-juliana
-      verdura-caldo`,
+      preparado-verdura corazon-lechuga corazon-cogollo corazon-romana sopa-juliana verdura-caldo
+      champinon-laminado champinon-entero`,
     brands: `florette zespri bonnysa marlene pink-lady primaflor verdifresh`,
     goods: `acelga achicoria aguacate ajete ajo albahaca albaricoque alcachofa apio arandano
       banana batata berenjena berro berza bimi boletus boniato borraja breva brocoli broculi
@@ -86,7 +86,8 @@ export const SPANISH_FRESH: Vocabulary = {
   },
   bakery: {
     heads: `tortilla-trigo tortilla-maiz tortilla-integral tortilla-mexicana durum brazo-gitano
-      media-noche cana-crema cana-chocolate panaderia pasteleria bolleria`,
+      media-noche cana-crema cana-chocolate panaderia pasteleria bolleria
+      tortilla-avena`,
     brands: `bimbo panrico donuts donettes bollycao dulcesol bella-easo martinez oroweat thins
       silueta ortiz recondo anitin ines-rosales phoskitos pantera-rosa tigreton weikis cestera
       schar`,

@@ -40,8 +40,8 @@ export const SPANISH_HOME: Vocabulary = {
   personal_care: {
     heads: `acondicionador afeitar afeitado aftershave aftersun antiarrugas anticaspa aposito
       bastoncillo bronceador champu colonia colorete colutorio compresa corrector cortaunas
-      cuchilla dentifrico depilatoria depilatorio desmaquillante desmaquillador desodorante
-      rollon enjuague esmalte esparadrapo exfoliante fijador gasa gomina hidratante ibuprofeno
+      cuchilla dentifrico depilatoria depilatorio desmaquillante desmaquillador desodorante rollon
+      enjuague esmalte esparadrapo exfoliante fijador gasa gomina hidratante ibuprofeno
       incontinencia labial laca locion maquillaje maquinilla mascarilla paracetamol peine perfume
       perfumeria parafarmacia pintalabios preservativo protegeslip quitaesmalte rimel salvaslip
       serum suero tampon tinte tirita tonico vaselina venda agua-micelar agua-oxigenada
@@ -54,7 +54,7 @@ export const SPANISH_HOME: Vocabulary = {
       pasta-blanqueadora aceite-argan aceite-almendra aceite-capilar crema-rizo crema-afeitar
       cera-pelo gel-fijador gel-hidroalcoholico toallita-intima toallita-desmaquillante
       protege-slip protector-labial goma-pelo interdental irrigador perfilador iluminador
-      delineador antimanchas corporal capilar`,
+      delineador antimanchas corporal capilar color-permanente`,
     brands: `nivea dove sanex rexona axe byly lactovit moussel heno-pravia natural-honey
       instituto-espanol pantene elvive fructis garnier loreal tresemme syoss llongueras giorgi
       nelly colgate sensodyne oral-b signal licor-polo binaca parodontax listerine lacer gillette

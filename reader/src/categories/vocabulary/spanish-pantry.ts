@@ -60,7 +60,8 @@ export const SPANISH_PANTRY: Vocabulary = {
       ciruela-pasa higo-seco patata-clasica patata-crujiente patata-extracrujiente patata-light
       patata-sal patata-vinagreta patata-receta cocktail-tostado cocktail-fruto negro-cacao
       tableta-chocolate palito-pipa palito-queso pan-pipa bola-queso bolita-queso rueda-patata
-      barrita-cereal barrita-muesli sandwich-chocolate caramelo-goma surtido-galleta nuez-brasil`,
+      barrita-cereal barrita-muesli sandwich-chocolate caramelo-goma surtido-galleta nuez-brasil
+      patata-xurreria patata-artesana`,
     brands: `lays ruffles pringles doritos cheetos matutano fritos bocabits pandilla risi grefusa
       gublins facundo frit-ravich vicente-vidal borges gullon cuetara fontaneda artiach marbu
       chiquilin dinosaurus tosta-rica tostarica principe oreo filipinos chips-ahoy campurrianas
