@@ -157,6 +157,30 @@ const COUNTRIES: Country[] = [
     signs: [/\bPLN\s+\d+,/],
   },
   { code: 'SE', currency: 'SEK', words: phrases('moms, kvitto, att betala'), signs: [/\bSEK\b/] },
+  {
+    code: 'NO',
+    currency: 'NOK',
+    words: phrases('mva, kvittering, varer, bankaxept'),
+    signs: [/\bNOK\b/],
+  },
+  {
+    code: 'DK',
+    currency: 'DKK',
+    words: phrases('moms, dankort, byttepenge'),
+    signs: [/\b(DKK|CVR)\b/],
+  },
+  {
+    code: 'CZ',
+    currency: 'CZK',
+    words: phrases('celkem, dph, hotovost'),
+    signs: [/\bCZK\b|Kč/, /\bCZ\d{8}/],
+  },
+  {
+    code: 'BR',
+    currency: 'BRL',
+    words: phrases('cupom fiscal, troco, dinheiro, obrigado, cpf'),
+    signs: [/\bCNPJ\b/, /\bR\$/],
+  },
 ];
 
 const SIGN_VOTES = 2;

@@ -4,10 +4,11 @@ import { foldWords } from '@capazo/core/text';
 import type { Layout } from './layout';
 import type { Draft } from './lines';
 import { wordsOf } from './phrases';
-import { is } from './roles';
+import { is, isVoucher } from './roles';
 
-const BUNDLE = /(\d)\s*(?:[fp][o0]r|f)\s*[£€$fE]?\s*(\d+(?:[.,]\d\d?)?)/i;
+const BUNDLE = /(\d)\s*(?:[fp][o0]r|f|(?<=\b\d)x(?=\d\b))\s*[£€$fE]?\s*(\d+(?:[.,]\d\d?)?)/i;
 const TIMES = /^(\d\d?)\s*x\s/i;
+const PERCENT = /(\d\d?(?:[.,]\d\d?)?) ?%/;
 const MEAL_DEAL = /meal\s*deal/i;
 const MEAL_DEAL_SIZE = 3;
 const STEM_LENGTH = 4;
@@ -59,6 +60,22 @@ function bundledBy(offer: Draft, products: Draft[]): Draft[] {
   );
 }
 
+/** Whether an offer is its stated percentage of a sum, to the cent that tills round either way. */
+function isShareOf(offer: Draft, sum: Minor): boolean {
+  const percent = Number(PERCENT.exec(offer.item.entry.label.text)?.[1]?.replace(',', '.'));
+  return Math.abs((sum * percent) / 100 - offer.amount) < 1;
+}
+
+/** The one product on which, or on one piece of which, `20% off` saves exactly this much. */
+function cutBy(offer: Draft, products: Draft[]): Draft[] {
+  const cut = products.filter(
+    (line) =>
+      line.discount === 0 &&
+      [1, pieces(line)].some((parts) => isShareOf(offer, line.amount / parts)),
+  );
+  return cut.length === 1 ? cut : [];
+}
+
 function lastPieces(products: Draft[], count: number): Draft[] {
   let left = count;
   const first = products.findLastIndex((line) => (left -= pieces(line)) <= 0);
@@ -82,15 +99,17 @@ function precedingFor(offer: Draft, products: Draft[], layout: Layout): Draft[] 
 
 function productsFor(offer: Draft, products: Draft[], layout: Layout): Draft[] {
   const { item, code } = offer;
-  if (is(item, 'basket', 'savings')) return [];
+  if (is(item, 'basket', 'savings', 'charge')) return [];
   const key = (text = '') => wordsOf(text).letters;
   const coded = code ? products.filter((line) => key(line.code) === key(code)) : [];
   if (coded.length > 0) return coded;
-  if (item.section === 'list' && !layout.detachedOffer?.test(item.entry.label.text)) {
+  if (products.length > 2 && isShareOf(offer, remaining(products))) return [];
+  const isGeneral = !is(item, 'discount') && isVoucher(item.title);
+  if (item.section === 'list' && !isGeneral && !layout.detachedOffer?.test(item.entry.label.text)) {
     return precedingFor(offer, products, layout);
   }
-  const bundle = bundledBy(offer, products);
-  return bundle.length > 0 ? bundle : namedBy(offer, products);
+  const ways = [bundledBy, namedBy, cutBy].map((way) => way(offer, products));
+  return ways.find((found) => found.length > 0) ?? [];
 }
 
 /** Shares a saving among the products that earned it. False where the paper does not say which. */

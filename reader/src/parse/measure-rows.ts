@@ -6,6 +6,7 @@ import type { Item } from './items';
 import type { Layout } from './layout';
 import { best, take } from './lists';
 import { asPrinted, fitOf, measureOf, type Measure } from './measures';
+import { is } from './roles';
 
 const PRICE = /[.,] ?\d\d/;
 /** The end of a wrapped name, such as `2 X 1.75l`, has none of these. */
@@ -25,6 +26,7 @@ const costOfFit = (measure: Measure, amount: Amount | undefined) =>
 /** Gives each row like `3 x 0.83` in a gap to the neighbour whose amount it comes to. */
 export function placeMeasures(gap: Entry[], layout: Layout, above?: Item, below?: Item): void {
   for (const row of [...gap]) {
+    if (is(row, 'taxTable') && below?.section !== 'list') return;
     const measure = measureOn(row);
     if (!measure) continue;
     const neighbours = (layout.measuresAbove ? [below, above] : [above, below]).flatMap((item) =>

@@ -35,9 +35,9 @@ export interface Fit {
 }
 
 const NUMBER =
-  /(?:\d+|(?<!\p{L})[OoIl](?=[.,]))(?:(?: ?[.,] ?|[:;])\d(?: \d(?![\d.,])|[\dO]*))?|(?<![\p{L}.])[.,]\d+/gu;
+  /(?:\d+|(?<!\p{L})[OoIl](?=[.,]))(?:(?: ?[.,] ?|[:;])\d(?: \d(?![\d.,])|[\dO]*))?|(?:(?<![\p{L}.])|(?<=\d\s*[xX]))[.,]\d+/gu;
 const MEASURE_WORDS =
-  /(?<!\p{L})(?:precio\s*unitario|preu\s*unitari|x?(?:euros?|eur|gbp|chf|usd)|each|ea|kgs?x?|kilos?|lbs?|litr[eo]s?|ltrs?|u[dn]s?x?|unid(?:ad(?:es)?)?|unit(?:at)?s?|stk|pcs|net|per|qty|peso|pvp|pump|pompe?|surtidor)(?!\p{L})/giu;
+  /(?<!\p{L})(?:precio(?:\s*unitario)?|preu(?:\s*unitari)?|x?(?:euros?|eur|gbp|chf|usd)|each|ea|at 1 f[o0]r|(?<=\/\s?)k\p{L}{1,2}|kgs?x?|kilos?|lbs?|litr[eo]s?|ltrs?|u[dn]s?x?|unid(?:ad(?:es)?)?|unit(?:at)?s?|stk|pcs|net|per|qty|peso|pvp|pump|pompe?|surtidor)(?!\p{L})/giu;
 const WORD = /\p{L}[\p{L}0]0?\p{L}|\p{L}{2}[ ./&]+\p{L}{2}/u;
 /** Such as `7UP`, `J2O` or `M&M`, at the start of a row or after its quantity. */
 const SHORT_NAME = /^(?:\d+\s)?(?:\d?[A-WYZ]{2}|[A-WYZ][\d&][A-WYZ])(?![\d.,]*[.,]\d)/;
@@ -50,6 +50,8 @@ const UNIT_PATTERNS: [Unit, RegExp][] = [
 ];
 /** The price printed on a pack is part of its name. */
 const PRICE_MARK = /\bPMP? ?£?$/i;
+const IN_PENCE = /^ ?p(?:pl)?\b/i;
+const IN_GRAMS = /^ ?gr?\s*[@x×].*\/\s*kg/i;
 const MOST_FACTORS = 3;
 const MOST_PIECES = 99;
 const GLUED_COST = 1;
@@ -65,12 +67,23 @@ export function isNameless(text: string): boolean {
   return !WORD.test(rest) && !SHORT_NAME.test(rest);
 }
 
-function factorOf(print: Print, start: number, explicit: boolean): Factor {
+/** `after`: the text that follows the number. */
+function factorOf(print: Print, start: number, explicit: boolean, after: string): Factor {
   const spellings = spellingsOf(print);
   const spelt = (shape: RegExp, valueOf: (text: string) => number, extra = 0) =>
     spellings
       .filter(({ value }) => shape.test(value))
       .map(({ value, cost }) => ({ value: valueOf(value), cost: cost + extra }));
+  const factor = { start, text: print.text, quantities: [], prices: [] };
+  if (explicit && IN_PENCE.test(after)) {
+    return {
+      ...factor,
+      prices: spelt(/^[1-9]\d{0,2}(\.\d)?$/, (pence) => toMills(Number(pence) / 100)),
+    };
+  }
+  if (IN_GRAMS.test(after)) {
+    return { ...factor, quantities: spelt(/^[1-9]\d{0,3}$/, (grams) => Number(grams) / 1000) };
+  }
   const quantities = [
     ...spelt(/^\d{1,3}$|^\d{0,3}\.\d{1,3}$/, Number),
     // A weight that lost its point, and a count that touches the code or name before it.
@@ -90,7 +103,7 @@ function factorOf(print: Print, start: number, explicit: boolean): Factor {
     })),
   ];
   const positive = (readings: Reading[]) => cheapest(readings.filter(({ value }) => value > 0));
-  return { start, text: print.text, quantities: positive(quantities), prices: positive(prices) };
+  return { ...factor, quantities: positive(quantities), prices: positive(prices) };
 }
 
 /** The figures at the end of some print, after its last word. */
@@ -107,7 +120,12 @@ export function measureOf(print: Print): Measure | undefined {
   const explicit = OPERATOR.test(text);
   return {
     factors: numbers.map(({ index, 0: number }) =>
-      factorOf(slice(print, index, index + number.length), index, explicit),
+      factorOf(
+        slice(print, index, index + number.length),
+        index,
+        explicit,
+        print.text.slice(index + number.length),
+      ),
     ),
     unit: UNIT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0],
     explicit,

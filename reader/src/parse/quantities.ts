@@ -8,6 +8,7 @@ import {
   type Minor,
 } from '@capazo/core/money';
 
+import { asPumped, FUEL } from './fuel';
 import type { Item } from './items';
 import type { Layout } from './layout';
 import { asPrinted, fitOf, measureOf, type Fit, type Measure } from './measures';
@@ -144,6 +145,10 @@ export function pricingOf(item: Item, layout: Layout, amount: Minor): Pricing {
   const unit = Number.isInteger(quantity)
     ? (item.measure?.unit ?? 'each')
     : (measure?.unit ?? 'kg');
+  const inWholeCents = Number.isInteger(quantity) && (price ?? 0) % 10 === 0;
+  if (agrees && price && !inWholeCents && FUEL.test(name.text)) {
+    return { name, ...asPumped(quantity, price / toMills(1)), agrees };
+  }
   const unitPrice = agrees && price ? price : roundHalfAway(minorToMills(amount) / quantity);
   return { name, quantity, unit, unitPrice: Math.min(unitPrice, toMills(LIMITS.amount)), agrees };
 }

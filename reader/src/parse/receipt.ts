@@ -6,7 +6,7 @@ import { realignments } from '../reconcile/realign';
 import { countryOf, type Country } from './countries';
 import { stampOf, type Stamp } from './dates';
 import { entriesOf, type Entry } from './entries';
-import { pumpedLine } from './fuel';
+import { pumpedSale } from './fuel';
 import { itemsOf } from './items';
 import { layoutOf } from './layout';
 import { linesOf, type Draft } from './lines';
@@ -64,9 +64,15 @@ function bestBillOf(rows: readonly RereadRow[], chain: Chain | undefined, countr
   const bill = billOf(rows, chain, country);
   if (isWhole(bill)) return bill;
   const { entries, ledger } = bill;
-  const fuel =
-    bill.lines.length <= MOST_PUMP_FIELDS && ledger.total && pumpedLine(entries, ledger.total);
-  if (fuel) return { entries, ledger: { ...ledger, balanced: true }, lines: [fuel] };
+  const totals = ledger.total ? [ledger.total] : ledger.claims;
+  const fuel = bill.lines.length <= MOST_PUMP_FIELDS && pumpedSale(entries, totals);
+  if (fuel) {
+    return {
+      entries,
+      ledger: { ...ledger, total: fuel.total, balanced: true },
+      lines: [fuel.line],
+    };
+  }
   const others = country.centless ? [rows.map(withCents)] : realignments(entries);
   return others.map((other) => billOf(other, chain, country)).find(isWhole) ?? bill;
 }

@@ -32,7 +32,7 @@ const isAnotherWord = ({ role, phrase }: Glossary[number], { strength }: Match, 
   strength < phrase.letters.length &&
   phrase.letters.length <= SHORT_WORD &&
   role !== 'due' &&
-  !phrase.letters.includes('tot') &&
+  !/tot|coupon/.test(phrase.letters) &&
   leastConfidence(label) >= SURE;
 
 export function captionOf(label: Print, glossary: Glossary): Caption {

@@ -114,6 +114,9 @@ export function effectsOf(items: readonly Item[], { couponsPay }: Habits): Effec
       const cost = is(item, 'tax', 'taxTable') ? POSSIBLE : UNLIKELY;
       return { none: USUAL, [negative ? 'takes' : 'adds']: cost };
     }
+    // Under savings that have their minus, an unsigned row before the payment is part of it.
+    const pays = section === 'offers' && !item.role && !negative && previous?.amount.negative;
+    if (pays && next && is(next, 'tender')) return { none: USUAL };
     // The sum of the savings counts only where they are not listed one by one.
     if (is(item, 'savings') && (item.plain || section !== 'list')) {
       if (value === saved || value === savedAfterList) return { none: USUAL };

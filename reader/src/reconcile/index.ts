@@ -18,6 +18,8 @@ export interface Posting extends Option {
 export interface Ledger {
   postings: Posting[];
   total?: Claim;
+  /** Every figure that might have been the total. */
+  claims: Claim[];
   /** The items from the total on. */
   footer: Item[];
   /** The postings add up to the total. */
@@ -80,11 +82,11 @@ function advance(paths: readonly Path[], item: Item, options: readonly Option[] 
   return [...next.values()].sort((a, b) => a.cost - b.cost).slice(0, MOST_PATHS);
 }
 
-function pathTo({ value: total, item }: Claim, paths: readonly Path[]): Path | undefined {
+function pathTo({ value: total, item, disputed }: Claim, paths: readonly Path[]): Path | undefined {
   const path = paths.find(({ sum }) => sum === total);
   if (!path?.step || (total === 0 && path.products === 0)) return undefined;
   // Only the sum says that such a row, or reading, is the total, and so it must need no repair.
-  const restsOnSum = !item.role || Math.abs(total) !== item.amount.value;
+  const restsOnSum = !item.role || disputed || Math.abs(total) !== item.amount.value;
   if (restsOnSum) return path.cost <= UNLABELLED_BUDGET ? path : undefined;
   if (Math.abs((paths[0]?.sum ?? 0) - total) <= MISMATCH_TOLERANCE) return path;
   return path.cost <= BUDGET && path.rival - path.cost >= CLEAR_MARGIN ? path : undefined;
@@ -113,7 +115,8 @@ export function reconcile(
   // Where the till counted more items than were read, a repair only hides the loss of a row.
   const hidesLoss = (path: Path) =>
     path.cost > 0 && countIn(postingsAlong(path, items), layout) < itemsSold;
-  const outcomes = claimsOf(items, subtotalMayStand)
+  const claims = claimsOf(items, subtotalMayStand);
+  const outcomes = claims
     .map((total) => {
       const path = pathTo(total, stages[total.end] ?? []);
       return { total, path: path && !hidesLoss(path) ? path : undefined };
@@ -129,6 +132,7 @@ export function reconcile(
   return {
     postings,
     total,
+    claims,
     footer: items.slice(postings.length, postings.length + LONGEST_TALLY),
     balanced: total !== undefined && sumOf(postings, changeOf) === total.value,
     cost: path?.cost ?? 0,

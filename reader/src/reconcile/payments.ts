@@ -1,7 +1,7 @@
 import { sumOf, type Minor } from '@capazo/core/money';
 
 import type { Item } from '../parse/items';
-import { is } from '../parse/roles';
+import { is, isVoucher } from '../parse/roles';
 import { isTotal, isWordedAlike, LONGEST_TALLY } from './running';
 
 /** Tenders that may between them have paid the whole bill. */
@@ -15,7 +15,8 @@ const MOST_TENDERS = 5;
 
 /** Tenders go by many names. An unsigned row between the total and the rest of the payment is one. */
 function standsAsTender(item: Item, previous?: Item, next?: Item): boolean {
-  if (item.role || item.amount.negative || !previous || !next || !isTotal(previous)) return false;
+  if (item.amount.negative || !previous || !next || !isTotal(previous)) return false;
+  if (item.role) return isVoucher(item.title) && is(next, 'tender');
   return is(next, 'tender') || isWordedAlike(previous, next);
 }
 

@@ -67,5 +67,7 @@ export function isLeftOpen(item: Item, items: readonly Item[]): boolean {
     (next.amount.negative || isPlainly(next, 'basket')) &&
     (is(next, 'discount', 'basket', 'savings') || next.section === 'offers') &&
     !known.includes(valueOf(next));
-  return rest.some((next) => isNew(next) || (is(item, 'subtotal') && is(next, 'charge')));
+  return rest.some(
+    (next) => isNew(next) || (is(item, 'subtotal') && is(next, 'charge', 'discount')),
+  );
 }

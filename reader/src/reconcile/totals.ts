@@ -12,6 +12,7 @@ import {
   isLeftOpen,
   isSuperseded,
   isTotal,
+  isWordedAlike,
   LONGEST_TALLY,
   mayRead,
   valueOf,
@@ -25,6 +26,8 @@ export interface Claim {
   cost: number;
   /** Its wording makes it the total even where the lines do not add up to it. */
   stated: boolean;
+  /** Another row gives a different total, and none bears this one out. */
+  disputed: boolean;
   item: Item;
 }
 
@@ -41,6 +44,8 @@ const MOST_WITNESSES = 2;
 const SUPERSEDED_COST = 10;
 /** How many of the last rows of no known wording may be a total whose wording was misread. */
 const LAST_UNLABELLED = 3;
+/** A second tender of the same amount is as a rule the first one's slip. */
+const EQUAL_SHARES_COST = 2;
 const SMALLEST_BANKNOTE: Minor = 500;
 
 function wordingCost(item: Item): number {
@@ -56,8 +61,15 @@ function grossOf({ entry }: Item): Minor {
   return figures.length === 2 ? sumOf(figures, (figure) => figure) : Math.max(0, ...figures);
 }
 
+const isUnread = ({ role, title }: Item) => !role && !namesGrocery(title.text);
+
 /** The other ways in which a receipt says its total: repeats, tender less change, the tax table. */
-function witnessesOf(item: Item, { tally, payments }: Bill): Minor[] {
+function witnessesOf(item: Item, { items, tally, payments }: Bill): Minor[] {
+  const at = items.indexOf(item);
+  // Where the words of the total are garbled, those of the payment under it may be too.
+  const unread = items
+    .slice(at + 1, at + 2)
+    .filter((next) => at > 1 && [item, next].every(isUnread) && !isWordedAlike(item, next));
   const others = tally.filter((other) => other !== item);
   const taxRows = others.filter(
     (other) => is(other, 'taxTable', 'tax') && other.entry.print.text.includes('%'),
@@ -65,6 +77,7 @@ function witnessesOf(item: Item, { tally, payments }: Bill): Minor[] {
   return [
     ...others.filter((other) => is(other, 'due', 'total')).map(valueOf),
     ...payments.filter(({ tenders }) => !tenders.includes(item)).map(({ value }) => value),
+    ...unread.map(valueOf),
     sumOf(taxRows, grossOf),
   ].filter((value) => value > 0);
 }
@@ -91,13 +104,13 @@ function doubtAbout(item: Item, value: Minor, items: readonly Item[]): number {
   return resumed ? 0 : contradictionCost(item, value, before);
 }
 
-/** Under a total that several tenders paid, a smaller figure is one's share, or what was left. */
+/** Under a total that several tenders paid, any other figure is one's share, or what was left. */
 const isShare = ({ item, value }: Claim, { tally, payments }: Bill) =>
   tally.some(
     (total) =>
       isTotal(total) &&
       total.entry.index < item.entry.index &&
-      valueOf(total) > value &&
+      (valueOf(total) > value || is(item, 'tender')) &&
       payments.some((paid) => paid.tenders.length > 1 && paid.value === valueOf(total)),
   );
 
@@ -117,7 +130,10 @@ function figuresOf(item: Item, { payments }: Bill) {
   return payments
     .filter(({ tenders }) => tenders[0] === item)
     .flatMap(({ tenders, value: paid }) => {
-      if (tenders.length > 1) return { value: paid, cost: 0, vouched: false };
+      if (tenders.length > 1) {
+        const repeats = tenders.length - new Set(tenders.map(valueOf)).size;
+        return { value: paid, cost: repeats * EQUAL_SHARES_COST, vouched: false };
+      }
       return readings.map(({ value, cost }) => {
         const banknote = paid === read && value % SMALLEST_BANKNOTE === 0;
         return { value: value + paid - read, cost, vouched: item.plain && !banknote };
@@ -140,11 +156,13 @@ function claimsBy(item: Item, bill: Bill, subtotalMayStand: boolean): Claim[] {
   return figuresOf(item, bill).flatMap<Claim>(({ value, cost, vouched }) => {
     const support = Math.min(witnesses.filter((one) => one === value).length, MOST_WITNESSES);
     if (needsWitness && support === 0) return [];
+    const doubt = doubtAbout(item, value, items);
     return {
       value: item.amount.negative && isRefund ? 0 - value : value,
       end: endOf(item, items),
-      cost: wordingCost(item) + cost + doubtAbout(item, value, items) - WITNESS_WORTH * support,
+      cost: wordingCost(item) + cost + doubt - WITNESS_WORTH * support,
       stated: (vouched || (item.role !== undefined && support > 0)) && value > 0,
+      disputed: doubt > 0 && support === 0,
       item,
     };
   });

@@ -55,6 +55,8 @@ describe('reconciling', () => {
 
   it.each([
     ['its wording', ['XQ7RL|3.40', 'CARD|3.40']],
+    ['its wording and the tender', ['BALARCV DVT|3.40', 'VINR DFBJT|3.40', '02/02/2025 12:00']],
+    ['its wording over a card and its slip', ['XQ7RL|3.40', 'CARD|3.40', 'AMOUNT|3.40']],
     ['its amount', ['TOTAL|#?', 'CASH|5.00', 'CHANGE|1.60']],
     ['one of its digits', ['TOTAL|8.40', 'CARD|3.40']],
   ])('finds the total from the payment when %s is misread', async (_, foot) => {
@@ -71,6 +73,21 @@ describe('reconciling', () => {
     const result = await readPhotos(shop('SUET|1.40', 'FIGS|2.00', ...foot));
     expect(result.total).toBe(3.4);
     expect(linesOn(result)).toEqual(['SUET: 1.4', 'FIGS: 2']);
+  });
+
+  it('does not repair several lines to fit a tender that differs from the total', async () => {
+    const result = await readPhotos(
+      shop('SUET|1.[28]0', 'FIGS|2.[01]0', 'TOTAL|3.40', 'VISA|3.90'),
+    );
+    expect(result.total).toBe(3.4);
+    expect(doubted(result)).toEqual(['SUET', 'FIGS']);
+  });
+
+  it('takes no garbled coupon for one more saving when the total is lost', async () => {
+    const foot = ['MULTIBUY SAVINGS', 'FIGS|-0.50', 'GQUFQN|1.00', 'VISA|1.90'];
+    const result = await readPhotos(shop('SUET|1.40', 'FIGS|2.00', ...foot));
+    expect(linesOn(result)).toEqual(['SUET: 1.4', 'FIGS: 2 - 0.5 = 1.5']);
+    expect(doubted(result)).toEqual(['SUET', 'FIGS']);
   });
 
   it('takes an unsigned coupon off the bill only where the till does', async () => {

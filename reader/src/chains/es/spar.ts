@@ -4,6 +4,6 @@ export const spar: Chain = {
   key: 'spar',
   name: 'Spar',
   country: 'ES',
-  names: 'spar, eurospar',
+  names: 'spar, eurospar, spar express',
   proofs: 'spar gran canaria',
 };

@@ -12,7 +12,7 @@ export const asda: Chain = {
   wording: {
     discount: 'mnfctrs coupon',
     basket: 'asda rewards*',
-    tender: 'total eps',
+    tender: 'total eps, asda rewards voucher',
     note: 'voided bankcard*',
   },
 };

@@ -7,5 +7,4 @@ export const iceland: Chain = {
   names: 'iceland, food warehouse',
   proofs: 'iceland.co.uk, iceland foods, thefoodwarehouse',
   hints: 'fwh, bonus card, tenders, sold items, your total discount',
-  quantityColumn: 'before',
 };
