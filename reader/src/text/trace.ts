@@ -1,7 +1,7 @@
 /** Turns the detector's map into strips. It marks only the core of each line of print. */
-import { extent, greatest, groups, mean, pairs, sort, sum } from 'd3-array';
+import { greatest, pairs, sum } from 'd3-array';
 
-import { type Point, slopeBetween, turn } from '../picture/geometry';
+import { slopeBetween, turn } from '../picture/geometry';
 import type { Page } from '../picture/raster';
 import type { PrintMap } from './detect';
 import { fitToInk } from './fit';
@@ -15,18 +15,21 @@ const HEIGHT_PER_CORE = 1.7;
 /** A spine has a point for about this many heights of its length. */
 const SPINE_SPACING = 2.5;
 
-/** Each connected group of marked pixels, as places on the page. */
-function findCores({ pixels, width, left, top, step }: PrintMap): Point[][] {
-  const unseen = Uint8Array.from(pixels);
-  const cores: Point[][] = [];
+/** A connected group of marked pixels, by their indices in the map. A map can have a million. */
+type Core = Int32Array;
+
+function findCores({ pixels, width }: PrintMap): Core[] {
+  const unseen = pixels.slice();
+  const cores: Core[] = [];
+  const members: number[] = [];
+  const visit = (at: number) => {
+    if (at < 0 || at >= unseen.length || (unseen[at] ?? 0) < ON) return;
+    unseen[at] = 0;
+    members.push(at);
+  };
   for (let seed = 0; seed < unseen.length; seed++) {
     if ((unseen[seed] ?? 0) < SURE) continue;
-    const members: number[] = [];
-    const visit = (at: number) => {
-      if ((unseen[at] ?? 0) < ON) return;
-      unseen[at] = 0;
-      members.push(at);
-    };
+    members.length = 0;
     visit(seed);
     for (const at of members) {
       if (at % width > 0) visit(at - 1);
@@ -34,28 +37,26 @@ function findCores({ pixels, width, left, top, step }: PrintMap): Point[][] {
       visit(at - width);
       visit(at + width);
     }
-    if (members.length < LEAST_PIXELS) continue;
-    cores.push(
-      members.map((at) => ({
-        x: left + ((at % width) + 0.5) * step,
-        y: top + (Math.floor(at / width) + 0.5) * step,
-      })),
-    );
+    if (members.length >= LEAST_PIXELS) cores.push(new Int32Array(members));
   }
   return cores;
 }
 
-const centroid = (points: Point[]): Point => ({
-  x: mean(points, ({ x }) => x) ?? 0,
-  y: mean(points, ({ y }) => y) ?? 0,
-});
-
 /** The direction of a core's long axis, and how many times longer than thick it is. */
-function axisOf(core: Point[]): { angle: number; elongation: number } {
-  const centre = centroid(core);
-  const xx = sum(core, ({ x }) => (x - centre.x) ** 2);
-  const yy = sum(core, ({ y }) => (y - centre.y) ** 2);
-  const xy = sum(core, ({ x, y }) => (x - centre.x) * (y - centre.y));
+function axisOf(core: Core, width: number): { angle: number; elongation: number } {
+  let [sumX, sumY, xx, yy, xy] = [0, 0, 0, 0, 0];
+  for (const at of core) {
+    const x = at % width;
+    const y = (at - x) / width;
+    sumX += x;
+    sumY += y;
+    xx += x * x;
+    yy += y * y;
+    xy += x * y;
+  }
+  xx -= (sumX * sumX) / core.length;
+  yy -= (sumY * sumY) / core.length;
+  xy -= (sumX * sumY) / core.length;
   const spread = Math.hypot(xx - yy, 2 * xy);
   return {
     angle: Math.atan2(2 * xy, xx - yy) / 2,
@@ -67,14 +68,14 @@ const LONGEST_VOTE = 20;
 const ALIKE_ANGLE = 0.2;
 
 /** The direction in which most of the print runs, within a quarter turn of level. */
-function commonTilt(cores: Point[][]): number {
+function commonTilt(cores: Core[], map: PrintMap): number {
   const votes = cores
-    .map(axisOf)
+    .map((core) => axisOf(core, map.width))
     .map(({ angle, elongation }) => ({ angle, weight: Math.min(elongation, LONGEST_VOTE) - 1 }));
-  const parties = votes.map(({ angle }) =>
-    votes.filter((vote) => Math.abs(Math.sin(vote.angle - angle)) < ALIKE_ANGLE),
-  );
-  const party = greatest(parties, (members) => sum(members, ({ weight }) => weight)) ?? [];
+  const partyOf = (angle: number) =>
+    votes.filter((vote) => Math.abs(Math.sin(vote.angle - angle)) < ALIKE_ANGLE);
+  const leader = greatest(votes, ({ angle }) => sum(partyOf(angle), ({ weight }) => weight));
+  const party = partyOf(leader?.angle ?? 0);
   // Doubling the angles makes opposite directions agree.
   const x = sum(party, ({ angle, weight }) => weight * Math.cos(2 * angle));
   const y = sum(party, ({ angle, weight }) => weight * Math.sin(2 * angle));
@@ -85,21 +86,37 @@ const STEEPEST = 0.7;
 /** A core shorter than this, in heights, shows no direction of its own. */
 const SHORTEST_SLOPED = 1.5;
 
-function toStrip(core: Point[], step: number): Strip {
-  const [first = 0, last = 0] = extent(core, ({ x }) => x);
+function toStrip(core: Core, { width, left, top, step }: PrintMap, tilt: number): Strip {
+  const onPage = (column: number, row: number) =>
+    turn({ x: left + (column + 0.5) * step, y: top + (row + 0.5) * step }, -tilt);
+  const [origin, cos, sin] = [onPage(0, 0).x, Math.cos(tilt), Math.sin(tilt)];
+  const xOf = (at: number) => origin + step * ((at % width) * cos + Math.floor(at / width) * sin);
+  let [first, last] = [Infinity, -Infinity];
+  for (const at of core) {
+    const x = xOf(at);
+    if (x < first) first = x;
+    if (x > last) last = x;
+  }
   const length = last - first + step;
   const thickness = (core.length * step ** 2) / length;
   const height = thickness * HEIGHT_PER_CORE;
-  const pieces =
+  const count =
     length < SHORTEST_SLOPED * height
       ? 1
       : Math.max(2, Math.round(length / height / SPINE_SPACING));
-  const spine = groups(core, ({ x }) => Math.floor(((x - first + step / 2) / length) * pieces)).map(
-    ([, piece]) => centroid(piece),
-  );
+  const pieces = Array.from({ length: count }, () => ({ columns: 0, rows: 0, size: 0 }));
+  for (const at of core) {
+    const piece = pieces[Math.floor(((xOf(at) - first + step / 2) / length) * count)];
+    if (!piece) continue;
+    piece.columns += at % width;
+    piece.rows += Math.floor(at / width);
+    piece.size++;
+  }
   const margin = (height - thickness + step) / 2;
   return {
-    spine: sort(spine, ({ x }) => x),
+    spine: pieces.flatMap(({ columns, rows, size }) =>
+      size > 0 ? onPage(columns / size, rows / size) : [],
+    ),
     left: first - margin,
     right: last + margin,
     height,
@@ -110,11 +127,10 @@ function toStrip(core: Point[], step: number): Strip {
 /** Levels the page by the print on a map of it, and gives the strips as they then lie. */
 export function traceStrips(tilted: Page, map: PrintMap): Print {
   const cores = findCores(map);
-  const tilt = commonTilt(cores);
+  const tilt = commonTilt(cores, map);
   const page = { ...tilted, angle: tilted.angle + tilt };
   const strips = cores
-    .map((core) => core.map((point) => turn(point, -tilt)))
-    .map((core) => toStrip(core, map.step))
+    .map((core) => toStrip(core, map, tilt))
     .filter(({ spine }) => pairs(spine, slopeBetween).every((slope) => Math.abs(slope) < STEEPEST))
     .map((strip) => fitToInk(page, strip));
   return { page, strips };
