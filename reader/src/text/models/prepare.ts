@@ -7,9 +7,9 @@ import { attachAdapter } from './adapter';
 import adapter from './adapter.json';
 import { nearestClasses } from './alphabet';
 import { Graph } from './graph';
-import { foldArithmetic, keepClasses, takeGrey } from './simplify';
+import { enlargeLast, foldArithmetic, keepClasses, takeGrey } from './simplify';
 
-/** Two ONNX files, ready to run. */
+/** Two ONNX files, ready to run, in memory that every worker shares. */
 export type Models = Record<'detector' | 'recogniser', Uint8Array>;
 
 async function open(path: string): Promise<Graph> {
@@ -25,9 +25,17 @@ export async function openRecogniser(): Promise<Graph> {
   return graph;
 }
 
+function share(graph: Graph): Uint8Array {
+  const file = graph.save();
+  const shared = new Uint8Array(new SharedArrayBuffer(file.length));
+  shared.set(file);
+  return shared;
+}
+
 /** Edits the published networks once, for all the workers. */
 export async function prepareModels(): Promise<Models> {
   const [detector, recogniser] = await Promise.all([open(files.detectionPath), openRecogniser()]);
+  enlargeLast(detector);
   attachAdapter(recogniser, adapter);
-  return { detector: detector.save(), recogniser: recogniser.save() };
+  return { detector: share(detector), recogniser: share(recogniser) };
 }

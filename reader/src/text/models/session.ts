@@ -7,15 +7,15 @@ export type Network = (patch: Patch) => Promise<Float32Array>;
 const OPTIONS: InferenceSession.SessionOptions = {
   // These networks are too small to keep several threads busy; workers share a photo instead.
   intraOpNumThreads: 1,
-  // Both would hold on to memory for every size of input ever seen.
-  enableCpuMemArena: false,
+  // A plan of memory would be kept for every size of input ever seen.
   enableMemPattern: false,
   logSeverityLevel: 3,
 };
 
 /** `range` is how far from zero the network was trained to see black and white. */
 export async function start(model: Uint8Array, range = 1): Promise<Network> {
-  const session = await InferenceSession.create(model, OPTIONS);
+  // The runtime takes no shared memory, so it gets a copy.
+  const session = await InferenceSession.create(model.slice(), OPTIONS);
 
   return async ({ pixels, width, height }) => {
     const input = new Float32Array(pixels.length);

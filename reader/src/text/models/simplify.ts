@@ -22,6 +22,20 @@ const tabulate = (shape: number[], at: (index: number) => number | undefined): W
   shape,
 });
 
+/** A convolution that mixes each pixel's channels, given how it makes each new channel. */
+function pointwise(
+  graph: Graph,
+  input: Node | string | undefined,
+  [outputs, inputs]: [number, number],
+  make: (to: number) => { bias?: number; weight: (from: number) => number | undefined },
+): Node {
+  const kernel = tabulate([outputs, inputs, 1, 1], (index) =>
+    make(Math.floor(index / inputs)).weight(index % inputs),
+  );
+  const bias = tabulate([outputs], (to) => make(to).bias);
+  return graph.node('Conv', [input, graph.constant(kernel), graph.constant(bias)]);
+}
+
 /** Takes one grey channel in place of three equal ones. */
 export function takeGrey(graph: Graph): void {
   const [first] = graph.all('Conv');
@@ -86,10 +100,66 @@ function foldBeforeConvolutions(graph: Graph): void {
   }
 }
 
+/** x + x * gate is x * (1 + gate), where a gate has only one number for each channel. */
+function foldGatedShortcuts(graph: Graph): void {
+  for (const gate of graph.all('HardSigmoid')) {
+    const [multiply, add] = graph.after(gate, 'Mul', 'Add');
+    if (!multiply || !add || add.input[0] !== multiply.input[0]) continue;
+    const gain = graph.node('Add', [gate, graph.constant(tabulate([1], () => 1))]);
+    graph.replace([multiply, add], [gain, graph.node('Mul', [multiply.input[0], gain])]);
+  }
+}
+
 export function foldArithmetic(graph: Graph): void {
   foldAfterConvolutions(graph);
   fuseHardSwish(graph);
   foldBeforeConvolutions(graph);
+  foldGatedShortcuts(graph);
+}
+
+const NORM_EPSILON = 1e-5;
+/** Doubling a map makes this many pixels of each one. */
+const QUARTERS = 4;
+
+/**
+ * The detector ends by doubling its map twice. Each pixel's offspring depend on it alone, so they
+ * can be worked out as its channels, by plain convolutions, and put in their places last.
+ */
+export function enlargeLast(graph: Graph): void {
+  const [first] = graph.all('ConvTranspose');
+  const operators = ['Add', 'BatchNormalization', 'Relu', 'ConvTranspose', 'Add', 'Sigmoid'];
+  const rest = first ? graph.after(first, ...operators) : [];
+  const [firstBias, norm, , second, secondBias] = rest;
+  if (!first || !firstBias || !norm || !second || !secondBias)
+    throw new Error('The detector does not end by doubling its map twice.');
+
+  const valuesOf = (node: Node, input = 1) => graph.weights(node, input).values;
+  const [scales, shifts, means, variances] = [1, 2, 3, 4].map((input) => valuesOf(norm, input));
+  const [firstKernel, secondKernel] = [valuesOf(first), valuesOf(second)];
+  const channels = [...valuesOf(firstBias)].map((bias, at) => {
+    const gain = (scales?.[at] ?? 0) / Math.sqrt((variances?.[at] ?? 0) + NORM_EPSILON);
+    return { gain, bias: (bias - (means?.[at] ?? 0)) * gain + (shifts?.[at] ?? 0) };
+  });
+  const channelOf = (quarter: number) => Math.floor(quarter / QUARTERS);
+  const [narrow, wide] = [channels.length, channels.length * QUARTERS];
+
+  const doubled = pointwise(graph, first.input[0], [wide, narrow], (to) => ({
+    bias: channels[channelOf(to)]?.bias,
+    weight: (from) => (firstKernel[from * wide + to] ?? 0) * (channels[channelOf(to)]?.gain ?? 0),
+  }));
+  const active = graph.node('Relu', [doubled]);
+  const redoubled = pointwise(graph, active, [QUARTERS ** 2, wide], (to) => {
+    const [row, column] = [to >> 2, to & 3];
+    const [outer, inner] = [2 * (row >> 1) + (column >> 1), 2 * (row & 1) + (column & 1)];
+    return {
+      bias: graph.scalar(secondBias),
+      weight: (from) =>
+        from % QUARTERS === outer ? secondKernel[channelOf(from) * QUARTERS + inner] : 0,
+    };
+  });
+  const chances = graph.node('Sigmoid', [redoubled]);
+  const placed = graph.node('DepthToSpace', [chances], intAttribute('blocksize', 4));
+  graph.replace([first, ...rest], [doubled, active, redoubled, chances, placed]);
 }
 
 /** Cuts the recogniser's last layer down to these classes, in this order. */
