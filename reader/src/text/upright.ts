@@ -1,5 +1,5 @@
 /** Lines of print look the same upside down until they are read. */
-import { sort, sum } from 'd3-array';
+import { greatest, sort, sum } from 'd3-array';
 
 import { turn } from '../picture/geometry';
 import type { Pool } from '../workers/pool';
@@ -11,7 +11,8 @@ export interface TestedPrint extends Print {
   isLegible: boolean;
 }
 
-const PROBES = 4;
+/** How many strips are read at a time, and at most, each way up.  */
+const [PROBES, MOST_PROBES] = [2, 8];
 /** In heights of the print. */
 const PROBE_LENGTH = 7;
 const ONE_WAY_UP = /[ABCDEFGJKPRTUVYacefghikmrtvy2-57]/;
@@ -19,6 +20,8 @@ const ONE_WAY_UP = /[ABCDEFGJKPRTUVYacefghikmrtvy2-57]/;
 const STERNNESS = 4;
 /** So many sure letters, and so few others, are never read from print that is upside down. */
 const [ENOUGH_LETTERS, ENOUGH_SHARE] = [14, 0.7];
+/** A way up that reads worse than this gives the other its turn. */
+const UNTRIED_SHARE = 0.5;
 
 function turnOver({ page, strips }: Print): Print {
   return {
@@ -46,28 +49,47 @@ function probesOf(strips: Strip[]): Strip[] {
   });
 }
 
-async function tryReading(pool: Pool, print: Print, count: number) {
+/** How one way up has read so far. */
+interface Trial {
+  print: Print;
+  unread: Strip[];
+  letters: number;
+  sure: number;
+  share: number;
+}
+
+function trialOf(print: Print): Trial {
+  const unread = probesOf(print.strips).slice(0, MOST_PROBES);
+  return { print, unread, letters: 0, sure: 0, share: UNTRIED_SHARE };
+}
+
+async function readOn(pool: Pool, trial: Trial): Promise<void> {
   const phrases = await Promise.all(
-    probesOf(print.strips)
-      .slice(0, count)
-      .map((strip) => pool.run('recognise', print.page, strip, FIRST_LOOK)),
+    trial.unread
+      .splice(0, PROBES)
+      .map((strip) => pool.run('recognise', trial.print.page, strip, FIRST_LOOK)),
   );
   const letters = phrases
     .flatMap((phrase) => phrase.letters)
     .filter(({ char }) => ONE_WAY_UP.test(char));
-  const sure = sum(letters, ({ confidence }) => confidence ** STERNNESS);
-  return { print, sure, share: sure / letters.length };
+  trial.letters += letters.length;
+  trial.sure += sum(letters, ({ confidence }) => confidence ** STERNNESS);
+  trial.share = trial.sure / Math.max(1, trial.letters);
 }
 
+/** Goes on with whichever way up reads better, until one is clearly right or both are spent. */
 export async function setUpright(pool: Pool, print: Print): Promise<TestedPrint> {
-  const glance = await tryReading(pool, print, PROBES);
-  if (glance.sure >= ENOUGH_LETTERS && glance.share >= ENOUGH_SHARE)
-    return { ...print, isLegible: true };
-
-  const [asItLies, turned] = await Promise.all([
-    tryReading(pool, print, 2 * PROBES),
-    tryReading(pool, turnOver(print), 2 * PROBES),
-  ]);
+  const [asItLies, turned] = [trialOf(print), trialOf(turnOver(print))];
+  const next = () =>
+    greatest(
+      [asItLies, turned].filter(({ unread }) => unread.length > 0),
+      ({ share }) => share,
+    );
+  for (let trial = next(); trial; trial = next()) {
+    await readOn(pool, trial);
+    if (trial.sure >= ENOUGH_LETTERS && trial.share >= ENOUGH_SHARE)
+      return { ...trial.print, isLegible: true };
+  }
   const better = turned.sure > asItLies.sure ? turned : asItLies;
   return { ...better.print, isLegible: better.sure >= ENOUGH_LETTERS };
 }
