@@ -7,7 +7,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { mercadonaRows, tescoRows } from '@/dev/receipts/invented';
 import { centre, renderReceipt, spread } from '@/dev/receipts/render';
 
-import { curled, onTable, redraw, transparent, turned } from './support/photos';
+import { curled, onTable, redraw, shadowed, transparent, turned } from './support/photos';
 
 const DAY = '2026-03-14';
 const TESCO = {
@@ -46,8 +46,9 @@ describe('the same receipt', () => {
     'curled up by a whole row': () => curled(photo, -55),
     dim: () => sharp(photo).linear(0.2, 0).toBuffer(),
     faded: () => sharp(photo).linear(0.16, 200).toBuffer(),
-    'half in shadow': () =>
-      redraw(photo, (at, x, y) => at(x, y) * (0.7 + 0.3 * Math.tanh((x + y / 2 - 400) / 6))),
+    'half in shadow': () => shadowed(photo, (x, y) => x + y / 2 < 400),
+    'with a shadow down its names': () => shadowed(photo, (x) => x < 150),
+    'with a shadow along a row': () => shadowed(photo, (x, y) => y + x / 20 > 300),
     'with its back showing through': () =>
       redraw(photo, (at, x, y, { width }) => at(x, y) * (0.85 + at(width - 1 - x, y + 17) / 1700)),
     'small in the frame': async () =>

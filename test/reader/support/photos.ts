@@ -26,6 +26,10 @@ export async function redraw(photo, shade) {
 export const curled = (photo, drop) =>
   redraw(photo, (at, x, y, { width }) => at(x, y - drop * (x / width) ** 3));
 
+/** Casts a shadow with a razor-sharp edge wherever `isDark(x, y)`. */
+export const shadowed = (photo, isDark) =>
+  redraw(photo, (at, x, y) => at(x, y) * (isDark(x, y) ? 0.4 : 1));
+
 export const turned = (photo, degrees) =>
   sharp(photo).rotate(degrees, { background: TABLE }).jpeg().toBuffer();
 
