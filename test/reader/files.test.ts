@@ -136,6 +136,15 @@ describe('pictures for display', () => {
     expect((width * height) / 1e6).toBeCloseTo(8, 1);
   });
 
+  it('show a HEIC of turned tiles upright and in colour', async () => {
+    const heic = await readFile('test/fixtures/invented-receipt-48mp.heic');
+    const [picture] = await reader.pictures(heic);
+    const { data, info } = await sharp(picture).raw().toBuffer({ resolveWithObject: true });
+    const table = [0x5a, 0x46, 0x32].map((value) => expect.closeTo(value, -1));
+    expect(info.height / info.width).toBeCloseTo(4 / 3);
+    expect([[...data.subarray(0, 3)], [...data.subarray(-3)]]).toEqual([table, table]);
+  });
+
   it('show each page of a PDF', async () => {
     const pictures = await reader.pictures(renderPdf([{ rows: ROWS }, { rows: ['Gracias'] }]));
     expect(pictures).toHaveLength(2);

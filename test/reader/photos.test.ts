@@ -60,6 +60,8 @@ describe('the same receipt', () => {
     'as a transparent PNG': () => transparent(photo, 'black'),
     'as a WebP': () => sharp(photo).webp().toBuffer(),
     'as a HEIC': () => readFile('test/fixtures/invented-receipt.heic'),
+    'as a 48-megapixel HEIC in turned tiles': () =>
+      readFile('test/fixtures/invented-receipt-48mp.heic'),
   };
 
   it.each(Object.keys(WAYS))('reads alike %s', async (way) => {

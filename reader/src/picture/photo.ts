@@ -2,9 +2,9 @@ import { LIMITS } from '@capazo/core/entities';
 import sharp, { type Sharp } from 'sharp';
 
 import { QUARTER_TURN } from './geometry';
-import { withHeic } from './heic';
+import { decodeHeic } from './heic';
 import { damagedFile, formatOf } from './inspect';
-import { createPage, type Page, PAGE_PIXELS } from './raster';
+import { createPage, type Page, shrinkageOf } from './raster';
 
 const DISPLAY_PIXELS = 8_000_000;
 /** The longest side that phones can hold in one texture. */
@@ -21,12 +21,15 @@ const QUARTER_TURNS: Record<number, number> = { 1: 0, 3: 2, 6: -1, 8: 1 };
 /** Cameras write slightly malformed files that every viewer shows; only missing data is refused. */
 const LENIENT = { failOn: 'truncated', limitInputPixels: LIMITS.filePixels } as const;
 
+async function open(file: Uint8Array): Promise<Sharp> {
+  if (formatOf(file) !== 'heic') return sharp(file, LENIENT).flatten({ background: 'white' });
+  const { pixels, ...size } = await decodeHeic(file);
+  return sharp(pixels, { raw: { ...size, channels: 3 } });
+}
+
 async function withPhoto<T>(file: Uint8Array, work: (image: Sharp) => Promise<T>): Promise<T> {
-  const onWhite = (image: Sharp) => work(image.flatten({ background: 'white' }));
   try {
-    return await (formatOf(file) === 'heic'
-      ? withHeic(file, onWhite)
-      : onWhite(sharp(file, LENIENT)));
+    return await work(await open(file));
   } catch {
     throw damagedFile();
   }
@@ -37,8 +40,7 @@ export const decodePhoto = (file: Uint8Array, memory: SharedArrayBuffer): Promis
     const { width, height, orientation = 1 } = await image.metadata();
     const turns = QUARTER_TURNS[orientation];
     if (turns === undefined) image.autoOrient();
-    // Shrinking costs more time than it saves, so it is done only to bound memory.
-    const shrink = Math.ceil(Math.sqrt((width * height) / PAGE_PIXELS));
+    const shrink = shrinkageOf(width * height);
     const side = Math.ceil(Math.max(width, height) / shrink);
     if (shrink > 1) image.resize(side, side, { fit: 'inside', kernel: 'linear' });
     const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });

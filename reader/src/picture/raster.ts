@@ -18,11 +18,14 @@ export interface Page {
   spare: Uint8Array;
 }
 
-export const PAGE_PIXELS = 26_000_000;
+const PAGE_PIXELS = 26_000_000;
 export const SPARE_PIXELS = 6_000_000;
 /** The smaller levels add a third. Memory that a page does not fill is never really taken. */
 export const PAGE_BYTES = 1.5 * PAGE_PIXELS + SPARE_PIXELS;
 const SMALLEST_LEVEL = 100_000;
+
+/** What a photo's sides are divided by. Shrinking saves no time, so it only bounds memory. */
+export const shrinkageOf = (pixels: number): number => Math.ceil(Math.sqrt(pixels / PAGE_PIXELS));
 
 const after = ({ buffer, byteOffset, length }: Uint8Array, size?: number) =>
   new Uint8Array(buffer, byteOffset + length, size);

@@ -21,7 +21,6 @@ export interface Pool {
 const MOST_WORKERS = 4;
 /** Only Linux keeps a niceness for each thread. */
 const NICENESS = process.platform === 'linux' ? 10 : 0;
-const ASIDE_IDLE_MS = 3000;
 const STUCK_AFTER_MS = 60_000;
 /** The time allowed is counted in several checks, so that waking from sleep uses up only one. */
 const CHECKS = 4;
@@ -62,12 +61,7 @@ export async function createPool(options: Options): Promise<Pool> {
   const size = Math.min(availableParallelism(), MOST_WORKERS);
   const thread = { filename: entry.href, execArgv: [], niceIncrement: lowPriority ? NICENESS : 0 };
   const steady = new Piscina({ ...thread, minThreads: size, maxThreads: size, workerData: models });
-  const aside = new Piscina({
-    ...thread,
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: ASIDE_IDLE_MS,
-  });
+  const aside = new Piscina({ ...thread, minThreads: 0, maxThreads: 1, idleTimeout: 0 });
   const busy = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
   const beforeExit = () => waitUntilIdle(busy);
   process.on('exit', beforeExit);
