@@ -1,5 +1,6 @@
 /** Evens out light and ink. Each change is made in place. */
 import { clamp } from './geometry';
+import { paperUnder, roughPaperUnder } from './paper';
 import { type Patch, WHITE } from './patch';
 
 /** The shades below which these shares of the pixels lie. */
@@ -15,49 +16,11 @@ export function shadesAt(pixels: Float32Array, ...shares: number[]): number[] {
   });
 }
 
-/** The greater of two shades, with no branch for a photo's noise to defeat. */
-const lighter = (a = 0, b = 0) => a - ((a - b) & ((a - b) >> 31));
-
-/** Letters are smaller than this many pixels, and shadows are wider. A power of two. */
-const WINDOW = 32;
-
-/**
- * Gives each pixel the lightest shade in the window of which it is the top left corner, inverted.
- * The window doubles with each pass.
- */
-function lightenAndInvert(shades: Uint8Array, width: number): void {
-  for (let reach = 1; reach < WINDOW; reach *= 2) {
-    const below = reach * width;
-    const flip = 2 * reach === WINDOW ? WHITE : 0;
-    for (let at = 0, end = shades.length - below - reach; at < end; at++) {
-      const upper = lighter(shades[at], shades[at + reach]);
-      shades[at] = lighter(upper, lighter(shades[at + below], shades[at + below + reach])) ^ flip;
-    }
-  }
-}
-
-/**
- * The shade of the paper under each pixel, by a morphological closing: it fills in strokes, and
- * leaves the edge of a shadow exactly where it is. A black border lets a shadow that only grazes
- * the patch count as one.
- */
-function paperUnder({ pixels, width, height }: Patch): Uint8Array {
-  const border = WINDOW - 1;
-  const stride = width + 2 * border;
-  const paper = new Uint8Array(stride * (height + 2 * border));
-  for (let y = 0; y < height; y++)
-    paper.set(pixels.subarray(y * width, (y + 1) * width), (y + border) * stride + border);
-  lightenAndInvert(paper, stride);
-  lightenAndInvert(paper.subarray(0, stride * (height + border)), stride);
-  for (let y = 1; y < height; y++) paper.copyWithin(y * width, y * stride, y * stride + width);
-  return paper;
-}
-
 /** Wipes out marks that are only a little darker than the paper, like print on its other side. */
 export function eraseFainterThan(patch: Patch, contrast: number): void {
   if (contrast === 0) return;
   const { pixels } = patch;
-  const paper = paperUnder(patch);
+  const paper = roughPaperUnder(patch);
   for (let at = 0; at < pixels.length; at++) {
     pixels[at] = Math.min(pixels[at] ?? 0, (paper[at] ?? 0) * (1 - contrast));
   }
