@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { assembleRows } from '@/reader/src/rows/assemble';
-import { inWholeBlocks, planBands } from '@/reader/src/text/bands';
 import { decodeSteps } from '@/reader/src/text/decode';
+import { inWholeBlocks, planTiles } from '@/reader/src/text/tiles';
 
 const [HEIGHT, PITCH, LEADING] = [20, 12, 30];
 const flat = () => 0;
@@ -60,7 +60,7 @@ describe('rows', () => {
     expect(textsOf(phrases).slice(-2)).toEqual([['A LONG NAME'], ['99.00']]);
   });
 
-  it('are marked as doubtful only where an amount could belong to either of two', () => {
+  it('are marked as doubtful where an amount could belong to either of two', () => {
     const doubts = (phrases) => assembleRows(phrases).rows.filter(({ doubtful }) => doubtful);
     expect(doubts(printed(flat))).toEqual([]);
     expect(
@@ -112,18 +112,22 @@ it('decodes repeats, spaces and runners-up', () => {
   });
 });
 
-it('cuts any map into bands that fill each of its rows once', () => {
+it('cuts any map into small tiles that fill it exactly once', () => {
   const side = fc.integer({ min: 1, max: 24_000 }).map(inWholeBlocks);
   fc.assert(
     fc.property(side, side, (width, height) => {
-      let filled = 0;
-      for (const band of planBands(width, height)) {
-        expect(band.keepFrom).toBe(filled);
-        expect(band.keepFrom).toBeGreaterThanOrEqual(band.top);
-        expect(band.keepTo).toBeLessThanOrEqual(band.top + band.height);
-        filled = band.keepTo;
+      const tiles = planTiles(width, height);
+      for (const [way, length] of Object.entries({ rows: height, columns: width })) {
+        let filled = 0;
+        for (const span of new Set(tiles.map((tile) => tile[way]))) {
+          expect(span.keepFrom).toBe(filled);
+          expect(span.keepFrom).toBeGreaterThanOrEqual(span.start);
+          expect(span.keepTo).toBeLessThanOrEqual(span.start + span.size);
+          filled = span.keepTo;
+        }
+        expect(filled).toBe(length);
       }
-      expect(filled).toBe(height);
+      expect(tiles[0].rows.size * tiles[0].columns.size).toBeLessThan(250_000);
     }),
     { seed: 1 },
   );

@@ -21,31 +21,29 @@ const QUARTER_TURNS: Record<number, number> = { 1: 0, 3: 2, 6: -1, 8: 1 };
 /** Cameras write slightly malformed files that every viewer shows; only missing data is refused. */
 const LENIENT = { failOn: 'truncated', limitInputPixels: LIMITS.filePixels } as const;
 
+const refuseAsDamaged = () => Promise.reject(damagedFile());
+
 async function open(file: Uint8Array): Promise<Sharp> {
   if (formatOf(file) !== 'heic') return sharp(file, LENIENT).flatten({ background: 'white' });
   const { pixels, ...size } = await decodeHeic(file);
   return sharp(pixels, { raw: { ...size, channels: 3 } });
 }
 
-async function withPhoto<T>(file: Uint8Array, work: (image: Sharp) => Promise<T>): Promise<T> {
-  try {
-    return await work(await open(file));
-  } catch {
-    throw damagedFile();
-  }
+async function pageOf(file: Uint8Array, memory: SharedArrayBuffer): Promise<Page> {
+  if (formatOf(file) === 'heic') return createPage(await decodeHeic(file), memory);
+  const image = await open(file);
+  const { width, height, orientation = 1 } = await image.metadata();
+  const turns = QUARTER_TURNS[orientation];
+  if (turns === undefined) image.autoOrient();
+  const shrink = shrinkageOf(width * height);
+  const side = Math.ceil(Math.max(width, height) / shrink);
+  if (shrink > 1) image.resize(side, side, { fit: 'inside', kernel: 'linear' });
+  const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
+  return createPage({ ...info, pixels: data }, memory, (turns ?? 0) * QUARTER_TURN);
 }
 
 export const decodePhoto = (file: Uint8Array, memory: SharedArrayBuffer): Promise<Page> =>
-  withPhoto(file, async (image) => {
-    const { width, height, orientation = 1 } = await image.metadata();
-    const turns = QUARTER_TURNS[orientation];
-    if (turns === undefined) image.autoOrient();
-    const shrink = shrinkageOf(width * height);
-    const side = Math.ceil(Math.max(width, height) / shrink);
-    if (shrink > 1) image.resize(side, side, { fit: 'inside', kernel: 'linear' });
-    const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
-    return createPage({ ...info, pixels: data }, memory, (turns ?? 0) * QUARTER_TURN);
-  });
+  pageOf(file, memory).catch(refuseAsDamaged);
 
 function displaySide(width: number, height: number): number {
   const scale = Math.min(1, Math.sqrt(DISPLAY_PIXELS / (width * height)));
@@ -76,9 +74,12 @@ function isBareJpeg(file: Uint8Array): boolean {
 }
 
 /** A photo that is fit to show as it stands is kept, and loses nothing to a second encoding. */
+async function pictureOf(file: Uint8Array): Promise<Uint8Array> {
+  const image = await open(file);
+  const { width, height } = await image.metadata();
+  const fits = displaySide(width, height) === Math.max(width, height);
+  return fits && isBareJpeg(file) ? file : encodeForDisplay(image);
+}
+
 export const displayPhoto = (file: Uint8Array): Promise<Uint8Array> =>
-  withPhoto(file, async (image) => {
-    const { width, height } = await image.metadata();
-    const fits = displaySide(width, height) === Math.max(width, height);
-    return fits && isBareJpeg(file) ? file : encodeForDisplay(image);
-  });
+  pictureOf(file).catch(refuseAsDamaged);

@@ -1,7 +1,7 @@
 import { cutPatch } from '../picture/patch';
 import type { Page, Raster } from '../picture/raster';
 import { eraseFainterThan, stretch } from '../picture/tone';
-import type { Band } from './bands';
+import type { Tile } from './tiles';
 import { printChances } from './models';
 
 /** Where print lies in part of a page: 0 where there is none, and 255 along the middle of a line. */
@@ -14,17 +14,24 @@ export interface PrintMap extends Raster {
   faintest: number;
 }
 
-export async function detectBand(page: Page, map: PrintMap, band: Band): Promise<void> {
-  const tops = Array.from({ length: map.width }, (_, column) => ({
-    x: map.left + (column + 0.5) * map.step,
-    y: map.top + band.top * map.step,
+export async function detectTile(
+  page: Page,
+  map: PrintMap,
+  { rows, columns }: Tile,
+): Promise<void> {
+  const tops = Array.from({ length: columns.size }, (_, column) => ({
+    x: map.left + (columns.start + column + 0.5) * map.step,
+    y: map.top + rows.start * map.step,
   }));
-  const patch = cutPatch(page, tops, { x: 0, y: map.step }, band.height);
+  const patch = cutPatch(page, tops, { x: 0, y: map.step }, rows.size);
   eraseFainterThan(patch, map.faintest);
   stretch(patch);
 
   const chances = await printChances(patch);
-  for (let at = band.keepFrom * map.width; at < band.keepTo * map.width; at++) {
-    map.pixels[at] = 255 * (chances[at - band.top * map.width] ?? 0);
+  for (let y = rows.keepFrom; y < rows.keepTo; y++) {
+    const from = (y - rows.start) * columns.size - columns.start;
+    for (let x = columns.keepFrom; x < columns.keepTo; x++) {
+      map.pixels[y * map.width + x] = 255 * (chances[from + x] ?? 0);
+    }
   }
 }

@@ -2,7 +2,7 @@
 import { area, type Box, boxAround, turn, yAt } from '../picture/geometry';
 import { type Page, SPARE_PIXELS } from '../picture/raster';
 import type { Pool } from '../workers/pool';
-import { inWholeBlocks, planBands } from './bands';
+import { inWholeBlocks, planTiles } from './tiles';
 import { fullContrast, isWordy, type Print, usualHeight } from './strip';
 import { setUpright, type TestedPrint } from './upright';
 
@@ -44,8 +44,8 @@ async function detect(pool: Pool, page: Page, box: Box, wanted: number, faintest
   const [width, height] = [inWholeBlocks(across / step), inWholeBlocks(down / step)];
   const pixels = page.spare.subarray(0, width * height);
   const map = { pixels, width, height, left: box.left, top: box.top, step, faintest };
-  const bands = planBands(width, height);
-  await Promise.all(bands.map((band) => pool.run('detectBand', page, map, band)));
+  const tiles = planTiles(width, height);
+  await Promise.all(tiles.map((tile) => pool.run('detectTile', page, map, tile)));
   return pool.run('traceStrips', page, map);
 }
 

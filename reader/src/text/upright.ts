@@ -11,7 +11,7 @@ export interface TestedPrint extends Print {
   isLegible: boolean;
 }
 
-/** How many strips are read at a time, and at most, each way up.  */
+/** How many strips are read at a time, and at most, each way up. */
 const [PROBES, MOST_PROBES] = [2, 8];
 /** In heights of the print. */
 const PROBE_LENGTH = 7;

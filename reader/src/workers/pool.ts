@@ -21,6 +21,8 @@ export interface Pool {
 const MOST_WORKERS = 4;
 /** Only Linux keeps a niceness for each thread. */
 const NICENESS = process.platform === 'linux' ? 10 : 0;
+/** Left alone, V8 grows each thread's space for new objects to four times this. */
+const YOUNG_HEAP_MB = 12;
 const STUCK_AFTER_MS = 60_000;
 /** The time allowed is counted in several checks, so that waking from sleep uses up only one. */
 const CHECKS = 4;
@@ -59,7 +61,12 @@ interface Options {
 export async function createPool(options: Options): Promise<Pool> {
   const { models, lowPriority, entry = ENTRY, stuckAfterMs = STUCK_AFTER_MS } = options;
   const size = Math.min(availableParallelism(), MOST_WORKERS);
-  const thread = { filename: entry.href, execArgv: [], niceIncrement: lowPriority ? NICENESS : 0 };
+  const thread = {
+    filename: entry.href,
+    execArgv: [],
+    niceIncrement: lowPriority ? NICENESS : 0,
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_HEAP_MB },
+  };
   const steady = new Piscina({ ...thread, minThreads: size, maxThreads: size, workerData: models });
   const aside = new Piscina({ ...thread, minThreads: 0, maxThreads: 1, idleTimeout: 0 });
   const busy = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));

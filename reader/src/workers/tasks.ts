@@ -3,7 +3,7 @@ export { displayPdf, renderPdfPage } from '../picture/pdf';
 export { decodePhoto, displayPhoto } from '../picture/photo';
 export { assembleRows } from '../rows/assemble';
 export { typesetRows } from '../rows/typeset';
-export { detectBand } from '../text/detect';
+export { detectTile } from '../text/detect';
 export { recognise } from '../text/recognise';
 export { tidyStrips } from '../text/tidy';
 export { traceStrips } from '../text/trace';

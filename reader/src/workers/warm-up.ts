@@ -1,6 +1,6 @@
 import { createPage } from '../picture/raster';
-import { planBands } from '../text/bands';
-import { detectBand } from '../text/detect';
+import { planTiles } from '../text/tiles';
+import { detectTile } from '../text/detect';
 import { FIRST_LOOK } from '../text/looks';
 import { recognise } from '../text/recognise';
 
@@ -11,7 +11,7 @@ export async function warmUp(): Promise<void> {
   const blank = { pixels: new Uint8Array(3 * SIDE ** 2), width: SIDE, height: SIDE };
   const page = createPage(blank, new ArrayBuffer(SIDE ** 2));
   const map = { ...blank, left: 0, top: 0, step: 1, faintest: 0.1 };
-  for (const band of planBands(SIDE, SIDE)) await detectBand(page, map, band);
+  for (const tile of planTiles(SIDE, SIDE)) await detectTile(page, map, tile);
   const spine = [{ x: 0, y: SIDE / 2 }];
   await recognise(
     page,
