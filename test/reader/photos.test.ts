@@ -86,6 +86,25 @@ it('reads print of double height', async () => {
   expect(await reader.read([await narrow.toBuffer()])).toMatchObject(TESCO);
 });
 
+it('marks every line that it misreads in tiny print', async () => {
+  const isRight = ({ rawName, lineTotal }) =>
+    TESCO.lines.some((line) => line.rawName === rawName && line.lineTotal === lineTotal);
+  const misread = [];
+  for (const width of [170, 190, 210]) {
+    for (const quality of [40, 75]) {
+      const tiny = await sharp(photo).resize(width).jpeg({ quality }).toBuffer();
+      misread.push(...(await reader.read([tiny])).lines.filter((line) => !isRight(line)));
+    }
+  }
+  expect(misread).not.toEqual([]);
+  expect(misread.filter(({ uncertain }) => !uncertain)).toEqual([]);
+});
+
+it('marks no line of clear print', async () => {
+  const { lines } = await reader.read([photo]);
+  expect(lines).toMatchObject(TESCO.lines.map(() => ({ uncertain: false })));
+});
+
 it('reads every line of a receipt a metre long', async () => {
   const goods = ['OAT BISCUITS', 'GARDEN PEAS', 'PLAIN FLOUR', 'GREEK YOGURT', 'RED LENTILS'];
   const lines = Array.from({ length: 200 }, (_, index) => ({

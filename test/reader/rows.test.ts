@@ -60,6 +60,19 @@ describe('rows', () => {
     expect(textsOf(phrases).slice(-2)).toEqual([['A LONG NAME'], ['99.00']]);
   });
 
+  it.each([
+    ['a letter that is less likely than not', true, 20, 0.45, 'F'],
+    ['a likely letter', false, 20, 0.8, 'F'],
+    ['a merely likely letter in small print', true, 8, 0.8, 'F'],
+    ['a sure letter in small print', false, 8, 0.97, 'F'],
+    ['a letter of which only the case is unsure', false, 8, 0.45, 'p'],
+  ])('with %s have doubtful: %s', (_, doubtful, height, confidence, rival) => {
+    const name = { ...phrase('PEARS', 0, 0), height };
+    const runnersUp = [{ char: rival, confidence: 1 - confidence }];
+    Object.assign(name.letters[0], { confidence, runnersUp });
+    expect(assembleRows([name]).rows).toMatchObject([{ doubtful }]);
+  });
+
   it('are marked as doubtful where an amount could belong to either of two', () => {
     const doubts = (phrases) => assembleRows(phrases).rows.filter(({ doubtful }) => doubtful);
     expect(doubts(printed(flat))).toEqual([]);

@@ -11,6 +11,7 @@ import {
   textOf,
   usualHeight,
 } from '../text/strip';
+import { isUnsure } from './doubt';
 import { type Line, linkLines } from './link';
 import type { Cell, Row } from './types';
 
@@ -73,12 +74,15 @@ export function layOut(lines: Line[]): Layout {
     places.set(cell, part);
     return cell;
   }
-  const rows = lines.map((line, index) => ({
-    cells: line.phrases.flatMap(splitAtGaps).map(toCell),
-    advance: (advances[index - 1] ?? usualAdvance) / usualAdvance,
-    height: usualHeight(line.phrases) / height,
-    doubtful: line.doubtful,
-  }));
+  const rows = lines.map((line, index) => {
+    const parts = line.phrases.flatMap(splitAtGaps);
+    return {
+      cells: parts.map(toCell),
+      advance: (advances[index - 1] ?? usualAdvance) / usualAdvance,
+      height: usualHeight(line.phrases) / height,
+      doubtful: line.doubtful || parts.some(isUnsure),
+    };
+  });
   return { rows, places };
 }
 

@@ -21,7 +21,7 @@ export interface Row {
   /** The distance from the row above and the height of the print, in ordinary rows' terms: 1 is usual. */
   advance: number;
   height: number;
-  /** Its cells could as well belong to a neighbouring row. */
+  /** A character may be misread, or its cells could as well belong to a neighbouring row. */
   doubtful?: boolean;
 }
 
