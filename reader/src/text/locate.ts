@@ -82,7 +82,9 @@ function surroundings(frame: Page, { page, strips }: Print, margin: number): Box
   };
 }
 
-/** Looks again for as long as the print turns out smaller or more widespread than it had seemed. */
+const runAlike = (a: Print, b: Print) => Math.abs(a.page.angle - b.page.angle) < Math.PI / 4;
+
+/** Looks again for as long as the print turns out sideways, smaller or more widespread. */
 async function lookCloser(pool: Pool, rough: Print, effort: Effort): Promise<Print> {
   let known = rough;
   for (const margin of MARGINS) {
@@ -99,8 +101,9 @@ async function lookCloser(pool: Pool, rough: Print, effort: Effort): Promise<Pri
       reach.right - box.right,
       reach.bottom - box.bottom,
     );
+    const wasLevel = runAlike(known, found);
     known = found;
-    if (overflow <= 0 && usualHeight(found.strips) > SMALLEST_SURPRISE * height) break;
+    if (wasLevel && overflow <= 0 && usualHeight(found.strips) > SMALLEST_SURPRISE * height) break;
   }
   return known;
 }
@@ -110,7 +113,7 @@ export async function locatePrint(pool: Pool, page: Page, effort: Effort): Promi
   const rough = await survey(pool, page, effort);
   if (!rough.strips.some(isWordy)) return { page, strips: [] };
   const close = await lookCloser(pool, rough, effort);
-  const isUpright = rough.isLegible && Math.abs(close.page.angle - rough.page.angle) < Math.PI / 4;
+  const isUpright = rough.isLegible && runAlike(close, rough);
   const print = isUpright ? close : await setUpright(pool, close);
   return { page: print.page, strips: await pool.run('tidyStrips', print) };
 }
