@@ -83,6 +83,12 @@ describe('a refusal', () => {
       'unsupported_file',
       /damaged/,
     ],
+    [
+      'a HEIC with half of its tiles',
+      async () => [half(await readFile('test/fixtures/invented-receipt-48mp.heic'))],
+      'unsupported_file',
+      /damaged/,
+    ],
     ['a PDF header alone', () => [Buffer.from('%PDF-1.7\n')], 'unsupported_file', /damaged/],
     ['a locked PDF', () => [renderPdf([{ rows: ROWS }], LOCK)], 'unsupported_file', /password/],
     [

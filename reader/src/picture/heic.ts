@@ -13,8 +13,8 @@ type Pointer = number;
 
 const WORD = Uint32Array.BYTES_PER_ELEMENT;
 const ERROR_BYTES = 3 * WORD;
-/** The offset of `convert_hdr_to_8bit` in `heif_decoding_options`. */
-const TO_EIGHT_BITS = 5 * WORD;
+/** The offsets of `convert_hdr_to_8bit` and `strict_decoding` in `heif_decoding_options`. */
+const [TO_EIGHT_BITS, STRICT] = [5 * WORD, 5 * WORD + 1];
 const NO_COLOUR = 128;
 
 const wordAt = (heif: Libheif, at: Pointer) => heif.HEAPU32[at / WORD] ?? 0;
@@ -77,6 +77,8 @@ export async function decodeHeic(file: Uint8Array): Promise<Raster> {
   try {
     heif.HEAPU8.set(file, bytes);
     heif.HEAPU8[options + TO_EIGHT_BITS] = 1;
+    // Otherwise the missing tiles of a file cut short are left blank.
+    heif.HEAPU8[options + STRICT] = 1;
     call(heif, (error) =>
       heif._heif_context_read_from_memory_without_copy(error, context, bytes, file.length, 0),
     );
