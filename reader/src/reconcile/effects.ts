@@ -1,4 +1,5 @@
 import { sumOf } from '@capazo/core/money';
+import { MISMATCH_TOLERANCE } from '@capazo/core/receipts';
 
 import type { Habits } from '../chains/types';
 import type { Item } from '../parse/items';
@@ -101,8 +102,10 @@ export function effectsOf(items: readonly Item[], { couponsPay }: Habits): Effec
   return items.map((item, at) => {
     const {
       section,
-      amount: { negative, value },
+      amount: { negative, sound, value },
     } = item;
+    // Any two digits above the products could pass for the few cents that a misreading lost.
+    if (at < first && !sound && value <= MISMATCH_TOLERANCE) return { none: USUAL };
     const [previous, next] = [items[at - 1], items[at + 1]];
     // An unsigned coupon is a payment, unless the till's next total has it taken off.
     const redeemed = isPlainly(item, 'tender') && isVoucher(item.title) && !negative;

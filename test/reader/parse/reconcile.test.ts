@@ -38,6 +38,15 @@ describe('reconciling', () => {
     expect(doubted(result)).toEqual(['SUET', 'KALE']);
   });
 
+  it.each(['  www.example.c 01', 'www.example.org|01', 'Open Sundays.01', 'Lane|01'])(
+    'makes no product of %j in the head to find a lost penny',
+    async (head) => {
+      const result = await readPhotos(shop(head, 'SUET|1.40', 'KALE|0.95', 'TOTAL|2.36'));
+      expect(linesOn(result)).toEqual(['SUET: 1.4', 'KALE: 0.95']);
+      expect(doubted(result)).not.toEqual([]);
+    },
+  );
+
   it('knows a pound sign that was read as a digit, and a lost point', async () => {
     const result = await readPhotos(shop('SUET|21.40', 'KALE|£095', 'FIGS|£2.00', 'TOTAL|£4.35'));
     expect(linesOn(result)).toEqual(['SUET: 1.4', 'KALE: 0.95', 'FIGS: 2']);
