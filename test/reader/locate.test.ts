@@ -19,6 +19,9 @@ const STRIPS = [-SIDE, SIDE].map((y) => ({
   contrast: 1,
 }));
 
+const locateBy = (tasks) =>
+  locatePrint({ run: async (name, ...input) => tasks[name]?.(...input) }, PAGE, THOROUGH);
+
 /** The angles at which the page is looked at, if the looks find its print at these. */
 async function looksFor(...found) {
   const looks = [];
@@ -29,7 +32,7 @@ async function looksFor(...found) {
     }),
     recognise: () => ({ letters: [] }),
   };
-  await locatePrint({ run: async (name, ...input) => tasks[name]?.(...input) }, PAGE, THOROUGH);
+  await locateBy(tasks);
   return looks;
 }
 
@@ -39,4 +42,13 @@ it('takes one close look at print that lies as the survey saw it', async () => {
 
 it('looks again, level, at print that turns out to lie sideways', async () => {
   expect(await looksFor(0, Math.PI / 2, Math.PI / 2)).toEqual([0, 0, Math.PI / 2]);
+});
+
+it('turns a page on which columns of letters passed for lines', async () => {
+  const letters = [...'BREADBUTTER'].map((char) => ({ char, confidence: 1 }));
+  const { page } = await locateBy({
+    traceStrips: (page) => ({ page, strips: Array(4).fill(STRIPS).flat() }),
+    recognise: ({ angle }) => ({ letters: angle === Math.PI / 2 ? letters : [] }),
+  });
+  expect(page.angle).toBe(Math.PI / 2);
 });

@@ -1,5 +1,5 @@
 /** Finds the print on a page: a quick look at all of it, then a closer one where the print is. */
-import { area, type Box, boxAround, turn, yAt } from '../picture/geometry';
+import { area, type Box, boxAround, QUARTER_TURN, turn, yAt } from '../picture/geometry';
 import { type Page, SPARE_PIXELS } from '../picture/raster';
 import type { Pool } from '../workers/pool';
 import { inWholeBlocks, planTiles } from './tiles';
@@ -54,14 +54,25 @@ function wholeOf({ levels: [{ width, height }], angle }: Page): Box {
   return boxAround(corners.map((corner) => turn(corner, -angle)));
 }
 
+const hasWords = ({ strips }: Print) => strips.filter(isWordy).length >= ENOUGH_WORDS;
+
+/** A till's letters stand in columns, which on a sideways page can pass for illegible lines. */
+async function glance(pool: Pool, page: Page, step: number): Promise<TestedPrint> {
+  const see = async (frame: Page) =>
+    setUpright(pool, await detect(pool, frame, wholeOf(frame), step, 0));
+  const asItLies = await see(page);
+  if (asItLies.isLegible || !hasWords(asItLies)) return asItLies;
+  const turned = await see({ ...page, angle: page.angle + QUARTER_TURN });
+  return turned.isLegible ? turned : asItLies;
+}
+
 /** Gives the rough places of the print, on a page turned upright. */
 async function survey(pool: Pool, page: Page, { surveyPixels }: Effort): Promise<TestedPrint> {
-  const whole = wholeOf(page);
   let print: TestedPrint = { page, strips: [], isLegible: false };
   for (const pixels of surveyPixels) {
-    const step = Math.sqrt(area(whole) / pixels);
-    print = await setUpright(pool, await detect(pool, page, whole, Math.max(step, 1), 0));
-    if (step < 1 || (print.isLegible && print.strips.filter(isWordy).length >= ENOUGH_WORDS)) break;
+    const step = Math.sqrt(area(wholeOf(page)) / pixels);
+    print = await glance(pool, page, Math.max(step, 1));
+    if (step < 1 || (print.isLegible && hasWords(print))) break;
   }
   return print;
 }
