@@ -26,7 +26,6 @@ const FADED_YEAR = /\d[/.-]\d\d[/.-]20[^\s\d,]/;
 const LONG_YEAR = /[/.-]20\w\w/;
 /** A digit read with less confidence is as likely wrong as right. */
 const GUESSED = 0.5;
-/** Time zones put a till up to a day ahead. */
 const MOST_WORDS_BESIDE = 5;
 const LEAST_RUNNER_UP = 0.05;
 const SURE_SPACE = 0.75;
@@ -99,7 +98,10 @@ function agreedTime(chosen: Stamp, timed: readonly Stamp[]): string | undefined 
   return best([chosen, ...timed], backing)?.time;
 }
 
-/** What each look at a row made of its date. One that is both doubtful and yet to come is misread. */
+/**
+ * What each look at a row made of its date. One that is both doubtful and yet to come is misread,
+ * though time zones put a till up to a day ahead.
+ */
 function stampsOn(entry: Entry, monthFirst: boolean): Stamp[] {
   const faded = FADED_YEAR.test(entry.print.text);
   return [entry.print, ...(entry.row.others ?? []).map(printOf)]

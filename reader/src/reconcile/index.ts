@@ -42,6 +42,8 @@ interface Path {
 
 /** With enough unlikely readings any sum can be reached, so that reaching it proves nothing. */
 const BUDGET = 3.5;
+/** Nor does it where blurred print offers over this many likelier sums. */
+const MOST_LIKELIER_SUMS = 20;
 /** Lines a few cents out raise no warning, so there it is worth trying unlikelier readings. */
 const NEAR_MISS_BUDGET = 7;
 const UNLABELLED_BUDGET = 1;
@@ -89,7 +91,8 @@ function pathTo({ value: total, item, disputed }: Claim, paths: readonly Path[])
   const restsOnSum = !item.role || disputed || Math.abs(total) !== item.amount.value;
   if (restsOnSum) return path.cost <= UNLABELLED_BUDGET ? path : undefined;
   if (Math.abs((paths[0]?.sum ?? 0) - total) <= MISMATCH_TOLERANCE) return path;
-  return path.cost <= BUDGET && path.rival - path.cost >= CLEAR_MARGIN ? path : undefined;
+  const isLikely = path.cost <= BUDGET && paths.indexOf(path) <= MOST_LIKELIER_SUMS;
+  return isLikely && path.rival - path.cost >= CLEAR_MARGIN ? path : undefined;
 }
 
 function postingsAlong(path: Path | undefined, items: readonly Item[]): Posting[] {

@@ -25,6 +25,24 @@ describe('reconciling', () => {
     expect(doubted(result)).toEqual(['SUET', 'KALE']);
   });
 
+  it('leaves the mismatch showing where so much is blurred that some sum was bound to fit', async () => {
+    const blurred = [
+      'SUET|1.0[56]',
+      'KALE|1.0[68]',
+      'FIGS|1.0[38]',
+      'LIMES|1.[56]0',
+      'PEAS|1.[68]0',
+      'RICE|1.[38]0',
+    ];
+    const sumFor = async (total) =>
+      (await readPhotos(shop(...blurred, `TOTAL|${total}`))).lines.reduce(
+        (sum, line) => sum + line.lineTotal,
+        0,
+      );
+    expect(await sumFor('8.34')).toBeCloseTo(7.54);
+    expect(await sumFor('8.04')).toBeCloseTo(8.04);
+  });
+
   it('makes no repair where the till counted more items than were read', async () => {
     const counting = (items) =>
       readPhotos(shop('SUET|1.[38]0', 'KALE|0.95', 'TOTAL|2.75', `ITEMS SOLD ${items}`));
